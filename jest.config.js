@@ -1,0 +1,36 @@
+const moduleNameMapper = { '^@lib/(.*)$': '<rootDir>/lib/$1', '^@/(.*)$': '<rootDir>/$1' };
+const roots = ['<rootDir>/app', '<rootDir>/lib', '<rootDir>/dev', '<rootDir>/config-plugins', '<rootDir>/e2e'];
+
+// Packages that ship only ES modules or untranspiled source.
+const esModulePackages = ['@noble', '@scure', 'nanoevents'];
+const reactNativePackages = ['(jest-)?react-native', '@react-native', '@react-navigation', '@?expo', '@legendapp'];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  roots,
+  moduleNameMapper,
+  transformIgnorePatterns: [`/node_modules/(?!${esModulePackages.join('|')})`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/e2e/', '<rootDir>/lib/platform/phone/'],
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      roots,
+      moduleNameMapper,
+      testMatch: ['**/*.test.tsx', '<rootDir>/lib/platform/phone/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpAppTests.ts'],
+      transformIgnorePatterns: [`/node_modules/(?!${[...esModulePackages, ...reactNativePackages].join('|')})`],
+    },
+    { ...nodeProject, displayName: 'integration', testMatch: ['<rootDir>/e2e/integration/**/*.test.ts'] },
+    { ...nodeProject, displayName: 'network', testMatch: ['<rootDir>/e2e/network/**/*.test.ts'] },
+  ],
+};

@@ -1,0 +1,36 @@
+package plugin
+
+// StereoBuffer holds the left and right channel, which have the same length.
+type StereoBuffer [2][]float32
+
+// Block is the input and output of one ProcessBlock call. The caller owns its memory, and a plugin
+// keeps no reference to it.
+type Block struct {
+	// FrameCount is in 1..Config.MaxFrameCount, and is the length of each channel.
+	FrameCount int
+	// Input is silence for an instrument. It never shares memory with Output.
+	Input  StereoBuffer
+	Output StereoBuffer
+	// MIDIEvents is sorted by FrameOffset, and holds at most api.MaxEventCount events.
+	MIDIEvents []MIDIEvent
+	Transport  Transport
+	// IsOffline reports a render that is not bound to real time, such as a DAW's bounce.
+	IsOffline bool
+}
+
+// MIDIEvent is one MIDI 1.0 channel message.
+type MIDIEvent struct {
+	FrameOffset int
+	Length      int
+	Data        [3]byte
+}
+
+// Transport is the musical time at a block's first frame.
+type Transport struct {
+	BeatsPerMinute           float64
+	PositionQuarterNotes     float64
+	BarStartQuarterNotes     float64
+	TimeSignatureNumerator   int
+	TimeSignatureDenominator int
+	IsPlaying                bool
+}
