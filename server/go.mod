@@ -1,6 +1,6 @@
 module plughop/server
 
-go 1.26.8
+go 1.26.0
 
 require (
 	git.sr.ht/~jackmordaunt/go-toast v1.1.2 // indirect

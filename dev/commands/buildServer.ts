@@ -1,0 +1,6 @@
+import { buildServer, buildTestPlugins, findWorkerBuildProblem } from '../harness/build';
+
+buildServer();
+if (findWorkerBuildProblem() === undefined) {
+  buildTestPlugins('lv2');
+}

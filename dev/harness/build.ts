@@ -1,0 +1,38 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+
+import { BINARY_DIRECTORY, findExecutable, SERVER_DIRECTORY, TEST_PLUGIN_DIRECTORY } from './paths';
+
+const TOOL_PACKAGES = { cc: 'build-essential', 'pkg-config': 'pkg-config' };
+const LIBRARY_PACKAGES = { 'lilv-0': 'liblilv-dev', 'suil-0': 'libsuil-dev', x11: 'libx11-dev' };
+
+/** Returns why plughop-worker cannot be built on this machine, or undefined if it can. */
+export function findWorkerBuildProblem(): string | undefined {
+  if (process.platform !== 'linux') {
+    return 'desktop plugins are hosted on Linux only';
+  }
+  const missingPackages = [
+    ...Object.entries(TOOL_PACKAGES).filter(([tool]) => findExecutable(tool) === undefined),
+    ...Object.entries(LIBRARY_PACKAGES).filter(([library]) => spawnSync('pkg-config', [library]).status !== 0),
+  ].map(([, debianPackage]) => debianPackage);
+  return missingPackages.length > 0 ? `install the Debian packages ${missingPackages.join(', ')}` : undefined;
+}
+
+/** Builds the server's programs into build/bin. Where the worker cannot be built, it says why and builds the rest. */
+export function buildServer(): void {
+  const workerProblem = findWorkerBuildProblem();
+  if (workerProblem !== undefined) {
+    console.warn(`plughop-worker is not built, so this computer hosts no plugins: ${workerProblem}.`);
+  }
+  const packagePattern = workerProblem === undefined ? './cmd/...' : './cmd/plughop';
+  runInServerDirectory('go', ['build', '-o', `${BINARY_DIRECTORY}/`, packagePattern]);
+}
+
+/** Builds a make target of server/testdata/plugins into build/test-plugins. */
+export function buildTestPlugins(target: 'lv2' | 'dpf' | 'juce'): void {
+  runInServerDirectory('make', ['-s', '-C', 'testdata/plugins', `OUTPUT_DIRECTORY=${TEST_PLUGIN_DIRECTORY}`, target]);
+}
+
+/** Sends the command's output to stderr, so that a caller's stdout holds only its own result. */
+function runInServerDirectory(command: string, commandArguments: string[]): void {
+  execFileSync(command, commandArguments, { cwd: SERVER_DIRECTORY, stdio: ['ignore', 2, 2] });
+}
