@@ -1,0 +1,84 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+
+import { useTheme } from '@lib/hooks/useTheme';
+import { PAGE_MARGIN, RADII } from '@lib/theme/theme';
+
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+const MAX_SHEET_WIDTH = 520;
+const TALL_HEIGHT_FRACTION = 0.85;
+
+interface SheetFrameProps extends PropsWithChildren {
+  title?: string;
+  message?: string;
+  /** Shown before the title, such as artwork. */
+  leading?: ReactNode;
+  /** By default the sheet fits and scrolls its children. A tall one has a fixed height for a list that scrolls itself. */
+  isTall?: boolean;
+  /** Pass false for a sheet with sliders, so that a drag does not move the sheet. */
+  isDraggable?: boolean;
+  /** Called before a swipe, the backdrop or the back button closes the sheet. Returning false keeps it open. */
+  onRequestClose?: () => boolean;
+}
+
+/** The root of every sheet. Close it with `useSheetRef().current.hide(result)`. */
+export function SheetFrame({
+  title,
+  message,
+  leading,
+  isTall,
+  isDraggable = true,
+  onRequestClose,
+  children,
+}: SheetFrameProps): ReactElement {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const header = title !== undefined && (
+    <View style={styles.header}>
+      {leading}
+      <View style={styles.labels}>
+        <Text variant="section" role="heading" align="left" numberOfLines={3}>
+          {title}
+        </Text>
+        {message !== undefined && <Text color="secondaryText">{message}</Text>}
+      </View>
+    </View>
+  );
+  return (
+    <ActionSheet
+      gestureEnabled={isDraggable && !isTall}
+      headerAlwaysVisible
+      overdrawEnabled={false}
+      defaultOverlayOpacity={0.55}
+      backdropProps={{ role: 'button', 'aria-label': 'Close sheet' }}
+      containerStyle={{ ...styles.sheet, backgroundColor: colors.sheet }}
+      indicatorStyle={{ ...styles.handle, backgroundColor: colors.fillStrong }}
+      ExtraOverlayComponent={<ToastHost />}
+      onRequestClose={onRequestClose}
+    >
+      {isTall ? (
+        <View style={[styles.content, styles.tallContent, { height: height * TALL_HEIGHT_FRACTION }]}>
+          {header}
+          {children}
+        </View>
+      ) : (
+        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {header}
+          {children}
+        </ScrollView>
+      )}
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { maxWidth: MAX_SHEET_WIDTH, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  handle: { width: 48, height: 5, marginTop: 10 },
+  content: { padding: PAGE_MARGIN, paddingTop: 12, gap: 16 },
+  tallContent: { flexShrink: 1, paddingBottom: 0, gap: 12 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  labels: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MAX_CONTROL_FONT_SCALE } from '@lib/theme/theme';
+import type { IconComponent } from '@lib/types/icon';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export const TAB_BUTTON_HEIGHT = 56;
+
+interface TabButtonProps extends Omit<TouchableProps, 'children'> {
+  icon: IconComponent;
+  label: string;
+  isSelected: boolean;
+}
+
+/** One tab of a row with `role="tablist"`. The tabs share the row's width equally. */
+export function TabButton({ icon, label, isSelected, style, ...props }: TabButtonProps): ReactElement {
+  const color = isSelected ? 'primary' : 'secondaryText';
+  return (
+    <Touchable role="tab" aria-label={label} aria-selected={isSelected} style={[styles.tab, style]} {...props}>
+      <Icon icon={icon} size={24} color={color} />
+      <Text
+        variant="tab"
+        weight={isSelected ? 'medium' : 'regular'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, height: TAB_BUTTON_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 3 },
+});

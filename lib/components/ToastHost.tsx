@@ -1,0 +1,78 @@
+import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
+import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
+import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { hideToast, restoreToast, type ToastContent } from '@lib/feedback/toast';
+import { useTheme } from '@lib/hooks/useTheme';
+import { FLOATING_SHADOW, RADII, TONE_COLORS } from '@lib/theme/theme';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TONE_ICONS = {
+  neutral: IconInfoCircle,
+  good: IconCircleCheck,
+  warning: IconAlertTriangle,
+  danger: IconAlertCircle,
+};
+
+function ToastCard({ message, detail, tone = 'neutral', action }: ToastContent): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.card, { backgroundColor: colors.raised, borderColor: colors.border }]}>
+      <Icon icon={TONE_ICONS[tone]} size={22} color={TONE_COLORS[tone].foreground} />
+      <View role="status" style={styles.labels}>
+        <Text variant="label">{message}</Text>
+        {detail !== undefined && (
+          <Text variant="detail" color="secondaryText" numberOfLines={4}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <Button
+          variant="link"
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const config: ToastConfig = {
+  notice: ({ props, isVisible }: ToastConfigParams<ToastContent>) => isVisible && <ToastCard {...props} />,
+};
+
+/** Draws the toasts of `showToast`. The app has one host, and each sheet has another, since it covers the app's. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  useEffect(() => restoreToast, []);
+  return <Toast config={config} type="notice" topOffset={insets.top + 8} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: '92%',
+    maxWidth: 440,
+    paddingHorizontal: 14,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    boxShadow: FLOATING_SHADOW,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  labels: { flex: 1, paddingVertical: 14 },
+  action: { marginRight: -10 },
+});

@@ -1,0 +1,55 @@
+import { convertHslToHex, getContrastRatio } from './color';
+
+/** The colors that a plugin's id determines. Every value is `#RRGGBB`. */
+export interface PluginPalette {
+  /** The tile's gradient, from top left to bottom right. */
+  artwork: readonly [string, string];
+  /** The same two hues, dark enough to lie behind text. */
+  backdrop: readonly [string, string];
+  /** Readable as text on `backdrop` and on the dark background. */
+  accent: string;
+}
+
+const HUE_SPREAD_DEGREES = 60;
+const LIGHTNESS_STEP = 0.01;
+
+/** Returns the 32-bit FNV-1a hash of `pluginId`. */
+export function hashPluginId(pluginId: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < pluginId.length; index++) {
+    hash = Math.imul(hash ^ pluginId.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
+}
+
+// At equal HSL lightness yellow is far brighter than blue, so lightness is adjusted for each hue.
+function darkenForWhite(hue: number, saturation: number, lightness: number, minContrast: number): string {
+  const color = convertHslToHex(hue, saturation, lightness);
+  return getContrastRatio(color, '#FFFFFF') >= minContrast
+    ? color
+    : darkenForWhite(hue, saturation, lightness - LIGHTNESS_STEP, minContrast);
+}
+
+function lightenForBlack(hue: number, saturation: number, lightness: number, minContrast: number): string {
+  const color = convertHslToHex(hue, saturation, lightness);
+  return getContrastRatio(color, '#000000') >= minContrast
+    ? color
+    : lightenForBlack(hue, saturation, lightness + LIGHTNESS_STEP, minContrast);
+}
+
+function createPalette(hue: number): PluginPalette {
+  const secondHue = hue + HUE_SPREAD_DEGREES;
+  return {
+    artwork: [darkenForWhite(hue, 0.7, 0.52, 1.9), convertHslToHex(secondHue, 0.66, 0.3)],
+    backdrop: [darkenForWhite(hue, 0.56, 0.24, 10), darkenForWhite(secondHue, 0.52, 0.24, 11)],
+    accent: lightenForBlack(hue, 0.82, 0.62, 9.5),
+  };
+}
+
+const palettesByHue: PluginPalette[] = [];
+
+/** Returns the same object for the same `pluginId`. */
+export function getPluginPalette(pluginId: string): PluginPalette {
+  const hue = hashPluginId(pluginId) % 360;
+  return (palettesByHue[hue] ??= createPalette(hue));
+}
