@@ -53,3 +53,9 @@ export interface Peer {
   /** Reports unanswered render requests. A false report costs one ping; a dead connection is replaced once any link answers. */
   reportStall(): void;
 }
+
+/** The events behind a Peer's two subscriptions. */
+export interface PeerEvents {
+  change(): void;
+  connection(connection: PeerConnection | undefined): void;
+}

@@ -37,6 +37,6 @@ export interface PeerConnection {
   subscribe(listener: (message: HostMessage) => void): Unsubscribe;
   /** Call it after the session's `open` reply on this connection. The socket closes with the connection. */
   openAudioSocket(sessionId: string): Promise<MessageSocket>;
-  /** Sessions share a connection, and its Peer owns it. A Peer replaces a connection that someone else closed. */
+  /** Sessions share a connection and its Peer owns it, so a session that ends does not close it. */
   close(): void;
 }
