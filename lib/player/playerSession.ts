@@ -1,0 +1,158 @@
+import type {
+  EffectSlot,
+  Instance,
+  Knob,
+  OutputRoute,
+  Parameter,
+  ParameterAddress,
+  ParameterChange,
+  ParameterCurve,
+  ParameterSpan,
+  PluginEntry,
+  Sound,
+  WindowFrame,
+  WindowKeyboardBody,
+  WindowPointerBody,
+} from '@lib/api/types.gen';
+import type { StereoSamples } from '@lib/audio/stereoSamples';
+
+/** `failed` and `closed` are final. */
+export type SessionState = 'requesting' | 'loading' | 'open' | 'reconnecting' | 'failed' | 'closed';
+
+export interface SessionError {
+  /** The host's error code or close reason, or `timeout`, `connection_lost` or `output_unavailable`. */
+  code: string;
+  /** Shown to the user. */
+  message: string;
+}
+
+export interface SessionStatus {
+  state: SessionState;
+  /** Why the session failed, or closed without the user asking. */
+  error?: SessionError;
+  /** 0 until the audio output has opened. */
+  sampleRate: number;
+  /**
+   * The main plugin, then the effects in processing order. A value change replaces the element of `parameters` in
+   * place, so values are always current but cause no new status.
+   */
+  instances: readonly Instance[];
+  effects: readonly EffectSlot[];
+  output: OutputRoute;
+  gainDb: number;
+  beatsPerMinute: number;
+}
+
+/** Something that the user should be told while the session goes on. */
+export interface SessionNotice {
+  kind: 'plugin_restarted' | 'host_restarted' | 'state_missing' | 'effect_failed' | 'output_failed' | 'host_error';
+  message: string;
+}
+
+export interface MeterReading {
+  /** Linear peak magnitudes of the last 50 to 100 ms. */
+  peakLeft: number;
+  peakRight: number;
+  /** A sample exceeded full scale within the last second. */
+  isClipping: boolean;
+  /** The live parameter value by knob slot; undefined for a slot without modulation. */
+  modulatedValues: readonly (number | undefined)[];
+}
+
+export interface SessionLatency {
+  /** From a render request to the moment its audio is due at the output: `pingMs + bufferMarginMs`. */
+  roundTripMs: number;
+  pingMs: number;
+  bufferMarginMs: number;
+}
+
+/** `auto`, or the number of frames to request ahead. A fixed size is raised to what the ping alone needs. */
+export type BufferSize = 'auto' | number;
+
+/** 0 to 7 are the user's snapshots. `last` holds the sound for Play last and for crash recovery. */
+export type SnapshotSlot = number | 'last';
+
+/** What `restoreEffect` needs to undo a removal. */
+export interface RemovedEffect {
+  name: string;
+  position: number;
+  slot: EffectSlot;
+  sound: Sound;
+}
+
+/** `player` is `setParameters`. `host` is a preset, a recalled snapshot or an edit in the plugin's window. */
+export type ChangeOrigin = 'player' | 'host';
+
+export interface SessionEvents {
+  status(status: SessionStatus): void;
+  notice(notice: SessionNotice): void;
+  parameters(changes: readonly ParameterChange[], origin: ChangeOrigin): void;
+  /** Every block in order, late ones included, in every output route. `samples` is valid only during the call. */
+  audio(samples: StereoSamples): void;
+  windowFrame(frame: WindowFrame): void;
+}
+
+/**
+ * One plugin, with its effects, that this device plays on a host.
+ *
+ * A method that returns a promise rejects with an Error whose message can be shown to the user. While the session
+ * reconnects those methods reject, MIDI is dropped, and every other change is kept and sent afterwards.
+ */
+export interface PlayerSession {
+  readonly id: string;
+  readonly plugin: PluginEntry;
+  /** ISO 8601. */
+  readonly startedAt: string;
+
+  /** Returns the same object until the next `status` event. */
+  getStatus(): SessionStatus;
+  on<Name extends keyof SessionEvents>(name: Name, listener: SessionEvents[Name]): () => void;
+  /** Resolves when the state is `open`, and rejects if the session ends first. */
+  waitUntilOpen(): Promise<void>;
+  close(): void;
+
+  /** Sends one MIDI 1.0 channel message. */
+  sendMidi(data: readonly number[]): void;
+
+  /** Returns the same object until the parameter's value or text changes. */
+  getParameter(address: ParameterAddress): Parameter | undefined;
+  subscribeToParameter(address: ParameterAddress, listener: () => void): () => void;
+  /** Sets the base value, clamped to the range. Ignores an unknown address, and throws on a non-finite value. */
+  setParameter(address: ParameterAddress, value: number): void;
+  setParameters(changes: readonly ParameterChange[]): void;
+  /** For a parameter that has `display`. Resolves to undefined if the plugin refuses `text`. */
+  parseParameterText(address: ParameterAddress, text: string): Promise<number | undefined>;
+  getParameterCurves(spans: ParameterSpan[]): Promise<ParameterCurve[]>;
+
+  loadPreset(instanceId: number, presetIndex: number): Promise<void>;
+  saveSnapshot(slot: SnapshotSlot): Promise<Sound[]>;
+  recallSnapshot(sounds: Sound[]): Promise<void>;
+  deleteSnapshot(slot: SnapshotSlot): Promise<void>;
+  /** Returns the current values with the newest state hashes, without I/O, in every state. */
+  getSounds(): Sound[];
+
+  /** Replaces every knob. A knob is inactive while its instance is not in the chain. A refusal becomes a notice. */
+  setKnobs(knobs: readonly Knob[]): void;
+  setTempo(beatsPerMinute: number): void;
+  setVolume(gainDb: number): void;
+  setOutput(route: OutputRoute): Promise<void>;
+  setBufferSize(bufferSize: BufferSize): void;
+
+  /** Appends an effect and resolves to its instance id. */
+  addEffect(pluginId: string): Promise<number>;
+  moveEffect(instanceId: number, position: number): Promise<void>;
+  setEffectBypass(instanceId: number, bypass: boolean): Promise<void>;
+  removeEffect(instanceId: number): Promise<RemovedEffect>;
+  restoreEffect(removedEffect: RemovedEffect): Promise<void>;
+
+  /** Starts `windowFrame` events. The stream restarts by itself after a reconnect. */
+  startWindow(instanceId: number): Promise<void>;
+  stopWindow(): void;
+  acknowledgeWindowFrame(sequence: number): void;
+  sendWindowPointer(pointer: WindowPointerBody): void;
+  sendWindowKeyboard(input: WindowKeyboardBody): void;
+
+  /** Reading changes nothing, so any number of views can poll it. */
+  getMeter(): MeterReading;
+  getLatency(): SessionLatency;
+}
