@@ -11,7 +11,7 @@ const otherEntryPoints = {
 const screens = { regex: '(^@/|\\.\\./)app/', message: 'lib/ must not import screens.' };
 const userInterface = {
   regex:
-    '^(react|expo|@react-n|@expo|zustand)|(^@lib/|\\.\\./)(stores|components|hooks|providers|sheets|platform/phone)',
+    '^(react|expo|@react-n|@expo|zustand$)|(^@lib/|\\.\\./)(stores|components|hooks|providers|sheets|platform/phone)',
   message: 'Code below the stores also runs in Node, so it imports neither React nor a native module.',
 };
 const sessionRoles = {

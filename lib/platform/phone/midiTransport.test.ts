@@ -1,0 +1,94 @@
+import { PermissionsAndroid, Platform } from 'react-native';
+import { BleManager } from 'react-native-ble-plx';
+
+import { createPhoneMidiTransport } from './midiTransport';
+
+jest.mock('react-native-ble-plx', () => ({
+  ...jest.requireActual('react-native-ble-plx/src/TypeDefinition'),
+  BleManager: jest.fn(),
+}));
+
+function createFakeLibrary(states = ['PoweredOn']) {
+  const subscription = { remove: jest.fn() };
+  const device = {
+    id: 'keys',
+    name: 'Keys',
+    localName: null,
+    discoverAllServicesAndCharacteristics: jest.fn().mockResolvedValue(),
+    requestConnectionPriority: jest.fn().mockResolvedValue(),
+    readCharacteristicForService: jest.fn().mockResolvedValue(),
+    cancelConnection: jest.fn().mockResolvedValue(),
+    onDisconnected: jest.fn(() => subscription),
+    monitorCharacteristicForService: jest.fn(() => subscription),
+  };
+  BleManager.mockReset().mockImplementation(() => ({
+    onStateChange(listener) {
+      states.forEach((state) => queueMicrotask(() => listener(state)));
+      return subscription;
+    },
+    connectedDevices: async () => [device],
+    startDeviceScan: async (_uuids, _options, listener) => listener(null, { id: 'pads', localName: 'Pads' }),
+    connectToDevice: async () => device,
+  }));
+  const notify = (...values) => device.monitorCharacteristicForService.mock.calls[0][2](...values);
+  return { device, notify, listener: { onMessage: jest.fn(), onDisconnect: jest.fn() } };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('does not construct the manager, which prompts on iOS, before access is requested', () => {
+  createFakeLibrary();
+  createPhoneMidiTransport();
+  expect(BleManager).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['PoweredOn', 'granted'],
+  ['PoweredOff', 'off'],
+  ['Unauthorized', 'denied'],
+  ['Unsupported', 'unsupported'],
+])('reports the state %s that follows Unknown as %s', async (state, expectedAccess) => {
+  createFakeLibrary(['Unknown', state]);
+  expect(await createPhoneMidiTransport().requestAccess()).toBe(expectedAccess);
+});
+
+it('reports a refused Android permission as denied', async () => {
+  createFakeLibrary();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({
+    'android.permission.BLUETOOTH_SCAN': 'granted',
+    'android.permission.BLUETOOTH_CONNECT': 'never_ask_again',
+  });
+  expect(await createPhoneMidiTransport().requestAccess()).toBe('denied');
+});
+
+it('finds advertising and already connected controllers', async () => {
+  createFakeLibrary();
+  const names = [];
+  createPhoneMidiTransport().startScan((device) => names.push(device.name), jest.fn());
+  await Promise.resolve();
+  expect(names).toEqual(['Pads', 'Keys']);
+});
+
+it('delivers the messages of a notification', async () => {
+  const { notify, listener } = createFakeLibrary();
+  await createPhoneMidiTransport().connect('keys', listener);
+  notify(null, { value: Buffer.from([0x80, 0x80, 0x92, 60, 100]).toString('base64') });
+  expect(listener.onMessage.mock.calls).toEqual([[[0x92, 60, 100]]]);
+});
+
+it('reports a lost connection once', async () => {
+  const { device, notify, listener } = createFakeLibrary();
+  await createPhoneMidiTransport().connect('keys', listener);
+  notify(new Error('Device keys was disconnected'), null);
+  device.onDisconnected.mock.calls[0][0](null, device);
+  expect(listener.onDisconnect).toHaveBeenCalledTimes(1);
+});
+
+it('cancels the connection when service discovery fails', async () => {
+  const { device, listener } = createFakeLibrary();
+  device.discoverAllServicesAndCharacteristics.mockRejectedValue(new Error('discovery failed'));
+  await expect(createPhoneMidiTransport().connect('keys', listener)).rejects.toThrow('discovery failed');
+  expect(device.cancelConnection).toHaveBeenCalled();
+});
