@@ -1,0 +1,3 @@
+#include "instrument.h"
+
+EXPORT_DESCRIPTOR(.instantiate = instantiate_instrument, .run = run_instrument, .cleanup = free)
