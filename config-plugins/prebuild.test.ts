@@ -1,0 +1,65 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const repositoryDirectory = join(__dirname, '..');
+let projectDirectory: string;
+
+function readOutput(path: string): string {
+  return readFileSync(join(projectDirectory, path), 'utf8');
+}
+
+beforeAll(() => {
+  projectDirectory = mkdtempSync(join(tmpdir(), 'plughop-prebuild-'));
+  for (const path of ['app.json', 'package.json', 'assets', 'config-plugins']) {
+    cpSync(join(repositoryDirectory, path), join(projectDirectory, path), { recursive: true });
+  }
+  symlinkSync(join(repositoryDirectory, 'node_modules'), join(projectDirectory, 'node_modules'));
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
+    cwd: projectDirectory,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'pipe',
+  });
+}, 180_000);
+
+afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+describe('the generated iOS project', () => {
+  it('asks for a 256-frame audio buffer at launch', () => {
+    expect(readOutput('ios/Plughop/AppDelegate.swift')).toMatch(
+      /import AVFAudio.*didFinishLaunchingWithOptions.*setPreferredIOBufferDuration\(256\.0 \/ 48000\.0\)/s,
+    );
+  });
+
+  it('declares the Bonjour service', () => {
+    expect(readOutput('ios/Plughop/Info.plist')).toContain('<string>_plughop._tcp</string>');
+  });
+
+  it.each(['NSLocalNetworkUsageDescription', 'NSBluetoothAlwaysUsageDescription'])('explains %s', (key) => {
+    expect(readOutput('ios/Plughop/Info.plist')).toMatch(new RegExp(`<key>${key}</key>\\s*<string>Plughop `));
+  });
+
+  it('plays audio in the background', () => {
+    expect(readOutput('ios/Plughop/Info.plist')).toContain('<string>audio</string>');
+  });
+});
+
+describe('the generated Android project', () => {
+  const manifestPath = 'android/app/src/main/AndroidManifest.xml';
+
+  it.each(['CHANGE_WIFI_MULTICAST_STATE', 'BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK'])(
+    'asks for %s',
+    (permission) => {
+      expect(readOutput(manifestPath)).toContain(`android:name="android.permission.${permission}"`);
+    },
+  );
+
+  it('does not ask for the microphone', () => {
+    expect(readOutput(manifestPath)).not.toContain('RECORD_AUDIO');
+  });
+
+  it('allows HTTP to local devices', () => {
+    expect(readOutput(manifestPath)).toContain('android:usesCleartextTraffic="true"');
+  });
+});

@@ -1,0 +1,13 @@
+import type { DeviceKind } from '@lib/api';
+
+/** The device that the app runs on. */
+export interface LocalDevice {
+  readonly kind: DeviceKind;
+  /** The name that other devices see until the user chooses one. */
+  readonly defaultName: string;
+  readonly appVersion: string;
+  /** Keeps the screen from locking, which would suspend the app and drop its connections. */
+  setKeepAwake(isEnabled: boolean): void;
+  /** Opens this app's page in the system settings. */
+  openSystemSettings(): void;
+}

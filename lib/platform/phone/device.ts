@@ -1,0 +1,21 @@
+import Constants from 'expo-constants';
+import * as Device from 'expo-device';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openSettings } from 'expo-linking';
+
+import type { LocalDevice } from '../device';
+
+const KEEP_AWAKE_TAG = 'plughop-session';
+
+export function createPhoneDevice(): LocalDevice {
+  const kind = Device.deviceType === Device.DeviceType.TABLET ? 'tablet' : 'phone';
+  return {
+    kind,
+    // The model, not the device's own name: that often holds the owner's name, and strangers on the Wi-Fi can read it.
+    defaultName: Device.modelName ?? `My ${kind}`,
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
+    setKeepAwake: (isEnabled) =>
+      void (isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG)),
+    openSystemSettings: () => void openSettings(),
+  };
+}
