@@ -1,5 +1,5 @@
 const moduleNameMapper = { '^@lib/(.*)$': '<rootDir>/lib/$1', '^@/(.*)$': '<rootDir>/$1' };
-const roots = ['<rootDir>/app', '<rootDir>/lib', '<rootDir>/dev', '<rootDir>/config-plugins', '<rootDir>/e2e'];
+const roots = ['app', 'config-plugins', 'desktop', 'dev', 'e2e', 'lib'].map((directory) => `<rootDir>/${directory}`);
 
 // Packages that ship only ES modules or untranspiled source.
 const esModulePackages = ['@noble', '@scure', 'nanoevents'];
