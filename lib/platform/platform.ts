@@ -1,8 +1,17 @@
+import type { AudioOutput } from './audioOutput';
+import type { LocalDevice } from './device';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { MidiTransport } from './midiTransport';
+import type { RecordingFiles } from './recordingFiles';
 
-/** The capabilities that every entry point provides. */
+/** The capabilities that every entry point provides, apart from its way to reach other devices. */
 export interface Platform {
+  device: LocalDevice;
   storage: KeyValueStorage;
   haptics: Haptics;
+  audioOutput: AudioOutput;
+  recordingFiles: RecordingFiles;
+  midiTransport: MidiTransport;
+  createUuid: () => string;
 }

@@ -1,15 +1,32 @@
+import type { Endpoint } from '@lib/host/endpoint/endpoint';
+import type { Host } from '@lib/host/host';
+import type { LoopbackPeer } from '@lib/network/loopback/loopbackPeer';
+import type { PeerDirectory } from '@lib/network/peerDirectory';
 import type { Platform } from '@lib/platform/platform';
+import type { RecordingLibrary } from '@lib/player/recording/recordingLibrary';
+import type { RecordingPlayback } from '@lib/player/recording/recordingPlayback';
 import type { RecordStore } from '@lib/storage/recordStore';
 
 /** The long-lived objects behind the stores. */
 export interface Services {
   platform: Platform;
   recordStore: RecordStore;
+  /** Runs this device's plugins, for itself and for others. */
+  host: Host;
+  peerDirectory: PeerDirectory;
+  /** Undefined if other devices cannot play this app. */
+  endpoint: Endpoint | undefined;
+  /** `host` without delay: this device's own instruments. */
+  localPeer: LoopbackPeer;
+  /** `host` behind a simulated link. */
+  tryOutPeer: LoopbackPeer;
+  recordingLibrary: RecordingLibrary;
+  recordingPlayback: RecordingPlayback;
 }
 
 let currentServices: Services | undefined;
 
-/** Called once at start-up, before any store starts or any screen renders. */
+/** Called at start-up, before any store starts or any screen renders. */
 export function setServices(services: Services): void {
   currentServices = services;
 }

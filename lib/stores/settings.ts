@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import type { RecordStore, RecordType } from '@lib/storage/recordStore';
+
+import { getServices } from './services';
+
+export const MAX_DEVICE_NAME_LENGTH = 60;
+
+export const deviceNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name')
+  .max(MAX_DEVICE_NAME_LENGTH, `Use at most ${MAX_DEVICE_NAME_LENGTH} characters`);
+
+const settingsSchema = z.object({
+  deviceName: deviceNameSchema,
+  preferredLink: z.enum(['auto', 'cable', 'wifi']),
+  bufferSize: z.union([z.literal('auto'), z.number().int().positive()]),
+  tryOutLatencyMs: z.literal([18, 100]),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+const SETTINGS_RECORD: RecordType<Settings> = {
+  name: 'settings',
+  label: 'Your settings',
+  version: 1,
+  schema: settingsSchema,
+};
+
+const DEFAULT_SETTINGS: Settings = { deviceName: '', preferredLink: 'auto', bufferSize: 'auto', tryOutLatencyMs: 18 };
+
+export const useSettingsStore = create<Settings>(() => DEFAULT_SETTINGS);
+
+export function updateSettings(changes: Partial<Settings>): void {
+  useSettingsStore.setState(changes);
+  void getServices().recordStore.writeRecord(SETTINGS_RECORD, useSettingsStore.getState());
+}
+
+/** Runs before `setServices`, because the services are created from the settings. */
+export async function loadSettings(recordStore: RecordStore, defaultDeviceName: string): Promise<Settings> {
+  const deviceName = defaultDeviceName.slice(0, MAX_DEVICE_NAME_LENGTH);
+  const settings = (await recordStore.readRecord(SETTINGS_RECORD)) ?? { ...DEFAULT_SETTINGS, deviceName };
+  useSettingsStore.setState(settings);
+  return settings;
+}
