@@ -1,0 +1,64 @@
+/** Zoom and pan of a plugin window inside a view. The functions are worklets, so gestures call them on the UI thread. */
+import type { Point, Size } from './rectangles';
+
+/** The window's pixel (0, 0) is drawn at the view's point (`x`, `y`), and one pixel spans `scale` points. */
+export interface Viewport extends Point {
+  scale: number;
+}
+
+export interface ViewportBounds {
+  viewSize: Size;
+  windowSize: Size;
+}
+
+/** A control of 12 pixels, the smallest that is common, then spans a 44-point touch target. */
+const MAX_SCALE = 4;
+/** A small window is not enlarged further at first, because its picture would blur. */
+const MAX_FITTED_SCALE = 2;
+
+function computeFittedScale({ viewSize, windowSize }: ViewportBounds): number {
+  'worklet';
+  return Math.min(viewSize.width / windowSize.width, viewSize.height / windowSize.height, MAX_FITTED_SCALE);
+}
+
+/** Centres content that is smaller than the view, and leaves no gap beside content that is larger. */
+function constrainOffset(offset: number, contentLength: number, viewLength: number): number {
+  'worklet';
+  const slack = viewLength - contentLength;
+  return slack >= 0 ? slack / 2 : Math.min(0, Math.max(slack, offset));
+}
+
+/** Returns `viewport` moved by `translation` points, as far as the window's edges allow. */
+export function panViewport(viewport: Viewport, translation: Point, bounds: ViewportBounds): Viewport {
+  'worklet';
+  const { viewSize, windowSize } = bounds;
+  return {
+    scale: viewport.scale,
+    x: constrainOffset(viewport.x + translation.x, windowSize.width * viewport.scale, viewSize.width),
+    y: constrainOffset(viewport.y + translation.y, windowSize.height * viewport.scale, viewSize.height),
+  };
+}
+
+/** Returns the viewport that shows the whole window, centred. */
+export function fitViewport(bounds: ViewportBounds): Viewport {
+  'worklet';
+  return panViewport({ scale: computeFittedScale(bounds), x: 0, y: 0 }, { x: 0, y: 0 }, bounds);
+}
+
+/** Returns `viewport` zoomed by `factor`, with the pixel under the view's point `focus` left in place. */
+export function zoomViewport(viewport: Viewport, factor: number, focus: Point, bounds: ViewportBounds): Viewport {
+  'worklet';
+  const scale = Math.min(MAX_SCALE, Math.max(computeFittedScale(bounds), viewport.scale * factor));
+  const growth = scale / viewport.scale - 1;
+  const translation = { x: (viewport.x - focus.x) * growth, y: (viewport.y - focus.y) * growth };
+  return panViewport({ scale, x: viewport.x, y: viewport.y }, translation, bounds);
+}
+
+/** Returns the window pixel under the view's point `viewPoint`. It may lie outside the window. */
+export function mapToWindow(viewport: Viewport, viewPoint: Point): Point {
+  'worklet';
+  return {
+    x: Math.floor((viewPoint.x - viewport.x) / viewport.scale),
+    y: Math.floor((viewPoint.y - viewport.y) / viewport.scale),
+  };
+}
