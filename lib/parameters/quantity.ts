@@ -2,26 +2,26 @@
 export interface Quantity {
   /** The readings of the digits. There are two for "1,200", which is 1.2 or 1200 depending on the typist's locale. */
   amounts: number[];
-  /** In lower case. */
   suffix: string;
 }
 
 interface UnitScale {
-  dimension: string;
+  baseUnit: string;
   factor: number;
 }
 
 const UNIT_SCALES = new Map<string, UnitScale>(
   [
-    { spellings: ['hz', 'hertz'], dimension: 'frequency', factor: 1 },
-    { spellings: ['khz'], dimension: 'frequency', factor: 1000 },
-    { spellings: ['ms', 'msec'], dimension: 'time', factor: 1 },
-    { spellings: ['s', 'sec', 'secs', 'second', 'seconds'], dimension: 'time', factor: 1000 },
-    { spellings: ['ct', 'cent', 'cents'], dimension: 'pitch', factor: 1 },
-    { spellings: ['st', 'semi', 'semitone', 'semitones'], dimension: 'pitch', factor: 100 },
-    { spellings: ['oct', 'octave', 'octaves'], dimension: 'pitch', factor: 1200 },
-    { spellings: ['%', 'percent'], dimension: 'percentage', factor: 1 },
-    { spellings: ['°', 'deg', 'degrees'], dimension: 'angle', factor: 1 },
+    { spellings: ['hz', 'hertz'], baseUnit: 'Hz', factor: 1 },
+    { spellings: ['khz'], baseUnit: 'Hz', factor: 1000 },
+    { spellings: ['ms', 'msec'], baseUnit: 'ms', factor: 1 },
+    { spellings: ['s', 'sec', 'secs', 'second', 'seconds'], baseUnit: 'ms', factor: 1000 },
+    { spellings: ['ct', 'cent', 'cents'], baseUnit: 'ct', factor: 1 },
+    { spellings: ['st', 'semi', 'semitone', 'semitones'], baseUnit: 'ct', factor: 100 },
+    { spellings: ['oct', 'octave', 'octaves'], baseUnit: 'ct', factor: 1200 },
+    { spellings: ['db'], baseUnit: 'dB', factor: 1 },
+    { spellings: ['%', 'percent'], baseUnit: '%', factor: 1 },
+    { spellings: ['°', 'deg', 'degrees'], baseUnit: '°', factor: 1 },
   ].flatMap(({ spellings, ...scale }) => spellings.map((spelling) => [spelling, scale] as const)),
 );
 
@@ -42,21 +42,22 @@ export function parseQuantity(text: string): Quantity | undefined {
   if (GROUPED_NUMBER.test(digits)) {
     amounts.push(Number(digits.replace(/[, ]/g, '')));
   }
-  return amounts.length > 0 ? { amounts, suffix: match[2].trim().toLowerCase() } : undefined;
+  return amounts.length > 0 ? { amounts, suffix: match[2].trim() } : undefined;
 }
 
 /** Converts `amount` from the unit that `suffix` names to `unit`. Returns undefined if they measure different things. */
 export function convertAmount(amount: number, suffix: string, unit: string): number | undefined {
+  const sourceSpelling = suffix.toLowerCase();
   const targetSpelling = unit.toLowerCase();
-  if (suffix === '' || suffix === targetSpelling) {
+  if (sourceSpelling === '' || sourceSpelling === targetSpelling) {
     return amount;
   }
-  if (suffix === 'k') {
+  if (sourceSpelling === 'k') {
     return targetSpelling === 'khz' ? amount : amount * 1000;
   }
-  const source = UNIT_SCALES.get(suffix);
+  const source = UNIT_SCALES.get(sourceSpelling);
   const target = UNIT_SCALES.get(targetSpelling);
-  if (source === undefined || source.dimension !== target?.dimension) {
+  if (source === undefined || source.baseUnit !== target?.baseUnit) {
     return undefined;
   }
   return (amount * source.factor) / target.factor;
