@@ -110,3 +110,9 @@ export class SessionControls {
     await this.recordStore.writeRecord(CONTROLS_RECORD, controls, getPluginRecordId(this.session.plugin));
   }
 }
+
+/** Some plugins, such as organs, map controllers and programs to settings that are not parameters. */
+function canChangeState([status, controller]: MidiMessage): boolean {
+  const command = getCommand(status);
+  return command === PROGRAM_CHANGE || (command === CONTROL_CHANGE && controller !== SUSTAIN_CONTROLLER);
+}
