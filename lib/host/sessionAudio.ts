@@ -1,0 +1,141 @@
+import type { OutputRoute } from '@lib/api';
+import { type AudioBlock, AudioMessageError, decodeRenderRequest, encodeAudioBlock } from '@lib/audio/audioMessages';
+import { CloseStatus, type MessageSocket } from '@lib/network/messageSocket';
+import { PeerError } from '@lib/network/peerError';
+import type { AudioOutput } from '@lib/platform/audioOutput';
+import { getErrorMessage } from '@lib/util/errors';
+
+import { LocalOutput } from './localOutput';
+import type { PluginChain } from './pluginChain';
+
+/** After this long without a render request, the player may no longer be able to send its note-offs. */
+const REQUEST_TIMEOUT_MS = 1000;
+
+export interface SessionAudioListener {
+  /** The route is `here` again. */
+  onOutputFailure(): void;
+  onPluginFailure(error: unknown): void;
+}
+
+/** Clocks a session: from the render requests on its audio socket, or from this device's output for `there`. */
+export class SessionAudio {
+  private socket: MessageSocket | undefined;
+  private localOutput: LocalOutput | undefined;
+  private lastRequestTime = 0;
+  private requestTimer: ReturnType<typeof setTimeout> | undefined;
+  private isClosed = false;
+
+  constructor(
+    private readonly chain: PluginChain,
+    private readonly audioOutput: AudioOutput | undefined,
+    private readonly listener: SessionAudioListener,
+  ) {}
+
+  attachSocket(socket: MessageSocket): void {
+    this.socket?.close();
+    this.socket = socket;
+    socket.setListener({
+      onMessage: (bytes) => this.answerRequest(socket, bytes),
+      // The request timer releases the notes unless another socket follows.
+      onClose: () => undefined,
+    });
+  }
+
+  /** Closes the audio socket and releases held notes. */
+  detachPlayer(): void {
+    this.socket?.close();
+    this.socket = undefined;
+    this.stopRequestTimer();
+    this.chain.renderer.releaseNotes();
+  }
+
+  /** `none` renders like `here`, because the player still records it. */
+  async setRoute(route: OutputRoute): Promise<void> {
+    if (route !== 'there') {
+      this.closeLocalOutput();
+      return;
+    }
+    this.localOutput ??= await this.openLocalOutput();
+    this.stopRequestTimer();
+    if (this.isClosed) {
+      this.closeLocalOutput();
+    }
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.socket?.close();
+    this.stopRequestTimer();
+    this.closeLocalOutput();
+  }
+
+  private answerRequest(socket: MessageSocket, bytes: Uint8Array): void {
+    try {
+      const request = decodeRenderRequest(bytes);
+      if (!this.localOutput) {
+        this.lastRequestTime = performance.now();
+        this.requestTimer ??= setTimeout(() => this.checkRequestTimeout(), REQUEST_TIMEOUT_MS);
+        socket.send(encodeAudioBlock(this.chain.renderRequest(request)));
+      }
+    } catch (error) {
+      if (error instanceof AudioMessageError) {
+        socket.close(CloseStatus.invalidPayload, error.message);
+      } else {
+        this.listener.onPluginFailure(error);
+      }
+    }
+  }
+
+  /** Compares timestamps, because restarting a timer for each request would cost two native calls. */
+  private checkRequestTimeout(): void {
+    const remainingMs = this.lastRequestTime + REQUEST_TIMEOUT_MS - performance.now();
+    if (remainingMs > 0) {
+      this.requestTimer = setTimeout(() => this.checkRequestTimeout(), Math.ceil(remainingMs));
+    } else {
+      this.requestTimer = undefined;
+      this.chain.renderer.releaseNotes();
+    }
+  }
+
+  private stopRequestTimer(): void {
+    clearTimeout(this.requestTimer);
+    this.requestTimer = undefined;
+  }
+
+  private async openLocalOutput(): Promise<LocalOutput> {
+    if (!this.audioOutput) {
+      throw new PeerError('output_unavailable', 'the host has no sound output');
+    }
+    try {
+      return await LocalOutput.open(this.audioOutput, {
+        sampleRate: this.chain.renderer.sampleRate,
+        renderFrames: (frameCount) => this.pushBlock(frameCount),
+        onInterrupted: () => {
+          this.closeLocalOutput();
+          this.listener.onOutputFailure();
+        },
+      });
+    } catch (error) {
+      throw new PeerError('output_unavailable', `the host's sound output did not open: ${getErrorMessage(error)}`);
+    }
+  }
+
+  private closeLocalOutput(): void {
+    this.localOutput?.close();
+    this.localOutput = undefined;
+  }
+
+  private pushBlock(frameCount: number): AudioBlock | undefined {
+    const { renderer } = this.chain;
+    try {
+      // The frames of queued events belong to the player's clock.
+      renderer.events.expediteEvents();
+      const block = renderer.renderAudio({ startFrame: renderer.nextFrame ?? 0, frameCount });
+      this.socket?.send(encodeAudioBlock({ ...block, isPushed: true }));
+      return block;
+    } catch (error) {
+      this.listener.onPluginFailure(error);
+      return undefined;
+    }
+  }
+}
