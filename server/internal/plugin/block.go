@@ -1,5 +1,7 @@
 package plugin
 
+import "math"
+
 // StereoBuffer holds the left and right channel, which have the same length.
 type StereoBuffer [2][]float32
 
@@ -33,4 +35,28 @@ type Transport struct {
 	TimeSignatureNumerator   int
 	TimeSignatureDenominator int
 	IsPlaying                bool
+}
+
+// NewSilentBlock returns a block with silent input, no events and a stopped transport at 120 BPM in 4/4.
+func NewSilentBlock(frameCount int) *Block {
+	return &Block{
+		FrameCount: frameCount,
+		Input:      StereoBuffer{make([]float32, frameCount), make([]float32, frameCount)},
+		Output:     StereoBuffer{make([]float32, frameCount), make([]float32, frameCount)},
+		Transport:  Transport{BeatsPerMinute: 120, TimeSignatureNumerator: 4, TimeSignatureDenominator: 4},
+	}
+}
+
+// BarIndex returns the zero-based number of the current bar, assuming a constant time signature.
+func (t Transport) BarIndex() int {
+	quarterNotesPerBar := 4 * float64(max(t.TimeSignatureNumerator, 1)) / float64(max(t.TimeSignatureDenominator, 1))
+	return int(math.Round(t.BarStartQuarterNotes / quarterNotesPerBar))
+}
+
+// PositionSeconds returns the song position, assuming a constant tempo.
+func (t Transport) PositionSeconds() float64 {
+	if t.BeatsPerMinute <= 0 {
+		return 0
+	}
+	return t.PositionQuarterNotes * 60 / t.BeatsPerMinute
 }

@@ -1,0 +1,22 @@
+//go:build linux && cgo
+
+// Package formats is the registry of the plugin formats that a worker can host.
+package formats
+
+import (
+	"fmt"
+
+	"plughop/server/api"
+	"plughop/server/internal/plugin"
+	"plughop/server/internal/plugin/lv2"
+)
+
+// NewLoader returns the loader for format.
+func NewLoader(format api.PluginFormat) (plugin.Loader, error) {
+	switch format {
+	case api.PluginFormatLv2:
+		return lv2.Loader{}, nil
+	default:
+		return nil, fmt.Errorf("plugin format %q is not supported", format)
+	}
+}
