@@ -24,5 +24,5 @@ const PLUGINS: Record<string, Plugin> = {
 
 export const BUILTIN_PROVIDER: PluginProvider = {
   getCatalog: () => CATALOG,
-  loadPlugin: async (pluginId) => PLUGINS[pluginId],
+  loadPlugin: async (entry) => PLUGINS[entry.id],
 };

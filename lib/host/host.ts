@@ -102,7 +102,7 @@ export class Host implements SessionHost {
     this.sessions.forEach((session) => session.closeWithReason('shutdown'));
   }
 
-  private routeMessage(connection: PlayerConnection, message: SessionMessage): void {
+  protected routeMessage(connection: PlayerConnection, message: SessionMessage): void {
     if (message.type === 'open') {
       this.getOrCreateSession(connection, message).handleOpen(connection, message);
       return;

@@ -28,7 +28,7 @@ export class PluginInstance {
       throw new PeerError('plugin_not_found', `plugin ${pluginId} is not installed`);
     }
     try {
-      return new PluginInstance(instanceId, entry, await provider.loadPlugin(pluginId), sampleRate);
+      return new PluginInstance(instanceId, entry, await provider.loadPlugin(entry), sampleRate);
     } catch (error) {
       throw error instanceof PeerError
         ? error

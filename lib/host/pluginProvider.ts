@@ -10,6 +10,6 @@ export interface Catalog extends Omit<PluginList, 'plugins'> {
 /** A source of plugins for the Host. */
 export interface PluginProvider {
   getCatalog(): Catalog;
-  /** `pluginId` is in the catalog. The player gets the code of a PeerError, and `plugin_failed` for any other error. */
-  loadPlugin(pluginId: string): Promise<Plugin>;
+  /** The player gets the code of a PeerError, and `plugin_failed` for any other error. */
+  loadPlugin(entry: CatalogEntry): Promise<Plugin>;
 }

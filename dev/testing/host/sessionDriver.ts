@@ -77,7 +77,7 @@ export class SessionDriver {
   }
 
   sendRequest<Type extends SessionRequestType>(type: Type, body: Body<Type>): Promise<ReplyBody<Type>> {
-    return this.connection.request({ type, sessionId: this.sessionId, body } as PlayerRequest & { type: Type });
+    return this.connection.request<Type>({ type, sessionId: this.sessionId, body } as PlayerRequest & { type: Type });
   }
 
   sendNotification<Type extends NotificationType>(type: Type, body: Body<Type>): void {
