@@ -4,6 +4,12 @@ export interface StereoSamples {
   right: Float32Array;
 }
 
+export interface ScheduledSamples {
+  /** The frame of the output's clock at which the samples start. */
+  startFrame: number;
+  samples: StereoSamples;
+}
+
 /** Web Audio and react-native-audio-api render this many frames at a time. */
 export const QUANTUM_FRAME_COUNT = 128;
 
@@ -40,12 +46,7 @@ export function clampSamples(samples: StereoSamples): StereoSamples {
   return mapSamples(samples, (sample) => Math.max(-1, Math.min(1, sample || 0)));
 }
 
-/** Returns a copy whose gain rises from 0 to 1 over its first `fadeFrameCount` frames. */
-export function applyFadeIn(samples: StereoSamples, fadeFrameCount: number = samples.left.length): StereoSamples {
-  return mapSamples(samples, (sample, index) => sample * Math.min(1, (index + 1) / fadeFrameCount));
-}
-
-/** Returns a copy whose gain falls from 1 to 0 over its length. */
-export function applyFadeOut(samples: StereoSamples): StereoSamples {
-  return mapSamples(samples, (sample, index) => sample * (1 - (index + 1) / samples.left.length));
+/** Returns a copy whose gain changes by `gainStep` with each frame from `startGain`, and stays within 0..1. */
+export function applyGainRamp(samples: StereoSamples, startGain: number, gainStep: number): StereoSamples {
+  return mapSamples(samples, (sample, index) => sample * Math.max(0, Math.min(1, startGain + (index + 1) * gainStep)));
 }

@@ -1,5 +1,10 @@
 import type { StereoSamples } from '@lib/audio/stereoSamples';
 
+/** A closing stream's gain decays with this time constant, which is short but prevents a click. */
+export const CLOSE_FADE_TIME_CONSTANT_SECONDS = 0.005;
+/** After this time the decay is inaudible, and the stream's nodes can be removed. */
+export const CLOSE_FADE_MS = 100;
+
 /** One voice of the device's sound output. Its clock counts frames, and runs whether or not samples are written. */
 export interface AudioOutputStream {
   readonly sampleRate: number;

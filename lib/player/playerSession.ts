@@ -15,6 +15,12 @@ import type {
   WindowPointerBody,
 } from '@lib/api/types.gen';
 import type { StereoSamples } from '@lib/audio/stereoSamples';
+import type { ValueRange } from '@lib/parameters/range';
+
+/** In beats per minute. */
+export const TEMPO_RANGE: ValueRange = { min: 20, max: 300 };
+/** The minimum is silence. */
+export const GAIN_DB_RANGE: ValueRange = { min: -60, max: 12 };
 
 /** `failed` and `closed` are final. */
 export type SessionState = 'requesting' | 'loading' | 'open' | 'reconnecting' | 'failed' | 'closed';
@@ -87,8 +93,8 @@ export interface SessionEvents {
   status(status: SessionStatus): void;
   notice(notice: SessionNotice): void;
   parameters(changes: readonly ParameterChange[], origin: ChangeOrigin): void;
-  /** Every block in order, late ones included, in every output route. `samples` is valid only during the call. */
-  audio(samples: StereoSamples): void;
+  /** Every block in order, late ones included, in every output route, within -1..1. */
+  audio(samples: StereoSamples, peak: number): void;
   windowFrame(frame: WindowFrame): void;
 }
 

@@ -1,0 +1,162 @@
+import { createNanoEvents } from 'nanoevents';
+
+import {
+  applyGainRamp,
+  concatenateSamples,
+  copySamples,
+  createSilence,
+  QUANTUM_FRAME_COUNT,
+  sliceSamples,
+  type StereoSamples,
+} from '@lib/audio/stereoSamples';
+import { UnderrunFader } from '@lib/audio/underrunFader';
+import type { AudioOutput, AudioOutputStatus, AudioOutputStream } from '@lib/platform/audioOutput';
+
+/** QUANTUM_FRAME_COUNT frames that the output has played. */
+export interface PlayedQuantum {
+  startFrame: number;
+  samples: StereoSamples;
+  /** An open stream had not written all of these frames in time. */
+  isDropout: boolean;
+}
+
+interface PendingQuantum {
+  samples: StereoSamples;
+  writtenFrameCount: number;
+}
+
+interface StreamState {
+  quantaByStartFrame: Map<number, PendingQuantum>;
+  endFrame: number;
+  isClosed: boolean;
+  onClockAdvance(): void;
+}
+
+const STATUS: AudioOutputStatus = { isInterrupted: false, isBluetooth: false };
+
+/** An output that plays into memory. A subclass supplies the clock. */
+export abstract class CapturingAudioOutput implements AudioOutput {
+  protected readonly events = createNanoEvents<{ quantum(quantum: PlayedQuantum): void; streamChange(): void }>();
+  private readonly streams = new Set<StreamState>();
+
+  protected constructor(
+    readonly sampleRate: number,
+    private playedFrame: number,
+  ) {}
+
+  abstract getCurrentFrame(): number;
+
+  async openStream(onClockAdvance: () => void): Promise<AudioOutputStream> {
+    const stream: StreamState = { quantaByStartFrame: new Map(), endFrame: 0, isClosed: false, onClockAdvance };
+    const fader = new UnderrunFader();
+    this.streams.add(stream);
+    return {
+      sampleRate: this.sampleRate,
+      getCurrentFrame: () => this.getCurrentFrame(),
+      writeSamples: (startFrame, samples) => {
+        const write = fader.prepareWrite(this.getCurrentFrame(), startFrame, samples);
+        if (write) {
+          stream.endFrame = write.startFrame + write.samples.left.length;
+          storeSamples(stream, write.startFrame, write.samples, false);
+          storeSamples(stream, stream.endFrame, write.tail, true);
+          this.events.emit('streamChange');
+        }
+      },
+      close: () => {
+        stream.isClosed = true;
+        this.events.emit('streamChange');
+      },
+    };
+  }
+
+  readonly getStatus = (): AudioOutputStatus => STATUS;
+
+  readonly subscribe = (): (() => void) => () => undefined;
+
+  resume(): void {
+    // This output is never interrupted.
+  }
+
+  subscribeToQuanta(listener: (quantum: PlayedQuantum) => void): () => void {
+    return this.events.on('quantum', listener);
+  }
+
+  /** Resolves to the next `seconds` that the output plays, rounded up to whole quanta. */
+  captureSeconds(seconds: number): Promise<StereoSamples> {
+    const parts: StereoSamples[] = [];
+    return new Promise((resolve) => {
+      const unsubscribe = this.subscribeToQuanta(({ samples }) => {
+        if (parts.push(samples) >= this.countQuanta(seconds)) {
+          unsubscribe();
+          resolve(concatenateSamples(parts));
+        }
+      });
+    });
+  }
+
+  protected countQuanta(seconds: number): number {
+    return Math.max(1, Math.ceil((seconds * this.sampleRate) / QUANTUM_FRAME_COUNT));
+  }
+
+  /** Returns the frame up to which every open stream has written. */
+  protected getWrittenEndFrame(): number {
+    return Math.min(...[...this.streams].map(({ endFrame, isClosed }) => (isClosed ? Infinity : endFrame)));
+  }
+
+  protected handleClockAdvance(): void {
+    for (const stream of this.streams) {
+      if (!stream.isClosed) {
+        stream.onClockAdvance();
+      }
+    }
+    const currentFrame = this.getCurrentFrame();
+    for (; this.playedFrame < currentFrame; this.playedFrame += QUANTUM_FRAME_COUNT) {
+      this.events.emit('quantum', this.mixQuantum(this.playedFrame));
+    }
+  }
+
+  private mixQuantum(startFrame: number): PlayedQuantum {
+    const parts: StereoSamples[] = [];
+    let isDropout = false;
+    for (const stream of this.streams) {
+      const { samples, writtenFrameCount } = getPendingQuantum(stream, startFrame);
+      stream.quantaByStartFrame.delete(startFrame);
+      if (stream.isClosed) {
+        this.streams.delete(stream);
+        parts.push(applyGainRamp(samples, 1, -1 / QUANTUM_FRAME_COUNT));
+      } else {
+        isDropout ||= writtenFrameCount < QUANTUM_FRAME_COUNT;
+        parts.push(samples);
+      }
+    }
+    const samples = parts.length > 0 ? parts.reduce(addSamples) : createSilence(QUANTUM_FRAME_COUNT);
+    return { startFrame, samples, isDropout };
+  }
+}
+
+function addSamples(first: StereoSamples, second: StereoSamples): StereoSamples {
+  return {
+    left: first.left.map((sample, index) => sample + second.left[index]),
+    right: first.right.map((sample, index) => sample + second.right[index]),
+  };
+}
+
+function getPendingQuantum({ quantaByStartFrame }: StreamState, startFrame: number): PendingQuantum {
+  const quantum = quantaByStartFrame.get(startFrame) ?? {
+    samples: createSilence(QUANTUM_FRAME_COUNT),
+    writtenFrameCount: 0,
+  };
+  quantaByStartFrame.set(startFrame, quantum);
+  return quantum;
+}
+
+function storeSamples(stream: StreamState, startFrame: number, samples: StereoSamples, isTail: boolean): void {
+  for (let index = 0; index < samples.left.length;) {
+    const quantumOffset = (startFrame + index) % QUANTUM_FRAME_COUNT;
+    const quantum = getPendingQuantum(stream, startFrame + index - quantumOffset);
+    const part = sliceSamples(samples, index, index + QUANTUM_FRAME_COUNT - quantumOffset);
+    copySamples(part, quantum.samples, quantumOffset);
+    quantum.writtenFrameCount += isTail ? 0 : part.left.length;
+    index += part.left.length;
+  }
+}

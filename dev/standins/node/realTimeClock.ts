@@ -1,0 +1,44 @@
+import { Worker } from 'node:worker_threads';
+
+/** Node's timers are up to a millisecond late. Like a sound card's thread, this one wakes within microseconds. */
+const TICKER_SOURCE = `
+  const { parentPort, workerData: { startNs, periodMs } } = require('node:worker_threads');
+  const neverSignaled = new Int32Array(new SharedArrayBuffer(4));
+  for (;;) {
+    const elapsedMs = Number(process.hrtime.bigint() - startNs) / 1e6;
+    Atomics.wait(neverSignaled, 0, 0, periodMs - (elapsedMs % periodMs));
+    parentPort.postMessage(null);
+  }
+`;
+
+/** The clock of a sound card that takes `periodFrameCount` frames at the moment when the first of them is due. */
+export class RealTimeClock {
+  private readonly startMs = performance.now();
+  private readonly ticker: Worker;
+
+  constructor(
+    readonly sampleRate: number = 48_000,
+    private readonly periodFrameCount: number = 128,
+  ) {
+    const workerData = { startNs: process.hrtime.bigint(), periodMs: (1000 * periodFrameCount) / sampleRate };
+    this.ticker = new Worker(TICKER_SOURCE, { eval: true, execArgv: [], workerData }).setMaxListeners(Infinity);
+  }
+
+  getCurrentFrame(): number {
+    const elapsedFrameCount = ((performance.now() - this.startMs) * this.sampleRate) / 1000;
+    return (Math.floor(elapsedFrameCount / this.periodFrameCount) + 1) * this.periodFrameCount;
+  }
+
+  /** Returns the `performance.now()` time at which `frame` is due at the output. */
+  getDueTimeMs(frame: number): number {
+    return this.startMs + (1000 * frame) / this.sampleRate;
+  }
+
+  addPeriodListener(listener: () => void): void {
+    this.ticker.on('message', listener);
+  }
+
+  async close(): Promise<void> {
+    await this.ticker.terminate();
+  }
+}

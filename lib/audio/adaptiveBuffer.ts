@@ -1,0 +1,134 @@
+import { QUANTUM_FRAME_COUNT } from './stereoSamples';
+
+/** Measurements are grouped into intervals this long, so that one stall falls into one interval. */
+const INTERVAL_SECONDS = 0.25;
+/** A stall is forgotten after this time. */
+const HISTORY_SECONDS = 25;
+/** The share of the measured quanta that the buffer may be too small for. */
+const LATE_FRACTION = 0.0005;
+/** The history holds only a few of a link's worst delays, so the next one may be somewhat longer. */
+const HEADROOM_FACTOR = 1.12;
+/** A ping is a median, and does not include rendering. */
+const PING_FACTOR = 1.2;
+/** Added to the ping until the link has been measured. */
+const STARTUP_MARGIN_SECONDS = 0.025;
+/** Plugins and code that run for the first time are slow, which says nothing about the link. */
+const STARTUP_SECONDS = 1;
+/** The buffer does not shrink before it has this much history. */
+const HOLD_SECONDS = 4;
+const MAX_LEAD_SECONDS = 0.5;
+/** The share of the excess that each interval removes. Shrinking shifts note timing, which silence hides. */
+const SHRINK_FRACTION = { silent: 0.5, sounding: 0.1 };
+
+interface Interval {
+  startFrame: number;
+  /** The number of quanta by the lead, in quanta, that each needed. The last element is never 0. */
+  histogram: number[];
+  isSilent: boolean;
+}
+
+/** Chooses the lead: the number of frames by which audio is requested ahead of the output's clock. */
+export class AdaptiveBuffer {
+  private intervals: Interval[] = [];
+  private interval = createInterval(0);
+  private startFrame = 0;
+  private leadQuantumCount = 1;
+  private minQuantumCount = 1;
+  private fixedQuantumCount: number | undefined;
+  private readonly maxQuantumCount: number;
+
+  constructor(private readonly sampleRate: number) {
+    this.maxQuantumCount = this.countQuanta(MAX_LEAD_SECONDS);
+  }
+
+  /** Always a multiple of QUANTUM_FRAME_COUNT. */
+  getLeadFrameCount(): number {
+    return Math.max(this.minQuantumCount, this.fixedQuantumCount ?? this.leadQuantumCount) * QUANTUM_FRAME_COUNT;
+  }
+
+  /** Sets the lower bound of the lead, below which every block would be late. */
+  setPing(pingMs: number): void {
+    const quantumCount = this.countQuanta((PING_FACTOR * pingMs) / 1000);
+    this.minQuantumCount = Math.min(Math.max(1, quantumCount), this.maxQuantumCount);
+  }
+
+  /** Undefined makes the lead follow the measurements. */
+  setFixedFrameCount(frameCount: number | undefined): void {
+    this.fixedQuantumCount = frameCount === undefined ? undefined : Math.ceil(frameCount / QUANTUM_FRAME_COUNT);
+  }
+
+  /** Forgets the measurements, as is needed on another link. */
+  reset(currentFrame: number): void {
+    this.intervals = [];
+    this.interval = createInterval(currentFrame);
+    this.startFrame = currentFrame;
+    this.leadQuantumCount = this.minQuantumCount + this.countQuanta(STARTUP_MARGIN_SECONDS);
+  }
+
+  /** Records a block that arrived at `currentFrame`, and whose first frame needed a lead of `neededFrameCount`. */
+  addMeasurement(currentFrame: number, neededFrameCount: number, frameCount: number, isSilent: boolean): void {
+    const isLate = neededFrameCount > this.getLeadFrameCount();
+    // An interval runs longer while blocks are late, or the burst after one stall would count as two stalls.
+    const intervalFrameCount = (isLate ? 2 : 1) * INTERVAL_SECONDS * this.sampleRate;
+    if (currentFrame - this.interval.startFrame >= intervalFrameCount) {
+      this.finishInterval(currentFrame);
+    }
+
+    const { histogram } = this.interval;
+    for (let offset = 0; offset < frameCount; offset += QUANTUM_FRAME_COUNT) {
+      const neededQuantumCount = Math.ceil((neededFrameCount - offset) / QUANTUM_FRAME_COUNT);
+      const index = Math.min(Math.max(0, neededQuantumCount), this.maxQuantumCount);
+      while (histogram.length <= index) {
+        histogram.push(0);
+      }
+      histogram[index]++;
+    }
+    this.interval.isSilent &&= isSilent;
+  }
+
+  private finishInterval(currentFrame: number): void {
+    const elapsedSeconds = (currentFrame - this.startFrame) / this.sampleRate;
+    const isHolding = elapsedSeconds < STARTUP_SECONDS + HOLD_SECONDS;
+    const historySeconds = isHolding ? Infinity : Math.min(HISTORY_SECONDS, elapsedSeconds - STARTUP_SECONDS);
+    const oldestFrame = currentFrame - historySeconds * this.sampleRate;
+    this.intervals = [...this.intervals, this.interval].filter(({ startFrame }) => startFrame >= oldestFrame);
+
+    const target = Math.min(Math.round(HEADROOM_FACTOR * findDelayTail(this.intervals)), this.maxQuantumCount);
+    if (target >= this.leadQuantumCount) {
+      this.leadQuantumCount = target;
+    } else if (!isHolding) {
+      const fraction = this.interval.isSilent ? SHRINK_FRACTION.silent : SHRINK_FRACTION.sounding;
+      this.leadQuantumCount -= Math.ceil(fraction * (this.leadQuantumCount - target));
+    }
+    this.interval = createInterval(currentFrame);
+  }
+
+  private countQuanta(seconds: number): number {
+    return Math.round((seconds * this.sampleRate) / QUANTUM_FRAME_COUNT);
+  }
+}
+
+function createInterval(startFrame: number): Interval {
+  return { startFrame, histogram: [], isSilent: true };
+}
+
+/** Returns the lead in quanta that all but LATE_FRACTION of the quanta needed, leaving out the worst interval. */
+function findDelayTail(intervals: Interval[]): number {
+  const histograms = intervals.map(({ histogram }) => histogram).sort((first, second) => second.length - first.length);
+  const recurringHistograms = histograms.slice(1);
+  const totals = new Array<number>(recurringHistograms[0]?.length ?? 0).fill(0);
+  for (const histogram of recurringHistograms) {
+    for (let index = 0; index < histogram.length; index++) {
+      totals[index] += histogram[index];
+    }
+  }
+
+  let allowedLateCount = LATE_FRACTION * totals.reduce((sum, count) => sum + count, 0);
+  for (let index = totals.length - 1; index > 0; index--) {
+    allowedLateCount -= totals[index];
+    if (allowedLateCount < 0) {
+      return index;
+    }
+  }
+  return 0;
+}

@@ -1,0 +1,91 @@
+import type { AdaptiveBuffer } from './adaptiveBuffer';
+import type { RenderRequest } from './audioMessages';
+import { RecentMaximum } from './recentMaximum';
+import { QUANTUM_FRAME_COUNT } from './stereoSamples';
+
+/** A request adds its length to the note delay, so it is at most this share of the lead. */
+const REQUEST_SHARE_OF_LEAD = 1 / 6;
+const MAX_REGULAR_REQUEST_FRAME_COUNT = 512;
+/** Bounds the time for which one request occupies a phone host's JavaScript thread. */
+const MAX_CATCH_UP_REQUEST_FRAME_COUNT = 2048;
+/** Overdue audio is still requested up to this age, so that a recording keeps its timing through a stall. */
+const MAX_BACKLOG_SECONDS = 1;
+/** Holds enough wake-ups that one of them was prompt. */
+const CLOCK_WINDOW_MS = 250;
+/** No output consumes more at once. A clock that stands still for longer has stopped. */
+const MAX_CLOCK_STEP_FRAME_COUNT = 2048;
+
+interface PendingRequest {
+  startFrame: number;
+  leadFrameCount: number;
+}
+
+/** Decides when to send render requests and at which frame events apply. The timeline is the output's clock. */
+export class RenderScheduler {
+  private readonly pendingRequests: PendingRequest[] = [];
+  /** The output's frame minus the system clock's time in frames. A late wake-up only makes it smaller. */
+  private readonly clockOffset = new RecentMaximum(CLOCK_WINDOW_MS);
+
+  constructor(
+    private readonly sampleRate: number,
+    private readonly buffer: AdaptiveBuffer,
+    private nextFrame: number,
+  ) {}
+
+  /** Returns the next request that is due, if any. The caller sends it and calls again. */
+  takeRequest(currentFrame: number, nowMs: number): RenderRequest | undefined {
+    this.observeClock(currentFrame, nowMs);
+    const leadFrameCount = this.buffer.getLeadFrameCount();
+    const oldestFrame = currentFrame - roundDownToQuantum(MAX_BACKLOG_SECONDS * this.sampleRate);
+    const isBacklogFull = this.pendingRequests.length > 0 && this.pendingRequests[0].startFrame < oldestFrame;
+    if (this.nextFrame > currentFrame + leadFrameCount || isBacklogFull) {
+      return undefined;
+    }
+
+    const startFrame = Math.max(this.nextFrame, oldestFrame);
+    const dueFrameCount = currentFrame + leadFrameCount + getRequestFrameCount(leadFrameCount) - startFrame;
+    const frameCount = Math.min(dueFrameCount, MAX_CATCH_UP_REQUEST_FRAME_COUNT);
+    this.nextFrame = startFrame + frameCount;
+    this.pendingRequests.push({ startFrame, leadFrameCount });
+    return { startFrame, frameCount };
+  }
+
+  /** Returns the lead with which the answer would have been just in time, or undefined if nothing requested it. */
+  settleRequest(startFrame: number, currentFrame: number): number | undefined {
+    const index = this.pendingRequests.findIndex((request) => request.startFrame === startFrame);
+    if (index === -1) {
+      return undefined;
+    }
+    const { leadFrameCount } = this.pendingRequests[index];
+    this.pendingRequests.splice(0, index + 1);
+    return currentFrame - startFrame + leadFrameCount;
+  }
+
+  /** Returns a frame that has not been requested, and that is due at the output a constant time after `nowMs`. */
+  getEventFrame(currentFrame: number, nowMs: number): number {
+    this.observeClock(currentFrame, nowMs);
+    const interpolatedFrame = Math.min(
+      Math.floor(this.convertToFrames(nowMs) + this.clockOffset.getMaximum(nowMs)),
+      currentFrame + MAX_CLOCK_STEP_FRAME_COUNT,
+    );
+    const leadFrameCount = this.buffer.getLeadFrameCount();
+    return Math.max(this.nextFrame, interpolatedFrame + leadFrameCount + getRequestFrameCount(leadFrameCount));
+  }
+
+  private observeClock(currentFrame: number, nowMs: number): void {
+    this.clockOffset.addValue(nowMs, currentFrame - this.convertToFrames(nowMs));
+  }
+
+  private convertToFrames(milliseconds: number): number {
+    return (milliseconds * this.sampleRate) / 1000;
+  }
+}
+
+function getRequestFrameCount(leadFrameCount: number): number {
+  const frameCount = roundDownToQuantum(leadFrameCount * REQUEST_SHARE_OF_LEAD);
+  return Math.min(Math.max(QUANTUM_FRAME_COUNT, frameCount), MAX_REGULAR_REQUEST_FRAME_COUNT);
+}
+
+function roundDownToQuantum(frameCount: number): number {
+  return Math.floor(frameCount / QUANTUM_FRAME_COUNT) * QUANTUM_FRAME_COUNT;
+}

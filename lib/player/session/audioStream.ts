@@ -1,0 +1,200 @@
+import type { OutputRoute } from '@lib/api/types.gen';
+import { AdaptiveBuffer } from '@lib/audio/adaptiveBuffer';
+import { type AudioBlock, decodeAudioBlock, encodeRenderRequest } from '@lib/audio/audioMessages';
+import { DriftCorrector } from '@lib/audio/driftCorrector';
+import { RenderScheduler } from '@lib/audio/renderScheduler';
+import {
+  applyGainRamp,
+  clampSamples,
+  createSilence,
+  QUANTUM_FRAME_COUNT,
+  type StereoSamples,
+} from '@lib/audio/stereoSamples';
+import { CloseStatus, type MessageSocket } from '@lib/network/messageSocket';
+import type { AudioOutputStream } from '@lib/platform/audioOutput';
+import { getErrorMessage } from '@lib/util/errors';
+
+import type { BufferSize } from '../playerSession';
+
+/** No block for this long after the buffer ran empty is a stall. Shorter gaps are ordinary on Wi-Fi. */
+const STALL_SECONDS = 0.15;
+const MUTE_FADE_SECONDS = 0.01;
+/** -80 dBFS. */
+const SILENCE_PEAK = 0.0001;
+
+export interface AudioStreamListener {
+  /** `samples` are the block's samples within -1..1. */
+  onBlock(block: AudioBlock, samples: StereoSamples): void;
+  /** Repeats while no block arrives. */
+  onStall(): void;
+  onSocketClose(): void;
+  onMalformedBlock(problem: string): void;
+}
+
+/** Moves a session's audio from its audio socket to the output, whose clock drives the render requests. */
+export class AudioStream {
+  private readonly buffer: AdaptiveBuffer;
+  private socket: MessageSocket | undefined;
+  /** Exists while this end requests the audio. */
+  private scheduler: RenderScheduler | undefined;
+  /** Exists while the host pushes audio that is heard here. */
+  private driftCorrector: DriftCorrector | undefined;
+  private route: OutputRoute = 'here';
+  private gain = 1;
+  private writtenEndFrame = 0;
+  private lastActivityFrame = 0;
+
+  /** `isShared` is true for a DAW channel, which pushes its audio in every route. */
+  constructor(
+    private readonly output: AudioOutputStream,
+    private readonly isShared: boolean,
+    private readonly listener: AudioStreamListener,
+  ) {
+    this.buffer = new AdaptiveBuffer(output.sampleRate);
+  }
+
+  /** Replaces the previous socket. */
+  attachSocket(socket: MessageSocket): void {
+    this.detachSocket();
+    this.socket = socket;
+    this.restartTimeline();
+    socket.setListener({
+      onMessage: (bytes) => this.handleMessage(bytes),
+      onClose: () => {
+        if (this.socket === socket) {
+          this.detachSocket();
+          this.listener.onSocketClose();
+        }
+      },
+    });
+    this.handleClockAdvance();
+  }
+
+  /** The output fades once the buffered audio has played. */
+  detachSocket(closeStatus?: number, closeReason?: string): void {
+    const { socket } = this;
+    this.socket = undefined;
+    this.scheduler = undefined;
+    socket?.close(closeStatus, closeReason);
+  }
+
+  close(): void {
+    this.detachSocket();
+    this.output.close();
+  }
+
+  setRoute(route: OutputRoute): void {
+    const changesClock = (route === 'there') !== (this.route === 'there') && !this.isShared;
+    this.route = route;
+    if (changesClock && this.socket) {
+      this.restartTimeline();
+      this.handleClockAdvance();
+    }
+  }
+
+  setBufferSize(bufferSize: BufferSize): void {
+    this.buffer.setFixedFrameCount(bufferSize === 'auto' ? undefined : bufferSize);
+  }
+
+  setPing(pingMs: number): void {
+    this.buffer.setPing(pingMs);
+  }
+
+  /** A request is sent when the output takes a quantum, which plays before the lead does. */
+  getRoundTripMs(): number {
+    return (1000 * (this.buffer.getLeadFrameCount() + QUANTUM_FRAME_COUNT)) / this.output.sampleRate;
+  }
+
+  /** Returns the frame for an event that happens now, or undefined while the host owns the clock. */
+  getEventFrame(): number | undefined {
+    return this.scheduler?.getEventFrame(this.output.getCurrentFrame(), performance.now());
+  }
+
+  handleClockAdvance(): void {
+    if (!this.socket) {
+      return;
+    }
+    const currentFrame = this.output.getCurrentFrame();
+    this.sendDueRequests(currentFrame);
+    const stallFrameCount = this.buffer.getLeadFrameCount() + STALL_SECONDS * this.output.sampleRate;
+    if (currentFrame - this.lastActivityFrame > stallFrameCount) {
+      this.lastActivityFrame = currentFrame;
+      this.listener.onStall();
+    }
+  }
+
+  private restartTimeline(): void {
+    const { sampleRate } = this.output;
+    const currentFrame = this.output.getCurrentFrame();
+    this.lastActivityFrame = currentFrame;
+    this.scheduler = undefined;
+    if (this.isShared) {
+      this.buffer.reset(currentFrame);
+      this.driftCorrector = new DriftCorrector(sampleRate, this.buffer);
+    } else if (this.route === 'there') {
+      this.gain = 0;
+    } else {
+      this.buffer.reset(currentFrame);
+      const startFrame = Math.max(this.writtenEndFrame, currentFrame + this.buffer.getLeadFrameCount());
+      this.scheduler = new RenderScheduler(sampleRate, this.buffer, startFrame);
+    }
+  }
+
+  private sendDueRequests(currentFrame: number): void {
+    const nowMs = performance.now();
+    let request = this.scheduler?.takeRequest(currentFrame, nowMs);
+    while (request) {
+      this.socket?.send(encodeRenderRequest(request));
+      request = this.scheduler?.takeRequest(currentFrame, nowMs);
+    }
+  }
+
+  private handleMessage(bytes: Uint8Array): void {
+    let block: AudioBlock;
+    try {
+      block = decodeAudioBlock(bytes);
+    } catch (error) {
+      this.detachSocket(CloseStatus.invalidPayload, getErrorMessage(error));
+      this.listener.onMalformedBlock(getErrorMessage(error));
+      return;
+    }
+
+    const currentFrame = this.output.getCurrentFrame();
+    this.lastActivityFrame = currentFrame;
+    const peak = Math.max(block.peakLeft, block.peakRight);
+    // A NaN peak fails this comparison too.
+    const samples = peak <= 1 ? block : clampSamples(block);
+    this.scheduleBlock(block, samples, currentFrame, peak < SILENCE_PEAK);
+    this.sendDueRequests(currentFrame);
+    this.listener.onBlock(block, samples);
+  }
+
+  private scheduleBlock(block: AudioBlock, samples: StereoSamples, currentFrame: number, isSilent: boolean): void {
+    if (this.driftCorrector) {
+      const scheduled = this.driftCorrector.scheduleBlock(currentFrame, block.startFrame, samples, isSilent);
+      this.writeSamples(scheduled.startFrame, scheduled.samples);
+      return;
+    }
+    const neededFrameCount = block.isPushed ? undefined : this.scheduler?.settleRequest(block.startFrame, currentFrame);
+    if (neededFrameCount !== undefined) {
+      this.writeSamples(block.startFrame, samples);
+      this.buffer.addMeasurement(currentFrame, neededFrameCount, samples.left.length, isSilent);
+    }
+  }
+
+  private writeSamples(startFrame: number, samples: StereoSamples): void {
+    this.output.writeSamples(startFrame, this.applyRouteGain(samples));
+    this.writtenEndFrame = startFrame + samples.left.length;
+  }
+
+  private applyRouteGain(samples: StereoSamples): StereoSamples {
+    const startGain = this.gain;
+    const targetGain = this.route === 'here' ? 1 : 0;
+    if (startGain === targetGain) {
+      return targetGain === 1 ? samples : createSilence(samples.left.length);
+    }
+    const gainStep = Math.sign(targetGain - startGain) / (MUTE_FADE_SECONDS * this.output.sampleRate);
+    this.gain = Math.max(0, Math.min(1, startGain + gainStep * samples.left.length));
+    return applyGainRamp(samples, startGain, gainStep);
+  }
+}

@@ -1,0 +1,102 @@
+import type { EffectSlot, HostMessage, PluginEntry, Sound } from '@lib/api/types.gen';
+import type { Peer } from '@lib/network/peer';
+import { PeerError } from '@lib/network/peerError';
+import type { AudioOutput } from '@lib/platform/audioOutput';
+
+import type { BufferSize } from '../playerSession';
+import { EffectChain } from './effectChain';
+import { InstanceTable } from './instanceTable';
+import { ParameterSender } from './parameterSender';
+import { SessionAudio } from './sessionAudio';
+import { SessionChannel } from './sessionChannel';
+import { SessionLink } from './sessionLink';
+import { SessionSettings } from './sessionSettings';
+import { SessionStore } from './sessionStore';
+import { SoundEditor } from './soundEditor';
+
+export interface PlayerSessionOptions {
+  /** A new UUID. */
+  id: string;
+  /** A paired host. */
+  peer: Peer;
+  plugin: PluginEntry;
+  audioOutput: AudioOutput;
+  bufferSize?: BufferSize;
+  /** The chain and the sounds to open with, as an earlier session's status and `getSounds` gave them. */
+  effects?: readonly EffectSlot[];
+  sounds?: Sound[];
+}
+
+export interface SessionParts {
+  store: SessionStore;
+  channel: SessionChannel;
+  table: InstanceTable;
+  sender: ParameterSender;
+  editor: SoundEditor;
+  chain: EffectChain;
+  settings: SessionSettings;
+  audio: SessionAudio;
+  link: SessionLink;
+}
+
+/** Creates and connects the parts of one session. The open timeout starts now. */
+export function createSessionParts(options: PlayerSessionOptions): SessionParts {
+  const { id, peer, plugin, audioOutput, effects = [], sounds = [] } = options;
+  const store = new SessionStore(effects);
+  const channel = new SessionChannel(id);
+  const table = new InstanceTable(store, sounds);
+  const sender = new ParameterSender((changes) => channel.send('param', { frame: audio.getEventFrame(), changes }));
+  const editor = new SoundEditor(store, channel, table, sender);
+  const chain = new EffectChain(store, channel, table, editor);
+  const settings = new SessionSettings(store, channel, table);
+  const audio: SessionAudio = new SessionAudio({
+    peer,
+    audioOutput,
+    store,
+    isShared: plugin.format === 'shared',
+    onClockAdvance: () => sender.flushIfDue(),
+    onSocketClose: () => link.handleAudioSocketClose(),
+    onMalformedBlock: (problem) => {
+      const message = `${peer.getDevice().name} sent sound that cannot be played (${problem})`;
+      link.endSession('failed', { code: 'invalid_message', message });
+    },
+  });
+  audio.setBufferSize(options.bufferSize ?? 'auto');
+
+  function handleMessage({ type, body }: HostMessage): void {
+    switch (type) {
+      case 'param':
+        return editor.handlePluginChanges(body.changes);
+      case 'param-display':
+        return table.applyDisplays(body.changes);
+      case 'instance':
+        return table.updateInstances([body]);
+      case 'output':
+        return settings.handleOutputFailure(`${peer.getDevice().name} lost its sound output, so the sound plays here`);
+      case 'window-frame':
+        return store.events.emit('windowFrame', body);
+      case 'error':
+        return settings.reportRefusal(PeerError.fromBody(body));
+    }
+  }
+
+  const link = new SessionLink({
+    peer,
+    pluginName: plugin.name,
+    store,
+    channel,
+    createOpenRequest: () => ({
+      pluginId: plugin.id,
+      sampleRate: store.status.sampleRate,
+      effects: [...store.status.effects],
+      sounds: table.getSounds(),
+    }),
+    onOpen: (hostChain) => {
+      editor.synchronizeChain(hostChain);
+      settings.sendAllSettings();
+    },
+    onAudioSocket: (socket) => audio.attachSocket(socket),
+    onMessage: handleMessage,
+  });
+  return { store, channel, table, sender, editor, chain, settings, audio, link };
+}

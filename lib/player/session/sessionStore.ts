@@ -1,0 +1,63 @@
+import { createNanoEvents } from 'nanoevents';
+
+import type { RestoreProblem } from '@lib/api/types.gen';
+
+import type { SessionEvents, SessionNotice, SessionStatus } from '../playerSession';
+
+const DEFAULT_BEATS_PER_MINUTE = 120;
+
+/** The status and the events that the parts of one session share. */
+export class SessionStore {
+  readonly events = createNanoEvents<SessionEvents>();
+  status: SessionStatus;
+
+  constructor(effects: SessionStatus['effects']) {
+    this.status = {
+      state: 'requesting',
+      sampleRate: 0,
+      instances: [],
+      effects,
+      output: 'here',
+      gainDb: 0,
+      beatsPerMinute: DEFAULT_BEATS_PER_MINUTE,
+    };
+  }
+
+  get hasEnded(): boolean {
+    return this.status.state === 'failed' || this.status.state === 'closed';
+  }
+
+  /** Does nothing once the session has ended. */
+  updateStatus(changes: Partial<SessionStatus>): void {
+    if (!this.hasEnded) {
+      this.status = { ...this.status, ...changes };
+      this.events.emit('status', this.status);
+    }
+  }
+
+  emitNotice(kind: SessionNotice['kind'], message: string): void {
+    if (!this.hasEnded) {
+      this.events.emit('notice', { kind, message });
+    }
+  }
+
+  reportProblems(problems: readonly RestoreProblem[]): void {
+    problems.forEach(({ kind, message }) => this.emitNotice(kind, message));
+  }
+
+  waitUntilOpen(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const checkStatus = (): void => {
+        if (this.status.state === 'open') {
+          unsubscribe();
+          resolve();
+        } else if (this.hasEnded) {
+          unsubscribe();
+          reject(new Error(this.status.error?.message ?? 'The plugin was closed'));
+        }
+      };
+      const unsubscribe = this.events.on('status', checkStatus);
+      checkStatus();
+    });
+  }
+}
