@@ -1,10 +1,10 @@
 import type { RecordStore } from '@lib/storage/recordStore';
 
-import { openPlayerSession } from '../openPlayerSession';
+import { openPlayerSession, type PlayerSessionOptions } from '../openPlayerSession';
 import { readPluginRecords } from './records';
 import { SessionControls } from './sessionControls';
 
-export interface OpenControlsOptions extends Omit<Parameters<typeof openPlayerSession>[0], 'effects' | 'sounds'> {
+export interface OpenControlsOptions extends Omit<PlayerSessionOptions, 'effects' | 'sounds'> {
   recordStore: RecordStore;
   /** For a plugin that its stored sound crashes. That sound stays stored until the user edits the new one. */
   ignoresStoredSound?: boolean;

@@ -1,7 +1,6 @@
-import { clampValue, type ValueRange } from '@lib/parameters/range';
+import { clampValue } from '@lib/parameters/range';
 
-/** In beats per minute. */
-export const TEMPO_RANGE: ValueRange = { min: 20, max: 300 };
+import { TEMPO_RANGE } from '../playerSession';
 
 const MS_PER_MINUTE = 60_000;
 /** A pause longer than one beat of the slowest tempo starts a new series of taps. */

@@ -1,0 +1,64 @@
+import { measurePeak } from '@/dev/testing/audioAnalysis';
+import { setUpBuiltInControls } from '@/dev/testing/builtInControls';
+
+const openSynth = setUpBuiltInControls();
+
+async function openKeyboard() {
+  const { controls, setValue, captureSeconds } = await openSynth();
+  const { keyboard } = controls;
+  setValue('release', 10);
+  return {
+    keyboard,
+    tapKey(note) {
+      keyboard.pressKey(note, 100);
+      keyboard.releaseKey(note);
+    },
+    isAudible: async () => measurePeak((await captureSeconds(0.2)).slice(-1000)) > 0.001,
+  };
+}
+
+it('keeps a note sounding until the last finger leaves its key', async () => {
+  const { keyboard, tapKey, isAudible } = await openKeyboard();
+  keyboard.pressKey(60, 100);
+  tapKey(60);
+  expect(await isAudible()).toBe(true);
+  keyboard.releaseKey(60);
+  expect(await isAudible()).toBe(false);
+});
+
+it('holds a note until its key is tapped again', async () => {
+  const { keyboard, tapKey, isAudible } = await openKeyboard();
+  keyboard.setHold(true);
+  tapKey(60);
+  expect(await isAudible()).toBe(true);
+  tapKey(60);
+  expect(await isAudible()).toBe(false);
+});
+
+it('releases held notes when Hold is switched off', async () => {
+  const { keyboard, tapKey, isAudible } = await openKeyboard();
+  keyboard.setHold(true);
+  tapKey(60);
+  keyboard.setHold(false);
+  expect(await isAudible()).toBe(false);
+});
+
+it("silences a controller's sustained note on Panic", async () => {
+  const { keyboard, isAudible } = await openKeyboard();
+  keyboard.sendMessage([0xb3, 64, 127]);
+  keyboard.sendMessage([0x93, 60, 100]);
+  keyboard.sendPanic();
+  expect(await isAudible()).toBe(false);
+});
+
+it("reports a controller's notes, so that their keys light", async () => {
+  const { keyboard } = await openKeyboard();
+  const listener = jest.fn();
+  keyboard.events.on('note', listener);
+  keyboard.sendMessage([0x93, 60, 100]);
+  keyboard.sendMessage([0x93, 60, 0]);
+  expect(listener.mock.calls).toEqual([
+    [60, true],
+    [60, false],
+  ]);
+});

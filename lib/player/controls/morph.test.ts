@@ -1,0 +1,67 @@
+import { setUpBuiltInControls } from '@/dev/testing/builtInControls';
+import { DELAY_PLUGIN_ID } from '@lib/synth/pluginIds';
+
+const openSynth = setUpBuiltInControls();
+
+async function openWithSnapshots(parameterId, ...values) {
+  const driver = await openSynth();
+  for (const [slot, value] of values.entries()) {
+    driver.setValue(parameterId, value);
+    await driver.controls.snapshots.saveSlot(slot);
+  }
+  return driver;
+}
+
+it('sets A + position × (B − A)', async () => {
+  const { controls, getValue } = await openWithSnapshots('cutoff', 200, 1000);
+  controls.morph.setPosition(0.25);
+  expect(getValue('cutoff')).toBe(400);
+});
+
+it('gives a stepped parameter the nearest step', async () => {
+  const { controls, getValue } = await openWithSnapshots('osc2Pitch', 0, 12);
+  controls.morph.setPosition(0.4);
+  expect(getValue('osc2Pitch')).toBe(5);
+});
+
+it('restores a parameter on which both snapshots agree', async () => {
+  const { controls, getValue, setValue } = await openWithSnapshots('cutoff', 500, 500);
+  setValue('cutoff', 9000);
+  controls.morph.setPosition(0.5);
+  expect(getValue('cutoff')).toBe(500);
+});
+
+it('leaves a parameter unchanged when only snapshot B has it', async () => {
+  const { controls, getValue, setValue } = await openWithSnapshots('cutoff', 200);
+  const delayId = await controls.session.addEffect(DELAY_PLUGIN_ID);
+  await controls.snapshots.saveSlot(1);
+  setValue('mix', 77, delayId);
+  controls.morph.setPosition(1);
+  expect(getValue('mix', delayId)).toBe(77);
+});
+
+it('has no B until a second slot is filled', async () => {
+  const { controls } = await openWithSnapshots('cutoff', 200);
+  expect(controls.morph.store.getState()).toMatchObject({ aSlot: 0, bSlot: undefined });
+});
+
+it('uses the new values of an overwritten snapshot', async () => {
+  const { controls, getValue, setValue } = await openWithSnapshots('cutoff', 200, 1000);
+  controls.morph.setPosition(0.1);
+  setValue('cutoff', 2200);
+  await controls.snapshots.saveSlot(1);
+  controls.morph.setPosition(0.5);
+  expect(getValue('cutoff')).toBe(1200);
+});
+
+it("swaps the ends when B's slot is chosen as A", async () => {
+  const { controls } = await openWithSnapshots('cutoff', 200, 1000);
+  controls.morph.setEndSlot('a', 1);
+  expect(controls.morph.store.getState()).toMatchObject({ aSlot: 1, bSlot: 0 });
+});
+
+it('replaces a deleted end by another filled slot', async () => {
+  const { controls } = await openWithSnapshots('cutoff', 200, 1000, 3000);
+  await controls.snapshots.deleteSlot(0);
+  expect(controls.morph.store.getState()).toMatchObject({ aSlot: 2, bSlot: 1 });
+});
