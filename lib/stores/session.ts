@@ -11,6 +11,7 @@ import { LAST_PLAYED_RECORD, type LastPlayed } from '@lib/player/controls/record
 import type { SessionControls } from '@lib/player/controls/sessionControls';
 import type { PlayerSession, SessionNotice, SessionStatus } from '@lib/player/playerSession';
 import { SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
+import { TaskQueue } from '@lib/util/taskQueue';
 
 import { getServices } from './services';
 import { type Settings, updateSettings, useSettingsStore } from './settings';
@@ -42,7 +43,7 @@ export const useSessionStore = create<SessionStoreState>(() => ({ active: undefi
 export const sessionEvents = createNanoEvents<{ notice: (notice: SessionNotice) => void }>();
 
 /** Opens and closes run one at a time, so that a plugin reopens with what its previous session stored. */
-let lastOperation: Promise<unknown> = Promise.resolve();
+const operationQueue = new TaskQueue();
 let stopObserving: (() => void) | undefined;
 
 /** Replaces the active session. It resolves when the new one is in the store, before it is open. */
@@ -51,7 +52,7 @@ export function openPlugin(
   plugin: PluginEntry,
   { ignoresStoredSound = false } = {},
 ): Promise<ActiveSession> {
-  return enqueueOperation(async () => {
+  return operationQueue.runTask(async () => {
     const { platform, recordStore, tryOutPeer } = getServices();
     stopObserving?.();
     await useSessionStore.getState().active?.controls.close();
@@ -73,7 +74,7 @@ export function openPlugin(
 }
 
 export function closeSession(): Promise<void> {
-  return enqueueOperation(async () => {
+  return operationQueue.runTask(async () => {
     const { active } = useSessionStore.getState();
     stopObserving?.();
     useSessionStore.setState({ active: undefined });
@@ -135,12 +136,6 @@ export async function startSessionStore(): Promise<() => Promise<void>> {
     appStateSubscription.remove();
     return closeSession();
   };
-}
-
-function enqueueOperation<Result>(runOperation: () => Promise<Result>): Promise<Result> {
-  const result = lastOperation.then(runOperation, runOperation);
-  lastOperation = result;
-  return result;
 }
 
 function describeActiveSession(controls: SessionControls, peer: Peer, isTryOut: boolean): ActiveSession {

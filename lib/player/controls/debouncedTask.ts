@@ -1,3 +1,5 @@
+import { TaskQueue } from '@lib/util/taskQueue';
+
 /** The task runs when requests pause for this long, so that it does not compete with a drag for the JavaScript thread. */
 export const DEBOUNCE_DELAY_MS = 500;
 /** The task also runs this often while requests never pause. */
@@ -8,7 +10,7 @@ export class DebouncedTask {
   private debounceTimer: ReturnType<typeof setTimeout> | undefined;
   /** Set while a request is pending. */
   private deadlineTimer: ReturnType<typeof setTimeout> | undefined;
-  private lastRun: Promise<void> = Promise.resolve();
+  private readonly queue = new TaskQueue();
 
   constructor(private readonly runTask: () => Promise<void>) {}
 
@@ -24,8 +26,8 @@ export class DebouncedTask {
       clearTimeout(this.debounceTimer);
       clearTimeout(this.deadlineTimer);
       this.deadlineTimer = undefined;
-      this.lastRun = this.lastRun.then(this.runTask);
+      void this.queue.runTask(this.runTask);
     }
-    return this.lastRun;
+    return this.queue.waitUntilIdle();
   }
 }
