@@ -59,6 +59,10 @@ describe('the generated Android project', () => {
     expect(readOutput(manifestPath)).not.toContain('RECORD_AUDIO');
   });
 
+  it('raises the storage limit', () => {
+    expect(readOutput('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=200');
+  });
+
   it('allows HTTP to local devices', () => {
     expect(readOutput(manifestPath)).toContain('android:usesCleartextTraffic="true"');
   });

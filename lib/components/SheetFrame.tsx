@@ -5,6 +5,7 @@ import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useTheme } from '@lib/hooks/useTheme';
 import { PAGE_MARGIN, RADII } from '@lib/theme/theme';
 
+import { PairingCodeBanner } from './pairing/PairingCodeBanner';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -56,7 +57,12 @@ export function SheetFrame({
       backdropProps={{ role: 'button', 'aria-label': 'Close sheet' }}
       containerStyle={{ ...styles.sheet, backgroundColor: colors.sheet }}
       indicatorStyle={{ ...styles.handle, backgroundColor: colors.fillStrong }}
-      ExtraOverlayComponent={<ToastHost />}
+      ExtraOverlayComponent={
+        <>
+          <PairingCodeBanner />
+          <ToastHost />
+        </>
+      }
       onRequestClose={onRequestClose}
     >
       {isTall ? (

@@ -5,6 +5,7 @@ import { SheetManager, useSheetPayload, useSheetRef } from 'react-native-actions
 import { Button } from '@lib/components/Button';
 import { SheetFrame } from '@lib/components/SheetFrame';
 import { TextField } from '@lib/components/TextField';
+import { getErrorMessage } from '@lib/util/errors';
 
 import { confirmAction } from './ConfirmSheet';
 
@@ -48,7 +49,7 @@ export function PromptSheet(): ReactElement {
       await onSubmit(text.trim());
       sheet.current.hide(true);
     } catch (cause) {
-      setError(cause instanceof Error ? cause.message : String(cause));
+      setError(getErrorMessage(cause));
       setIsBusy(false);
     }
   }

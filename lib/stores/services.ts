@@ -1,5 +1,6 @@
 import type { Endpoint } from '@lib/host/endpoint/endpoint';
 import type { Host } from '@lib/host/host';
+import type { MidiInputs } from '@lib/midi/midiInputs';
 import type { LoopbackPeer } from '@lib/network/loopback/loopbackPeer';
 import type { PeerDirectory } from '@lib/network/peerDirectory';
 import type { Platform } from '@lib/platform/platform';
@@ -20,6 +21,7 @@ export interface Services {
   localPeer: LoopbackPeer;
   /** `host` behind a simulated link. */
   tryOutPeer: LoopbackPeer;
+  midiInputs: MidiInputs;
   recordingLibrary: RecordingLibrary;
   recordingPlayback: RecordingPlayback;
 }

@@ -5,9 +5,9 @@ import type { RecordStore, RecordType } from '@lib/storage/recordStore';
 
 import { getServices } from './services';
 
-export const MAX_DEVICE_NAME_LENGTH = 60;
+const MAX_DEVICE_NAME_LENGTH = 60;
 
-export const deviceNameSchema = z
+const deviceNameSchema = z
   .string()
   .trim()
   .min(1, 'Enter a name')
@@ -38,10 +38,27 @@ export function updateSettings(changes: Partial<Settings>): void {
   void getServices().recordStore.writeRecord(SETTINGS_RECORD, useSettingsStore.getState());
 }
 
+/** Throws an Error whose message is written for the user if `name` is not valid. */
+export function renameDevice(name: string): void {
+  const { data: deviceName, error } = deviceNameSchema.safeParse(name);
+  if (error) {
+    throw new Error(error.issues[0].message);
+  }
+  updateSettings({ deviceName });
+}
+
 /** Runs before `setServices`, because the services are created from the settings. */
 export async function loadSettings(recordStore: RecordStore, defaultDeviceName: string): Promise<Settings> {
   const deviceName = defaultDeviceName.slice(0, MAX_DEVICE_NAME_LENGTH);
   const settings = (await recordStore.readRecord(SETTINGS_RECORD)) ?? { ...DEFAULT_SETTINGS, deviceName };
   useSettingsStore.setState(settings);
   return settings;
+}
+
+export function openSystemSettings(): void {
+  getServices().platform.device.openSystemSettings();
+}
+
+export function getAppVersion(): string {
+  return getServices().platform.device.appVersion;
 }

@@ -105,7 +105,11 @@ export const TYPOGRAPHY = {
 export const RADII = { badge: 8, chip: 10, button: 12, card: 16, sheet: 25 } as const;
 
 export const PAGE_MARGIN = 20;
+export const SECTION_GAP = 18;
+export const COLUMN_GAP = 28;
 export const BUTTON_HEIGHT = 50;
+export const MINI_PLAYER_HEIGHT = 56;
+export const RAIL_WIDTH = 88;
 export const MIN_TOUCH_SIZE = 44;
 export const DISABLED_OPACITY = 0.4;
 /** WCAG asks for 200%. Beyond it a phone's row holds too few words to be read. */

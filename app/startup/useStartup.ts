@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+
+import type { Platform } from '@lib/platform/platform';
+
+import type { NetworkAdapter } from './adapters';
+import { startApp } from './startApp';
+
+type Startup = { state: 'starting' | 'running' } | { state: 'failed'; error: unknown };
+
+/** Runs the services and stores for as long as the calling component is mounted. */
+export function useStartup(
+  platform: Platform,
+  network: NetworkAdapter,
+): { startup: Startup; retryStartup: () => void } {
+  const [startup, setStartup] = useState<Startup>({ state: 'starting' });
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  useEffect(() => {
+    const pendingStop = startApp({ platform, network }).then(
+      (stopApp) => {
+        setStartup({ state: 'running' });
+        return stopApp;
+      },
+      (error) => setStartup({ state: 'failed', error }),
+    );
+    return () => void pendingStop.then((stopApp) => stopApp?.());
+  }, [platform, network, attemptCount]);
+
+  function retryStartup(): void {
+    setStartup({ state: 'starting' });
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { startup, retryStartup };
+}

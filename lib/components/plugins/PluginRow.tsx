@@ -1,0 +1,127 @@
+import IconLock from '@tabler/icons-react-native/IconLock';
+import IconLockOpen from '@tabler/icons-react-native/IconLockOpen';
+import IconStar from '@tabler/icons-react-native/IconStar';
+import IconStarFilled from '@tabler/icons-react-native/IconStarFilled';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PluginEntry } from '@lib/api';
+import { playHaptic } from '@lib/feedback/haptics';
+import { addEffectToSession, openInstrument } from '@lib/flows/playing';
+import { isSessionActive } from '@lib/hooks/useHasActiveSession';
+import { isFavorite, selectVariant, type PluginGroup } from '@lib/picker/pluginGroups';
+import type { SessionStatus } from '@lib/player/playerSession';
+import { useDevicesStore } from '@lib/stores/devices';
+import { setFavorite, useFavoritesStore } from '@lib/stores/favorites';
+import { useSessionStore, type ActiveSession } from '@lib/stores/session';
+import { joinDetails } from '@lib/text/details';
+import { FORMAT_LABELS } from '@lib/text/plugins';
+import { SESSION_STATE_LABELS } from '@lib/text/sessions';
+
+import { Artwork } from '../Artwork';
+import { Badge } from '../Badge';
+import { IconButton } from '../IconButton';
+import { ListRow } from '../ListRow';
+import { Spinner } from '../Spinner';
+import { FormatButton } from './FormatButton';
+
+function findStatus(active: ActiveSession | undefined, { id, deviceId }: PluginEntry): SessionStatus | undefined {
+  return active?.plugin.deviceId === deviceId && active.plugin.id === id ? active.status : undefined;
+}
+
+function isEffectInChain(active: ActiveSession | undefined, { id, deviceId }: PluginEntry): boolean {
+  return (
+    active?.plugin.deviceId === deviceId &&
+    isSessionActive(active.status.state) &&
+    active.status.effects.some(({ pluginId }) => pluginId === id)
+  );
+}
+
+function HelperBadge({ deviceId }: { deviceId: string }): ReactElement {
+  const isPresent = useDevicesStore(({ devices }) =>
+    devices.some(({ id, helperPresent }) => id === deviceId && helperPresent),
+  );
+  return (
+    <Badge label="Needs helper" icon={isPresent ? IconLockOpen : IconLock} tone={isPresent ? 'neutral' : 'warning'} />
+  );
+}
+
+export const PluginRow = memo(function PluginRow({ group }: { group: PluginGroup }): ReactElement {
+  const plugin = useFavoritesStore((state) => selectVariant(group, state.preferredPluginIds));
+  const isStarred = useFavoritesStore((state) => isFavorite(group, state.favoritePluginIds));
+  const status = useSessionStore(({ active }) => findStatus(active, plugin));
+  const isInChain = useSessionStore(({ active }) => isEffectInChain(active, plugin));
+  // Not a boolean, because the list reuses this row for other plugins.
+  const [pendingEffect, setPendingEffect] = useState<PluginEntry>();
+
+  const hasFormatChoice = group.variants.length > 1;
+  const state = pendingEffect === plugin ? 'loading' : status?.state;
+  const isBusy = state === 'requesting' || state === 'loading';
+  const failure = state === 'failed' ? status?.error : undefined;
+
+  function getDetail(): string {
+    if (isBusy) {
+      return SESSION_STATE_LABELS[state];
+    }
+    const stateLabel = state !== undefined && isSessionActive(state) && SESSION_STATE_LABELS[state];
+    return joinDetails(
+      stateLabel,
+      isInChain && 'In use',
+      plugin.vendor,
+      !hasFormatChoice && FORMAT_LABELS[plugin.format],
+    );
+  }
+
+  async function choosePlugin(): Promise<void> {
+    if (plugin.kind !== 'effect') {
+      await openInstrument(plugin);
+    } else if (!isBusy) {
+      setPendingEffect(plugin);
+      await addEffectToSession(plugin);
+      setPendingEffect(undefined);
+    }
+  }
+
+  function toggleFavorite(): void {
+    playHaptic('selection');
+    setFavorite(group.variants, !isStarred);
+  }
+
+  return (
+    <ListRow
+      title={plugin.name}
+      detail={failure?.message ?? getDetail()}
+      detailColor={failure ? 'danger' : 'secondaryText'}
+      detailLineCount={failure ? 3 : 1}
+      aria-busy={isBusy}
+      leading={<Artwork pluginId={plugin.id} kind={plugin.kind} />}
+      trailing={plugin.needsHelper && !failure && <HelperBadge deviceId={plugin.deviceId} />}
+      onPress={choosePlugin}
+      actions={
+        <>
+          {hasFormatChoice && <FormatButton variants={group.variants} selectedVariant={plugin} />}
+          {isBusy ? (
+            <View style={styles.spinner}>
+              <Spinner />
+            </View>
+          ) : (
+            <IconButton
+              role="switch"
+              aria-checked={isStarred}
+              label={`Favorite ${plugin.name}`}
+              icon={isStarred ? IconStarFilled : IconStar}
+              color={isStarred ? 'primary' : 'secondaryText'}
+              style={styles.star}
+              onPress={toggleFavorite}
+            />
+          )}
+        </>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  star: { marginRight: -12 },
+  spinner: { width: 32, alignItems: 'flex-end' },
+});

@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+
+import type { EndpointState } from '@lib/host/endpoint/endpoint';
+import type { HostedSession } from '@lib/host/host';
+
+import { getServices } from './services';
+
+interface HostingState extends EndpointState {
+  /** What other devices are playing on this one. */
+  sessions: readonly HostedSession[];
+}
+
+export const useHostingStore = create<HostingState>(() => ({
+  sessions: [],
+  port: undefined,
+  addresses: [],
+  error: undefined,
+  pairingCodes: [],
+  pairedPlayers: [],
+}));
+
+export function startHostingStore(): () => void {
+  const { host, endpoint } = getServices();
+  copyHostingState();
+  const subscriptions = [host.subscribe(copyHostingState), endpoint?.subscribe(copyHostingState)];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
+}
+
+function copyHostingState(): void {
+  const { host, endpoint, localPeer } = getServices();
+  const sessions = host.listSessions().filter(({ player }) => player.id !== localPeer.getDevice().id);
+  useHostingStore.setState({ ...endpoint?.getState(), sessions });
+}
+
+export function stopHostedSession(sessionId: string): void {
+  getServices().host.stopSession(sessionId);
+}
+
+export function dismissPairingCode(pairingId: string): void {
+  getServices().endpoint?.dismissPairing(pairingId);
+}
