@@ -27,10 +27,10 @@ export interface RequestOptions {
 export interface PeerConnection {
   readonly link: Link;
   /** Rejects with a PeerError: the host's code, `timeout` or `connection_closed`. */
-  request<Type extends RequestType>(
-    message: PlayerRequest & { type: Type },
+  request<Request extends PlayerRequest>(
+    message: Request,
     options?: RequestOptions,
-  ): Promise<ReplyBody<Type>>;
+  ): Promise<ReplyBody<Request['type']>>;
   /** Does nothing after the connection closed. */
   send(message: PlayerNotification): void;
   /** Reports the host's unsolicited messages, for every session, and each `error` that answers no pending request. */

@@ -28,6 +28,6 @@ export interface Discovery {
   browse(listener: BrowseListener): Unsubscribe;
   /** Resolves with the function that withdraws the announcement. */
   announce(announcement: ServiceAnnouncement): Promise<() => Promise<void>>;
-  /** On iOS, the first call makes the system ask the user. */
+  /** The first call makes the system ask the user, if it has not yet. */
   checkAccess(): Promise<LocalNetworkAccess>;
 }

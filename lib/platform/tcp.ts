@@ -13,7 +13,6 @@ export interface TcpSocketListener {
 
 /** A connected socket with TCP_NODELAY. */
 export interface TcpSocket {
-  readonly localAddress: string;
   readonly remoteAddress: string;
   /** Call it before the current task ends, or data may be lost. A later call replaces the listener. */
   setListener(listener: TcpSocketListener): void;

@@ -55,10 +55,10 @@ export class ControlClient implements PeerConnection {
     return this.closeError !== undefined;
   }
 
-  request<Type extends RequestType>(
-    message: PlayerRequest & { type: Type },
+  request<Request extends PlayerRequest>(
+    message: Request,
     { timeoutMs = DEFAULT_REQUEST_TIMEOUT_MS, onLoading }: RequestOptions = {},
-  ): Promise<ReplyBody<Type>> {
+  ): Promise<ReplyBody<Request['type']>> {
     if (this.closeError) {
       return Promise.reject(this.closeError);
     }
@@ -70,9 +70,9 @@ export class ControlClient implements PeerConnection {
       }, timeoutMs);
       this.pendingRequests.set(id, { type: message.type, onLoading, timer, resolve, reject });
     });
-    sendControlMessage(this.options.socket, { ...(message as PlayerRequest), id });
+    sendControlMessage(this.options.socket, { ...message, id });
     // handleMessage resolves only with the body of a message that has the request's type.
-    return reply as Promise<ReplyBody<Type>>;
+    return reply as Promise<ReplyBody<Request['type']>>;
   }
 
   send(message: PlayerNotification): void {

@@ -1,0 +1,94 @@
+import type { DeviceAddress, DeviceInfo, InterfaceKind } from '@lib/api';
+import type { SocketAddress } from '@lib/platform/tcp';
+import { RollingMedian } from '@lib/util/rollingMedian';
+
+import { HostApi } from '../http/hostApi';
+import { classifyLink, type Link, rankLink } from '../link';
+import { findInterfaceKind, findListedInterfaceKind } from '../localLink';
+import { PeerError } from '../peerError';
+import type { PeerContext } from './peerContext';
+
+/** Ten seconds of pings: two outliers do not move the median. */
+export const LATENCY_WINDOW_SIZE = 5;
+/** How long an address stays in use after its last answer. It exceeds the time for which a session reconnects. */
+const ROUTE_RETENTION_MS = 60_000;
+
+/** The answer to `GET /v1/device`. */
+export interface ProbeResult {
+  info: DeviceInfo;
+  roundTripMs: number;
+}
+
+export async function probeHost(api: HostApi, timeoutMs: number): Promise<ProbeResult> {
+  const startTime = performance.now();
+  const info = await api.getDeviceInfo(timeoutMs);
+  return { info, roundTripMs: performance.now() - startTime };
+}
+
+/** One address of a device. */
+export class Route {
+  readonly target: SocketAddress;
+  readonly api: HostApi;
+  readonly probeLatency = new RollingMedian(LATENCY_WINDOW_SIZE);
+  /** How the other device classifies its end. */
+  remoteKind: InterfaceKind;
+  /** The latest probe was answered. */
+  isReachable = false;
+  isTyped = false;
+  /** Kept per address, because whoever answers there has not proved that it is the paired device. */
+  hasRefusedKeys = false;
+  /** In `performance.now()` milliseconds. */
+  lastAnswerTime = -Infinity;
+
+  constructor(
+    private readonly context: PeerContext,
+    { address, port, interfaceKind }: DeviceAddress,
+  ) {
+    this.target = { address, port };
+    this.remoteKind = interfaceKind;
+    this.api = new HostApi(context.platform.httpTransport, this.target);
+  }
+
+  get link(): Link {
+    return classifyLink(this.context.localDevice.getInterfaceKind(this.target.address), this.remoteKind);
+  }
+
+  /** A lower rank is better. */
+  get rank(): number {
+    return rankLink(this.link, this.context.preferredLink);
+  }
+
+  get hasRecentAnswer(): boolean {
+    return performance.now() - this.lastAnswerTime < ROUTE_RETENTION_MS;
+  }
+
+  /**
+   * False for an address from another network, whose packets would leave through the router. An address that only a
+   * phone's unlisted tether could hold needs a reason to expect it there.
+   */
+  get isOnLocalLink(): boolean {
+    const { network } = this.context.localDevice;
+    const mayBeTethered = this.remoteKind === 'cable' || this.isTyped || this.hasRecentAnswer;
+    const findKind = mayBeTethered ? findInterfaceKind : findListedInterfaceKind;
+    return findKind(network, this.target.address) !== undefined;
+  }
+
+  /** Rejects, and marks the route unreachable, unless the device with `deviceId` answers. */
+  async probeDevice(deviceId: string, timeoutMs: number): Promise<ProbeResult> {
+    const startTime = performance.now();
+    try {
+      const result = await probeHost(this.api, timeoutMs);
+      if (result.info.id !== deviceId) {
+        throw new PeerError('unreachable', `device ${result.info.id} answered instead of ${deviceId}`);
+      }
+      return result;
+    } catch (error) {
+      // Probes overlap, so a later one may have been answered already.
+      if (this.lastAnswerTime <= startTime) {
+        this.isReachable = false;
+        this.hasRefusedKeys = false;
+      }
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,82 @@
+import { isAxiosError } from 'axios';
+
+import {
+  confirmPairing,
+  type DeviceIdentity,
+  type DeviceInfo,
+  exchangePairingShares,
+  getDeviceInfo,
+  listPlugins,
+  type PairingOffer,
+  type PairingResult,
+  type PairingShare,
+  type PluginList,
+  startPairing,
+} from '@lib/api';
+import { type Client, createClient } from '@lib/api/client';
+import { zErrorBody } from '@lib/api/zod.gen';
+import type { HttpTransport } from '@lib/platform/httpTransport';
+import type { SocketAddress } from '@lib/platform/tcp';
+import { getErrorMessage } from '@lib/util/errors';
+
+import { formatSocketAddress } from '../addresses';
+import { PeerError } from '../peerError';
+
+/** Long enough for a phone to compute a CPace share, or for a large catalog to cross a busy link. */
+const DEFAULT_TIMEOUT_MS = 10_000;
+
+/** The HTTP routes of the host at one address. Every method rejects with a PeerError. */
+export class HostApi {
+  private readonly options: { client: Client; throwOnError: true };
+
+  constructor(
+    transport: HttpTransport,
+    private readonly target: SocketAddress,
+  ) {
+    const baseURL = `http://${formatSocketAddress(target)}`;
+    this.options = { client: createClient({ ...transport, baseURL, timeout: DEFAULT_TIMEOUT_MS }), throwOnError: true };
+  }
+
+  getDeviceInfo(timeoutMs: number): Promise<DeviceInfo> {
+    return this.readResponse(getDeviceInfo({ ...this.options, timeout: timeoutMs }));
+  }
+
+  listPlugins(): Promise<PluginList> {
+    return this.readResponse(listPlugins(this.options));
+  }
+
+  startPairing(player: DeviceIdentity): Promise<PairingOffer> {
+    return this.readResponse(startPairing({ ...this.options, body: player }));
+  }
+
+  exchangeShares(pairingId: string, share: string): Promise<PairingShare> {
+    return this.readResponse(exchangePairingShares({ ...this.options, path: { pairingId }, body: { share } }));
+  }
+
+  confirmPairing(pairingId: string, tag: string): Promise<PairingResult> {
+    return this.readResponse(confirmPairing({ ...this.options, path: { pairingId }, body: { tag } }));
+  }
+
+  private async readResponse<Body>(response: Promise<{ data: Body }>): Promise<Body> {
+    try {
+      return (await response).data;
+    } catch (error) {
+      if (isAxiosError(error) && !error.response) {
+        throw createUnreachableError(this.target, error);
+      }
+      throw createResponseError(this.target, isAxiosError(error) ? error.response?.data : undefined);
+    }
+  }
+}
+
+export function createUnreachableError(target: SocketAddress, cause: unknown): PeerError {
+  return new PeerError('unreachable', `${formatSocketAddress(target)} did not answer: ${getErrorMessage(cause)}`);
+}
+
+/** Converts the body of a response that is not the expected one. */
+export function createResponseError(target: SocketAddress, body: unknown): PeerError {
+  const errorBody = zErrorBody.safeParse(body);
+  return errorBody.success
+    ? PeerError.fromBody(errorBody.data)
+    : new PeerError('invalid_message', `${formatSocketAddress(target)} did not answer as a Plughop host`);
+}

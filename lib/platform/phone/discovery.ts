@@ -1,0 +1,46 @@
+import Zeroconf from 'react-native-zeroconf';
+
+import { type Discovery, SERVICE_TYPE } from '../discovery';
+
+const SERVICE = { type: SERVICE_TYPE, protocol: 'tcp' };
+const RESCAN_DELAY_MS = 2000;
+
+/** The library keeps one scan per instance, so this Discovery supports one browse at a time. */
+export function createPhoneDiscovery(): Discovery {
+  const zeroconf = new Zeroconf();
+  let hasRequestedAccess = false;
+  return {
+    browse(listener) {
+      let rescanTimer: ReturnType<typeof setTimeout> | undefined;
+      const startScan = (): void => {
+        rescanTimer = undefined;
+        zeroconf.scan(SERVICE);
+      };
+      const subscriptions = [
+        zeroconf.subscribe('resolved', ({ name, port, ipv4 }) => listener.onResolved({ name, port, addresses: ipv4 })),
+        zeroconf.subscribe('remove', (name) => listener.onRemoved(name)),
+        // The library repeats neither a failed scan nor a resolve that timed out. A new scan replaces the previous one.
+        zeroconf.subscribe('error', () => (rescanTimer ??= setTimeout(startScan, RESCAN_DELAY_MS))),
+      ];
+      startScan();
+      return () => {
+        clearTimeout(rescanTimer);
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+        zeroconf.stop();
+      };
+    },
+    async announce(announcement) {
+      // The system changes the name if it is taken, as by this device's own stale record.
+      const { name } = await zeroconf.publishService({ ...SERVICE, ...announcement });
+      return async () => {
+        await zeroconf.unpublishService(name);
+      };
+    },
+    checkAccess() {
+      // Android's prompt sends the app to the background, and each return from there checks again.
+      const request = !hasRequestedAccess;
+      hasRequestedAccess = true;
+      return zeroconf.checkLocalNetworkAccess({ ...SERVICE, request });
+    },
+  };
+}

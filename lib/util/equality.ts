@@ -1,0 +1,4 @@
+/** Compares JSON values whose properties are in the same order. */
+export function isSameJson(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
