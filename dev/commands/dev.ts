@@ -27,7 +27,12 @@ function startExpo(label: string, projectDirectory: string, startArguments: stri
 async function runDevelopmentServers({ serverPort, metroPort, previewPort }: Ports): Promise<void> {
   buildServer();
   const previewOrigin = `http://localhost:${previewPort}`;
-  const relay = await startRelay({ port: 0, allowedOrigins: [previewOrigin], localHostPorts: [serverPort] });
+  const relay = await startRelay({
+    port: 0,
+    allowedOrigins: [previewOrigin],
+    localHostPorts: [serverPort],
+    interfaces: process.env.PLUGHOP_INTERFACES ?? '',
+  });
   const metroHost = process.env.PLUGHOP_INTERFACES === 'lo' ? 'localhost' : 'lan';
   const groups = [
     startProcessGroup('server', [SERVER_EXECUTABLE, 'serve', `--port=${serverPort}`]),
