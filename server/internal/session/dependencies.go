@@ -80,11 +80,12 @@ type StateSlot struct {
 // ErrStateNotFound is returned by StateStore.LoadState for an unknown hash.
 var ErrStateNotFound = errors.New("plugin state not found")
 
-// StateStore keeps plugin states by content hash. The player receives each error other than
-// ErrStateNotFound and an *api.ErrorBody as storage_unavailable.
+// StateStore keeps plugin states by content hash. The player receives a failed save as
+// storage_unavailable, unless it is an *api.ErrorBody, and a failed load as the problem state_missing.
 type StateStore interface {
 	// SaveStates replaces the references of slot with states, and returns their hashes in the same
 	// order. With no states it only drops the references.
 	SaveStates(ctx context.Context, slot StateSlot, states [][]byte) ([]api.Hex32, error)
-	LoadState(ctx context.Context, hash api.Hex32) ([]byte, error)
+	// LoadState finds only the states that player refers to.
+	LoadState(ctx context.Context, player Player, hash api.Hex32) ([]byte, error)
 }

@@ -1,19 +1,30 @@
 package session
 
 import (
+	"cmp"
 	"context"
-	"errors"
 	"log/slog"
+	"maps"
+	"slices"
+	"sync"
 	"time"
 
 	"plughop/server/api"
+	"plughop/server/internal/worker"
+	"plughop/server/internal/workerprotocol"
 )
 
-// Config holds the dependencies of a Manager.
+// defaultDetachTimeout covers the player's 30 s of reconnecting and the time that it needs to detect the loss.
+const defaultDetachTimeout = 40 * time.Second
+
+// Config holds the dependencies of a Manager. The zero values of the last three fields select defaults.
 type Config struct {
 	Catalog Catalog
 	States  StateStore
 	Logger  *slog.Logger
+	// DetachTimeout is how long a session outlives its control connection.
+	DetachTimeout time.Duration
+	HangTimeouts  worker.HangTimeouts
 }
 
 // Info describes a session to the host's owner.
@@ -25,40 +36,198 @@ type Info struct {
 	StartedAt  time.Time
 	// IsAttached is false while the session waits for its player to reconnect.
 	IsAttached bool
-	// WorkerProcessID is 0 until the worker runs.
+	// WorkerProcessID is 0 until the plugin is open.
 	WorkerProcessID int
 }
 
-// Manager owns every session of a host. It is safe for concurrent use.
-type Manager struct{ config Config }
-
-// NewManager returns a Manager with no sessions.
-func NewManager(config Config) *Manager { return &Manager{config: config} }
-
-// HandleRequest dispatches request and sends each reply or error through connection.
-func (m *Manager) HandleRequest(connection Connection, request Request) {}
-
-// DetachConnection starts the detach timeout of each session of a closed connection.
-func (m *Manager) DetachConnection(connection Connection) {}
-
-// FindConnection returns the control connection to which a session of keyID is attached.
-func (m *Manager) FindConnection(keyID, sessionID api.UUID) (Connection, error) {
-	return nil, errors.ErrUnsupported
+// sessionKey includes the pairing key, because players choose session ids themselves.
+type sessionKey struct {
+	keyID, sessionID api.UUID
 }
 
-// ServeAudio relays a session's audio until the socket fails or is replaced, or the session ends.
+// Manager owns every session of a host. It is safe for concurrent use.
+type Manager struct {
+	config Config
+	// sessionGroup counts the sessions whose workers have not ended.
+	sessionGroup sync.WaitGroup
+
+	// mutex guards the fields below it. It is never held together with a session's mutex.
+	mutex      sync.Mutex
+	sessions   map[sessionKey]*session
+	isShutDown bool
+}
+
+// NewManager returns a Manager with no sessions.
+func NewManager(config Config) *Manager {
+	config.Logger = cmp.Or(config.Logger, slog.Default())
+	config.DetachTimeout = cmp.Or(config.DetachTimeout, defaultDetachTimeout)
+	config.HangTimeouts = cmp.Or(config.HangTimeouts, worker.DefaultHangTimeouts)
+	return &Manager{config: config, sessions: map[sessionKey]*session{}}
+}
+
+// HandleRequest dispatches request and sends each reply or error through connection. Call it on the
+// connection's read goroutine: it waits for no plugin operation, and on return a note or parameter
+// change is ahead of every render request that has not been relayed.
+func (m *Manager) HandleRequest(connection Connection, request Request) {
+	if err := m.dispatchRequest(connection, request); err != nil {
+		sendError(connection, request, err)
+	}
+}
+
+func (m *Manager) dispatchRequest(connection Connection, request Request) error {
+	if request.Type == workerprotocol.TypeOpen {
+		return m.openSession(connection, request)
+	}
+	s, err := m.findSession(connection.Player().KeyID, request.SessionID)
+	if err != nil {
+		return err
+	}
+	return s.handleRequest(connection, request)
+}
+
+func (m *Manager) openSession(connection Connection, request Request) error {
+	target, err := decodeBody[openTarget](request)
+	if err != nil {
+		return err
+	}
+	s, err := m.findOrCreateSession(connection.Player(), request.SessionID, target)
+	if err != nil {
+		return err
+	}
+	if target != s.target {
+		return api.Errorf(api.ErrorCodeInvalidMessage, "session %s is already open with pluginId %s and sampleRate %d",
+			request.SessionID, s.target.PluginID, s.target.SampleRate)
+	}
+	return s.attach(connection, request)
+}
+
+func (m *Manager) findOrCreateSession(player Player, sessionID api.UUID, target openTarget) (*session, error) {
+	m.mutex.Lock()
+	defer m.mutex.Unlock()
+	key := sessionKey{player.KeyID, sessionID}
+	switch {
+	case m.isShutDown:
+		return nil, api.Errorf(api.ErrorCodeHostingUnavailable, "The host is shutting down")
+	case m.sessions[key] != nil:
+		return m.sessions[key], nil
+	case len(m.sessions) >= api.MaxSessionCount:
+		return nil, api.Errorf(api.ErrorCodeLimitExceeded, "The host has reached its limit of %d sessions", api.MaxSessionCount)
+	}
+	s := newSession(m, key, player, target)
+	m.sessions[key] = s
+	m.sessionGroup.Go(s.run)
+	return s, nil
+}
+
+func (m *Manager) findSession(keyID, sessionID api.UUID) (*session, error) {
+	m.mutex.Lock()
+	defer m.mutex.Unlock()
+	s, found := m.sessions[sessionKey{keyID, sessionID}]
+	if !found {
+		return nil, newNotFoundError(sessionID)
+	}
+	return s, nil
+}
+
+func (m *Manager) removeSession(s *session) {
+	m.mutex.Lock()
+	defer m.mutex.Unlock()
+	if m.sessions[s.key] == s {
+		delete(m.sessions, s.key)
+	}
+}
+
+func (m *Manager) copySessions() []*session {
+	m.mutex.Lock()
+	defer m.mutex.Unlock()
+	return slices.Collect(maps.Values(m.sessions))
+}
+
+// DetachConnection releases the notes and starts the detach timeout of each session of a closed
+// connection. Call it after the connection's last HandleRequest.
+func (m *Manager) DetachConnection(connection Connection) {
+	for _, s := range m.copySessions() {
+		s.detach(connection)
+	}
+}
+
+// FindConnection returns the control connection to which a session of keyID is attached, or
+// session_not_found.
+func (m *Manager) FindConnection(keyID, sessionID api.UUID) (Connection, error) {
+	s, err := m.findSession(keyID, sessionID)
+	if err != nil {
+		return nil, err
+	}
+	connection := s.getConnection()
+	if connection == nil {
+		return nil, newNotFoundError(sessionID)
+	}
+	return connection, nil
+}
+
+// ServeAudio relays a session's audio until the socket fails or is replaced, or the session is detached
+// or ends. The caller then closes socket, with status 1007 if the error is audiomessage.ErrMalformed.
 func (m *Manager) ServeAudio(connection Connection, sessionID api.UUID, socket AudioSocket) error {
-	return errors.ErrUnsupported
+	s, err := m.findSession(connection.Player().KeyID, sessionID)
+	if err != nil {
+		return err
+	}
+	if err := s.attachAudioSocket(connection, socket); err != nil {
+		return err
+	}
+	return s.relay.forwardRequests(socket)
 }
 
 // ListSessions returns the sessions, oldest first.
-func (m *Manager) ListSessions() []Info { return nil }
+func (m *Manager) ListSessions() []Info {
+	var infos []Info
+	for _, s := range m.copySessions() {
+		infos = append(infos, s.describe())
+	}
+	slices.SortFunc(infos, func(a, b Info) int { return a.StartedAt.Compare(b.StartedAt) })
+	return infos
+}
 
-// StopSession closes a session with the reason stopped_by_owner.
-func (m *Manager) StopSession(sessionID api.UUID) error { return errors.ErrUnsupported }
+// StopSession closes a session with the reason stopped_by_owner, or returns session_not_found.
+func (m *Manager) StopSession(sessionID api.UUID) error {
+	if m.closeSessions(api.CloseReasonStoppedByOwner, func(key sessionKey) bool { return key.sessionID == sessionID }) == 0 {
+		return newNotFoundError(sessionID)
+	}
+	return nil
+}
 
 // CloseUnpairedSessions closes each session of keyID with the reason unpaired.
-func (m *Manager) CloseUnpairedSessions(keyID api.UUID) {}
+func (m *Manager) CloseUnpairedSessions(keyID api.UUID) {
+	m.closeSessions(api.CloseReasonUnpaired, func(key sessionKey) bool { return key.keyID == keyID })
+}
 
 // Shutdown closes every session with the reason shutdown and waits for the workers to exit.
-func (m *Manager) Shutdown(ctx context.Context) error { return nil }
+func (m *Manager) Shutdown(ctx context.Context) error {
+	m.mutex.Lock()
+	m.isShutDown = true
+	m.mutex.Unlock()
+	m.closeSessions(api.CloseReasonShutdown, func(sessionKey) bool { return true })
+
+	finished := make(chan struct{})
+	go func() {
+		m.sessionGroup.Wait()
+		close(finished)
+	}()
+	select {
+	case <-finished:
+		return nil
+	case <-ctx.Done():
+		return ctx.Err()
+	}
+}
+
+func (m *Manager) closeSessions(reason api.CloseReason, isSelected func(sessionKey) bool) (closedCount int) {
+	for _, s := range m.copySessions() {
+		if isSelected(s.key) {
+			s.end(newNotFoundError(s.key.sessionID))
+			s.notifyPlayer(workerprotocol.TypeClose, api.CloseBody{Reason: reason})
+			closedCount++
+		}
+	}
+	return closedCount
+}

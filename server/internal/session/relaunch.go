@@ -1,0 +1,85 @@
+package session
+
+import (
+	"maps"
+	"slices"
+
+	"plughop/server/api"
+	"plughop/server/internal/worker"
+	"plughop/server/internal/workerprotocol"
+)
+
+// moveToHelper replaces the chain in a new worker, because the current one cannot read a gated effect.
+// Sounds and settings carry over, but sounding notes end. On failure the current worker plays on.
+func (s *session) moveToHelper(request api.EffectsRequest, states workerprotocol.States, sequence uint64) (api.ChainUpdate, error) {
+	currentSounds, currentStates, err := s.exportSounds(sequence)
+	if err != nil {
+		return api.ChainUpdate{}, err
+	}
+	addedEffects := s.listAddedEffects(request.Effects)
+	isAdded := func(id api.InstanceID) bool { return containsInstance(addedEffects, id) }
+	currentSounds = slices.DeleteFunc(currentSounds, func(sound api.Sound) bool { return isAdded(sound.InstanceID) })
+	for _, sound := range currentSounds {
+		states[sound.InstanceID] = currentStates[sound.InstanceID]
+	}
+
+	opened, err := s.openWorker(api.OpenRequest{
+		PluginID:   s.target.PluginID,
+		SampleRate: s.target.SampleRate,
+		Effects:    request.Effects,
+		Sounds:     append(currentSounds, request.Sounds...),
+	}, states, sequence)
+	if err != nil && isCrash(err) {
+		return api.ChainUpdate{}, api.Errorf(api.ErrorCodePluginFailed, "%v", err)
+	} else if err != nil {
+		return api.ChainUpdate{}, err
+	}
+	for _, problem := range opened.chain.Problems {
+		if problem.Kind == api.RestoreProblemKindEffectFailed {
+			go opened.client.Close()
+			return api.ChainUpdate{}, api.Errorf(api.ErrorCodePluginFailed, "%s", problem.Message)
+		}
+	}
+
+	s.repeatSettings(opened.client, sequence)
+	s.adoptWorker(opened)
+	opened.chain.Instances = slices.DeleteFunc(opened.chain.Instances, func(instance api.Instance) bool { return !isAdded(instance.InstanceID) })
+	return opened.chain, nil
+}
+
+// settingTypes lists the requests whose effect lasts and is not part of a sound. Output is last, so that
+// the sound card starts at the right volume.
+var settingTypes = []string{workerprotocol.TypeTempo, workerprotocol.TypeVolume, workerprotocol.TypeKnobs, workerprotocol.TypeOutput}
+
+func (s *session) recordSetting(request Request) {
+	if slices.Contains(settingTypes, request.Type) {
+		s.mutex.Lock()
+		defer s.mutex.Unlock()
+		s.settings[request.Type] = request
+	}
+}
+
+func (s *session) repeatSettings(client *worker.Client, sequence uint64) {
+	s.mutex.Lock()
+	settings := maps.Clone(s.settings)
+	s.mutex.Unlock()
+	for _, settingType := range settingTypes {
+		if request, found := settings[settingType]; found {
+			if err := sendSetting(client, request, sequence); err != nil {
+				s.notifyPlayer(workerprotocol.TypeError, api.Errorf(api.ErrorCodePluginFailed, "The %s setting was lost: %v", settingType, err))
+			}
+		}
+	}
+}
+
+func sendSetting(client *worker.Client, request Request, sequence uint64) error {
+	if request.Type == workerprotocol.TypeKnobs || request.Type == workerprotocol.TypeOutput {
+		_, err := client.Call(workerprotocol.Command{Type: request.Type, Sequence: sequence, Body: request.Body}, ignoreNotification)
+		return err
+	}
+	packet, err := buildPacket(request, sequence, nil)
+	if err == nil {
+		client.SendEvents(packet)
+	}
+	return err
+}

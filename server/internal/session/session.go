@@ -1,0 +1,212 @@
+package session
+
+import (
+	"context"
+	"log/slog"
+	"sync"
+	"time"
+
+	"plughop/server/api"
+	"plughop/server/internal/worker"
+	"plughop/server/internal/workerprotocol"
+)
+
+// openTarget is the part of an open request that a resume must repeat.
+type openTarget struct {
+	PluginID   api.PluginID `json:"pluginId"`
+	SampleRate int          `json:"sampleRate"`
+}
+
+// session is one player's use of one worker. Events and window input go to their destination on the
+// caller's goroutine. Every other request waits in queue for the session's own goroutine.
+type session struct {
+	manager   *Manager
+	key       sessionKey
+	player    Player
+	target    openTarget
+	startedAt time.Time
+	logger    *slog.Logger
+	queue     *taskQueue
+	relay     audioRelay
+	// ctx ends with the session. Its cause is the error for each unanswered request.
+	ctx    context.Context
+	cancel context.CancelCauseFunc
+
+	// These fields belong to the session's goroutine.
+	plugins        map[api.PluginID]InstalledPlugin
+	effects        []api.EffectSlot
+	isHelperWorker bool
+
+	// mutex guards the fields below it. Only the session's goroutine writes client.
+	mutex       sync.Mutex
+	connection  Connection
+	detachTimer *time.Timer
+	// sequence is the number of the player's latest message.
+	sequence uint64
+	// client is nil until the plugin is open.
+	client          *worker.Client
+	pluginName      string
+	parameterCounts map[api.InstanceID]int
+	// deferredEventCount is the number of events in queue. Later events must not overtake them.
+	deferredEventCount int
+	// settings holds the latest accepted request of each type that a replacement worker needs again.
+	settings map[string]Request
+	window   windowState
+}
+
+func newSession(manager *Manager, key sessionKey, player Player, target openTarget) *session {
+	ctx, cancel := context.WithCancelCause(context.Background())
+	return &session{
+		manager:   manager,
+		key:       key,
+		player:    player,
+		target:    target,
+		startedAt: time.Now(),
+		logger:    manager.config.Logger.With("sessionId", key.sessionID, "pluginId", target.PluginID, "playerName", player.Name),
+		queue:     newTaskQueue(),
+		ctx:       ctx,
+		cancel:    cancel,
+		plugins:   map[api.PluginID]InstalledPlugin{},
+		settings:  map[string]Request{},
+	}
+}
+
+// end frees the session's id before the player hears of the end, so that its next open starts a new session.
+func (s *session) end(cause error) {
+	s.manager.removeSession(s)
+	s.cancel(cause)
+}
+
+// run is the session's goroutine. It sends replies and notifications in the order of the worker.
+func (s *session) run() {
+	for s.ctx.Err() == nil {
+		var notifications <-chan workerprotocol.Message
+		if s.client != nil {
+			notifications = s.client.Notifications()
+		}
+		select {
+		case <-s.ctx.Done():
+		case <-s.queue.ready:
+			s.runTask(s.queue.pop())
+		case notification, isRunning := <-notifications:
+			if isRunning {
+				s.forwardNotification(notification)
+			} else {
+				s.end(s.client.Err())
+			}
+		}
+	}
+	s.finish(context.Cause(s.ctx))
+}
+
+func (s *session) runTask(next task) {
+	err := s.executeTask(next)
+	if err == nil {
+		return
+	}
+	if s.client == nil || isCrash(err) {
+		s.end(err)
+	}
+	if s.ctx.Err() != nil {
+		err = context.Cause(s.ctx)
+	}
+	sendError(next.connection, next.request, err)
+}
+
+func (s *session) executeTask(next task) error {
+	switch next.request.Type {
+	case workerprotocol.TypeOpen:
+		return s.executeOpen(next)
+	case workerprotocol.TypeClose:
+		s.end(newNotFoundError(s.key.sessionID))
+		sendReply(next.connection, next.request, api.CloseBody{Reason: api.CloseReasonRequested})
+		return nil
+	case workerprotocol.TypeMIDI, workerprotocol.TypeParam, workerprotocol.TypeTempo, workerprotocol.TypeVolume:
+		return s.executeEvent(next)
+	case workerprotocol.TypeEffects:
+		return s.executeEffects(next)
+	case workerprotocol.TypeSnapshot:
+		return s.executeSnapshot(next)
+	case workerprotocol.TypeWindow:
+		return s.executeWindow(next)
+	default:
+		return s.executeInWorker(next)
+	}
+}
+
+// executeInWorker handles a request that needs nothing from the server.
+func (s *session) executeInWorker(next task) error {
+	reply, err := s.callWorker(workerprotocol.Command{Type: next.request.Type, Sequence: next.sequence}, next.request.Body)
+	if err != nil {
+		return err
+	}
+	s.recordSetting(next.request)
+	sendReply(next.connection, next.request, reply.Body)
+	return nil
+}
+
+func (s *session) finish(cause error) {
+	if s.client != nil && isCrash(cause) {
+		s.notifyPlayer(workerprotocol.TypeError, api.ToErrorBody(cause))
+	}
+	for _, waiting := range s.queue.close(cause) {
+		if waiting.request.Type == workerprotocol.TypeClose {
+			sendReply(waiting.connection, waiting.request, api.CloseBody{Reason: api.CloseReasonRequested})
+		} else if waiting.recipient == nil {
+			sendError(waiting.connection, waiting.request, cause)
+		}
+	}
+	if api.ToErrorBody(cause).Code == api.ErrorCodeSessionNotFound {
+		s.logger.Info("session closed")
+	} else {
+		s.logger.Warn("session failed", "error", cause)
+	}
+
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.resetAttachmentLocked()
+}
+
+func (s *session) forwardNotification(notification workerprotocol.Message) {
+	s.setParameterCounts(notification.ParameterCounts)
+	if notification.Error != nil {
+		s.notifyPlayer(workerprotocol.TypeError, notification.Error)
+		return
+	}
+	s.recordSetting(Request{Type: notification.Type, Body: notification.Body})
+	s.notifyPlayer(notification.Type, notification.Body)
+}
+
+// notifyPlayer drops the message while the session is detached. A resume reports the current state.
+func (s *session) notifyPlayer(messageType string, body any) {
+	if connection := s.getConnection(); connection != nil {
+		connection.Send(Message{Type: messageType, SessionID: s.key.sessionID, Body: body})
+	}
+}
+
+func (s *session) setParameterCounts(parameterCounts map[api.InstanceID]int) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.parameterCounts = parameterCounts
+}
+
+func (s *session) describe() Info {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	info := Info{
+		ID:         s.key.sessionID,
+		Player:     s.player,
+		PluginID:   s.target.PluginID,
+		PluginName: s.pluginName,
+		StartedAt:  s.startedAt,
+		IsAttached: s.connection != nil,
+	}
+	if s.client != nil {
+		info.WorkerProcessID = s.client.StartReport().ProcessID
+	}
+	return info
+}
+
+func isCrash(err error) bool {
+	return api.ToErrorBody(err).Code == api.ErrorCodePluginCrashed
+}

@@ -1,0 +1,101 @@
+package session
+
+import (
+	"context"
+	"encoding/json"
+	"slices"
+
+	"plughop/server/api"
+	"plughop/server/internal/plugin"
+	"plughop/server/internal/worker"
+	"plughop/server/internal/workerprotocol"
+)
+
+// callWorker sends command, with body, to the session's worker.
+func (s *session) callWorker(command workerprotocol.Command, body any) (workerprotocol.Message, error) {
+	reply, err := callClient(s.client, command, body, s.forwardNotification)
+	if err == nil {
+		s.setParameterCounts(reply.ParameterCounts)
+	}
+	return reply, err
+}
+
+func callClient(client *worker.Client, command workerprotocol.Command, body any, notify func(workerprotocol.Message)) (workerprotocol.Message, error) {
+	var err error
+	if command.Body, err = json.Marshal(body); err != nil {
+		return workerprotocol.Message{}, err
+	}
+	return client.Call(command, notify)
+}
+
+func ignoreNotification(workerprotocol.Message) {}
+
+func decodeReply[Body any](reply workerprotocol.Message, err error) (Body, error) {
+	var body Body
+	if err == nil {
+		err = json.Unmarshal(reply.Body, &body)
+	}
+	return body, err
+}
+
+// openedWorker is a worker that has loaded a chain and does not yet belong to the session.
+type openedWorker struct {
+	client          *worker.Client
+	isHelperWorker  bool
+	chain           api.ChainUpdate
+	parameterCounts map[api.InstanceID]int
+}
+
+// openWorker starts a worker that ends with the session at the latest. The plugins of request are in
+// s.plugins. If any of them needs the helper, the helper starts the worker.
+func (s *session) openWorker(request api.OpenRequest, states workerprotocol.States, sequence uint64) (openedWorker, error) {
+	launchedPlugin := s.plugins[request.PluginID]
+	if index := slices.IndexFunc(request.Effects, s.needsHelper); index >= 0 {
+		launchedPlugin = s.plugins[request.Effects[index].PluginID]
+	}
+	client, err := worker.StartClient(s.ctx, launchedPlugin.Launcher, s.manager.config.HangTimeouts)
+	if err != nil {
+		return openedWorker{}, err
+	}
+	s.manager.sessionGroup.Add(1)
+	context.AfterFunc(s.ctx, func() {
+		defer s.manager.sessionGroup.Done()
+		client.Close()
+	})
+
+	command := workerprotocol.Command{Type: workerprotocol.TypeOpen, Sequence: sequence, Plugins: s.listDescriptors(), States: states}
+	reply, err := callClient(client, command, request, ignoreNotification)
+	chain, err := decodeReply[api.ChainUpdate](reply, err)
+	if err != nil {
+		go client.Close()
+		return openedWorker{}, err
+	}
+	return openedWorker{client: client, isHelperWorker: launchedPlugin.NeedsHelper, chain: chain, parameterCounts: reply.ParameterCounts}, nil
+}
+
+// adoptWorker makes opened the session's worker, and closes the previous one.
+func (s *session) adoptWorker(opened openedWorker) {
+	s.isHelperWorker, s.effects = opened.isHelperWorker, opened.chain.Effects
+	s.relay.setWorker(opened.client)
+
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	if s.client != nil {
+		s.stopWindowStreamLocked()
+		go s.client.Close()
+	}
+	s.client, s.parameterCounts = opened.client, opened.parameterCounts
+	s.pluginName = s.plugins[s.target.PluginID].Descriptor.Name
+}
+
+func (s *session) needsHelper(slot api.EffectSlot) bool {
+	return s.plugins[slot.PluginID].NeedsHelper
+}
+
+func (s *session) listDescriptors() map[api.PluginID]plugin.Descriptor {
+	descriptors := make(map[api.PluginID]plugin.Descriptor, len(s.plugins))
+	for id, installed := range s.plugins {
+		descriptors[id] = installed.Descriptor
+	}
+	return descriptors
+}

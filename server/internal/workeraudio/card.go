@@ -1,0 +1,108 @@
+//go:build linux && cgo
+
+package workeraudio
+
+import (
+	"sync/atomic"
+	"time"
+
+	"golang.org/x/sys/unix"
+
+	"plughop/server/internal/audiomessage"
+	"plughop/server/internal/engine"
+	"plughop/server/internal/plugin"
+	"plughop/server/internal/soundcard"
+	"plughop/server/internal/workercontrol"
+	"plughop/server/internal/workerprotocol"
+)
+
+const (
+	// cardTimeout is how long a device may ask for no audio. A suspended or Bluetooth sink takes up to 2 s to start.
+	cardTimeout = 3 * time.Second
+	// fadeOutTimeout bounds the wait for a device that stopped during the fade.
+	fadeOutTimeout = 250 * time.Millisecond
+	// drainDuration lets the device play the buffered fade before it is closed.
+	drainDuration = 250 * time.Millisecond
+)
+
+// cardOutput renders in the sound card's callback, and pushes each block to the player.
+type cardOutput struct {
+	loop   *Loop
+	device *soundcard.Output
+	// idleStopwatch runs from the latest callback.
+	idleStopwatch workerprotocol.Stopwatch
+	isClosing     atomic.Bool
+	fadedOut      chan struct{}
+
+	// loop.mutex guards the remaining fields.
+	gain        engine.Ramp
+	hasStarted  bool
+	blockBuffer [audiomessage.MaxBlockBytes]byte
+}
+
+// OpenSoundCard makes the host's sound output the clock, and fades it in. Main thread only.
+func (l *Loop) OpenSoundCard() (workercontrol.SoundCard, error) {
+	sampleRate := l.engine.SampleRate()
+	card := &cardOutput{loop: l, gain: engine.NewRamp(sampleRate, 0), fadedOut: make(chan struct{})}
+	card.gain.SetTarget(1)
+	var err error
+	if card.device, err = soundcard.Open(sampleRate, card.renderPeriod); err != nil {
+		return nil, err
+	}
+	card.idleStopwatch.Start()
+	l.setCard(card)
+	return card, nil
+}
+
+func (l *Loop) setCard(card *cardOutput) {
+	l.mutex.Lock()
+	defer l.mutex.Unlock()
+	l.card = card
+}
+
+func (c *cardOutput) HasFailed() bool {
+	return c.idleStopwatch.Elapsed() > cardTimeout
+}
+
+func (c *cardOutput) Close() {
+	c.isClosing.Store(true)
+	select {
+	case <-c.fadedOut:
+	case <-time.After(fadeOutTimeout):
+		c.loop.setCard(nil)
+	}
+	time.AfterFunc(drainDuration, c.device.Close)
+}
+
+func (c *cardOutput) renderPeriod(frameCount int) plugin.StereoBuffer {
+	c.idleStopwatch.Start()
+	loop := c.loop
+	loop.mutex.Lock()
+	defer loop.mutex.Unlock()
+	if loop.card != c {
+		return plugin.StereoBuffer{}
+	}
+	if !c.hasStarted {
+		c.hasStarted = true
+		setRealTimePriority(true)
+	}
+	// miniaudio restores the floating-point mode after each callback.
+	flushDenormals()
+
+	// The player's frame numbers do not follow this clock.
+	loop.engine.FlushEvents()
+	header, samples := loop.render(audiomessage.Request{StartFrame: loop.engine.NextFrame(), FrameCount: frameCount})
+	header.IsPushed = true
+	// If the player does not keep up, the block is dropped: the sound card must not wait for the network.
+	_, _ = unix.Write(loop.audioDescriptor, audiomessage.AppendBlock(c.blockBuffer[:0], header, samples))
+
+	if c.isClosing.Load() {
+		c.gain.SetTarget(0)
+	}
+	c.gain.Scale(samples)
+	if c.gain.IsConstantAt(0) {
+		loop.card = nil
+		close(c.fadedOut)
+	}
+	return samples
+}

@@ -1,0 +1,76 @@
+package workerprotocol
+
+import (
+	"encoding/json"
+	"time"
+
+	"plughop/server/api"
+	"plughop/server/internal/plugin"
+)
+
+// The types of a session's control messages. A Command or Message has the body that openapi.yaml
+// defines for its type.
+const (
+	TypeOpen           = "open"
+	TypeClose          = "close"
+	TypeMIDI           = "midi"
+	TypeParam          = "param"
+	TypeParamDisplay   = "param-display"
+	TypeParamParse     = "param-parse"
+	TypeParamCurve     = "param-curve"
+	TypeInstance       = "instance"
+	TypePreset         = "preset"
+	TypeSnapshot       = "snapshot"
+	TypeKnobs          = "knobs"
+	TypeTempo          = "tempo"
+	TypeEffects        = "effects"
+	TypeOutput         = "output"
+	TypeVolume         = "volume"
+	TypeWindow         = "window"
+	TypeWindowFrame    = "window-frame"
+	TypeWindowPointer  = "window-pointer"
+	TypeWindowKeyboard = "window-keyboard"
+	TypeError          = "error"
+
+	// TypeDescribe exists only as a Command. It and TypeOpen are answered with an api.ChainUpdate.
+	TypeDescribe = "describe"
+)
+
+// MainInstanceID is the id of a session's main plugin.
+const MainInstanceID api.InstanceID = 0
+
+// HeartbeatInterval is the time between two heartbeats of a worker.
+const HeartbeatInterval = 500 * time.Millisecond
+
+// States holds plugin states beside a JSON body, which spares them base64.
+type States map[api.InstanceID][]byte
+
+// Command is a request to the main thread. Each gets one reply, in order.
+type Command struct {
+	Type string
+	// Sequence numbers the player's messages. It orders a Command against each EventPacket.
+	Sequence uint64
+	Body     json.RawMessage
+	// Plugins describes the plugins that Body may load.
+	Plugins map[api.PluginID]plugin.Descriptor
+	// States holds the states of the sounds in Body.
+	States States
+}
+
+// Message is a reply, a notification for the player, or a heartbeat.
+type Message struct {
+	Type    string
+	IsReply bool
+	Body    json.RawMessage
+	States  States
+	// Error replaces Body in the reply to a failed Command.
+	Error *api.ErrorBody
+	// ParameterCounts has an entry for each instance in the chain.
+	ParameterCounts map[api.InstanceID]int
+
+	IsHeartbeat bool
+	// RenderDuration is how long the audio thread has been in its current real-time render.
+	RenderDuration time.Duration
+	// OperationDuration is the same for the main thread's current operation or an offline render.
+	OperationDuration time.Duration
+}
