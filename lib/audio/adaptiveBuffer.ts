@@ -17,6 +17,8 @@ const STARTUP_SECONDS = 1;
 /** The buffer does not shrink before it has this much history. */
 const HOLD_SECONDS = 4;
 const MAX_LEAD_SECONDS = 0.5;
+/** A settled lead stays until the link needs less than this share of it, so that the note delay is steady. */
+const SHRINK_THRESHOLD = 0.9;
 /** The share of the excess that each interval removes. Shrinking shifts note timing, which silence hides. */
 const SHRINK_FRACTION = { silent: 0.5, sounding: 0.1 };
 
@@ -34,6 +36,7 @@ export class AdaptiveBuffer {
   private startFrame = 0;
   private leadQuantumCount = 1;
   private minQuantumCount = 1;
+  private isSettled = false;
   private fixedQuantumCount: number | undefined;
   private readonly maxQuantumCount: number;
 
@@ -62,6 +65,7 @@ export class AdaptiveBuffer {
     this.intervals = [];
     this.interval = createInterval(currentFrame);
     this.startFrame = currentFrame;
+    this.isSettled = false;
     this.leadQuantumCount = this.minQuantumCount + this.countQuanta(STARTUP_MARGIN_SECONDS);
   }
 
@@ -96,7 +100,9 @@ export class AdaptiveBuffer {
     const target = Math.min(Math.round(HEADROOM_FACTOR * findDelayTail(this.intervals)), this.maxQuantumCount);
     if (target >= this.leadQuantumCount) {
       this.leadQuantumCount = target;
-    } else if (!isHolding) {
+      this.isSettled = !isHolding;
+    } else if (!isHolding && (!this.isSettled || target < SHRINK_THRESHOLD * this.leadQuantumCount)) {
+      this.isSettled = false;
       const fraction = this.interval.isSilent ? SHRINK_FRACTION.silent : SHRINK_FRACTION.sounding;
       this.leadQuantumCount -= Math.ceil(fraction * (this.leadQuantumCount - target));
     }

@@ -2,9 +2,12 @@ import { QUANTUM_FRAME_COUNT, type StereoSamples } from '@lib/audio/stereoSample
 
 import { CapturingAudioOutput } from './capturingAudioOutput';
 
+/** On this clock every block is only just in time, which would make an Auto buffer grow. */
+export const LOCKSTEP_BUFFER_SIZE = 512;
+
 /**
  * An output whose clock runs only during `captureSeconds`, and waits for every open stream's samples. It therefore
- * never underruns, however busy the machine is. Give a session a fixed buffer size: Auto grows on this clock.
+ * never underruns, however busy the machine is.
  */
 export class LockstepAudioOutput extends CapturingAudioOutput {
   private currentFrame = 0;

@@ -4,10 +4,11 @@ import { Worker } from 'node:worker_threads';
 const TICKER_SOURCE = `
   const { parentPort, workerData: { startNs, periodMs } } = require('node:worker_threads');
   const neverSignaled = new Int32Array(new SharedArrayBuffer(4));
+  const getElapsedMs = () => Number(process.hrtime.bigint() - startNs) / 1e6;
   for (;;) {
-    const elapsedMs = Number(process.hrtime.bigint() - startNs) / 1e6;
-    Atomics.wait(neverSignaled, 0, 0, periodMs - (elapsedMs % periodMs));
-    parentPort.postMessage(null);
+    const dueMs = Math.ceil(getElapsedMs() / periodMs) * periodMs;
+    Atomics.wait(neverSignaled, 0, 0, dueMs - getElapsedMs());
+    parentPort.postMessage(getElapsedMs() - dueMs);
   }
 `;
 
@@ -34,7 +35,8 @@ export class RealTimeClock {
     return this.startMs + (1000 * frame) / this.sampleRate;
   }
 
-  addPeriodListener(listener: () => void): void {
+  /** `latenessMs` is how late the ticker's own thread woke, which only the machine can cause. */
+  addPeriodListener(listener: (latenessMs: number) => void): void {
     this.ticker.on('message', listener);
   }
 

@@ -1,0 +1,57 @@
+import { join } from 'node:path';
+
+import { Command, Option } from 'commander';
+
+import { MAX_SESSION_COUNT } from '@lib/constants/protocol';
+
+import { enterPlayerNamespace, readNamespaceLink, startBenchLink } from '../bench/benchLink';
+import { runLatencyTrial } from '../bench/latencyTrial';
+import { LINK_PROFILES, type LinkProfileName } from '../bench/linkModel';
+import { PLAYER_MODELS, type PlayerModelName } from '../bench/playerModel';
+import { buildServer, buildTestPlugins } from '../harness/build';
+import { type AddCleanup, createIntegerParser, runWithCleanup } from '../harness/commandLine';
+import { TEST_PLUGIN_DIRECTORY } from '../harness/paths';
+
+const MAX_SECONDS = 86_400;
+
+interface BenchOptions {
+  linkProfile: LinkProfileName;
+  seed: number;
+  durationSeconds: number;
+  warmUpSeconds: number;
+  playerModel: PlayerModelName;
+  sessionCount: number;
+}
+
+async function runBenchmark(options: BenchOptions, addCleanup: AddCleanup): Promise<void> {
+  // Before entering a namespace, where Go could not download its modules.
+  buildServer();
+  buildTestPlugins('lv2');
+  enterPlayerNamespace();
+
+  const bundlePaths = [join(TEST_PLUGIN_DIRECTORY, 'lv2/probe.lv2')];
+  const link = await startBenchLink(LINK_PROFILES[options.linkProfile], options.seed, { bundlePaths }, addCleanup);
+  console.error(`Warming up for ${options.warmUpSeconds} s, then measuring for ${options.durationSeconds} s.`);
+  const result = await runLatencyTrial(link, { ...options, playerModel: PLAYER_MODELS[options.playerModel] });
+
+  const report = { ...options, link: readNamespaceLink() ? 'namespaces' : 'simulated', ...result };
+  console.log(JSON.stringify(report, (_, value: unknown) => (typeof value === 'number' ? +value.toFixed(3) : value)));
+}
+
+new Command('bench:latency')
+  .description(
+    "Measures the app's player against the real server across a simulated link, and prints one JSON line. " +
+      'With HOST_NAMESPACE, PLAYER_NAMESPACE, HOST_ADDRESS and PLAYER_ADDRESS set, it uses the link between them.',
+  )
+  .addOption(new Option('--link-profile <name>', 'the link').choices(Object.keys(LINK_PROFILES)).default('cable'))
+  .option('--seed <number>', "seeds the link's delays and the notes' times", createIntegerParser(0, 2 ** 31 - 1), 1)
+  .option('--duration-seconds <seconds>', 'the measured time', createIntegerParser(1, MAX_SECONDS), 20)
+  .option('--warm-up-seconds <seconds>', 'the time before it', createIntegerParser(0, MAX_SECONDS), 10)
+  .addOption(
+    new Option('--player-model <name>', 'phone takes 256 frames at once, and stalls for 4 ms ten times a second')
+      .choices(Object.keys(PLAYER_MODELS))
+      .default('node'),
+  )
+  .option('--session-count <count>', 'concurrent sessions', createIntegerParser(1, MAX_SESSION_COUNT), 1)
+  .action((options: BenchOptions) => runWithCleanup((addCleanup) => runBenchmark(options, addCleanup)))
+  .parse();
