@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@lib/components/Icon';
 import { useTheme } from '@lib/hooks/useTheme';
-import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
+import { applyOpacity } from '@lib/theme/color';
+import { RADII } from '@lib/theme/theme';
 import type { IconComponent } from '@lib/types/icon';
 
 import { ControlText } from './ControlText';
@@ -16,15 +17,16 @@ interface ControlChipProps extends Omit<TapTargetProps, 'children'> {
   icon?: IconComponent;
   /** Makes the chip a switch. */
   isOn?: boolean;
+  height?: number;
 }
 
 /** A small button or switch that works while other fingers play. */
-export function ControlChip({ icon, isOn, ...props }: ControlChipProps): ReactElement {
+export function ControlChip({ icon, isOn, height = CONTROL_CHIP_HEIGHT, ...props }: ControlChipProps): ReactElement {
   const { colors } = useTheme();
-  const foreground = isOn ? 'onAccent' : 'text';
+  const foreground = isOn ? 'accent' : 'text';
   return (
     <TapTarget role={isOn === undefined ? 'button' : 'switch'} aria-checked={isOn} {...props}>
-      <View style={[styles.chip, { backgroundColor: isOn ? colors.accent : colors.fill }]}>
+      <View style={[styles.chip, { height, backgroundColor: isOn ? applyOpacity(colors.accent, 0.18) : colors.fill }]}>
         {icon ? (
           <Icon icon={icon} size={18} color={foreground} />
         ) : (
@@ -39,8 +41,7 @@ export function ControlChip({ icon, isOn, ...props }: ControlChipProps): ReactEl
 
 const styles = StyleSheet.create({
   chip: {
-    height: CONTROL_CHIP_HEIGHT,
-    minWidth: MIN_TOUCH_SIZE,
+    alignSelf: 'stretch',
     paddingHorizontal: 12,
     borderRadius: RADII.chip,
     alignItems: 'center',

@@ -12,12 +12,13 @@ import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg'
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTheme } from '@lib/hooks/useTheme';
+import type { Size } from '@lib/util/geometry';
 import { applyOpacity } from '@lib/theme/color';
 import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
 import { type Adjustable, getAdjustableProps } from './adjustableProps';
 import { useControlPosition } from './useControlPosition';
-import { type Size, useLayoutSize } from './useLayoutSize';
+import { useLayoutSize } from './useLayoutSize';
 import { useStableCallback } from './useStableCallback';
 
 const HANDLE_RADIUS = MIN_TOUCH_SIZE / 2;
@@ -25,28 +26,32 @@ const GLOW_RADIUS = 150;
 const GRID_SPACING = 25;
 const UNASSIGNED_POSITION = 0.5;
 
+type XyAxis = Omit<Adjustable, 'onChange'>;
+
 interface XyPadProps {
   /** Position 0 is at the left. */
-  x?: Adjustable;
+  x?: XyAxis;
   /** Position 0 is at the bottom. */
-  y?: Adjustable;
+  y?: XyAxis;
+  onMove: (xPosition: number, yPosition: number) => void;
 }
 
 /** Fills its parent. A screen reader finds each assigned axis as an adjustable of its own. */
-export function XyPad({ x, y }: XyPadProps): ReactElement {
+export function XyPad({ x, y, onMove }: XyPadProps): ReactElement {
   const { colors } = useTheme();
   const isDragging = useSharedValue(false);
-  const xPosition = useControlPosition(x?.position ?? UNASSIGNED_POSITION, isDragging);
-  const yPosition = useControlPosition(y?.position ?? UNASSIGNED_POSITION, isDragging);
-  const handleMove = useStableCallback((nextX: number, nextY: number) => {
-    x?.onChange(nextX);
-    y?.onChange(nextY);
-  });
+  const restingX = x?.position ?? UNASSIGNED_POSITION;
+  const restingY = y?.position ?? UNASSIGNED_POSITION;
+  const xPosition = useControlPosition(restingX, isDragging);
+  const yPosition = useControlPosition(restingY, isDragging);
+  const handleMove = useStableCallback(onMove);
+  const moveX = (position: number): void => onMove(position, restingY);
+  const moveY = (position: number): void => onMove(restingX, position);
 
   return (
     <View role="group" aria-label="XY pad" style={[styles.pad, { backgroundColor: applyOpacity(colors.white, 0.05) }]}>
-      {x && <View style={styles.axis} {...getAdjustableProps({ ...x, label: `X, ${x.label}` })} />}
-      {y && <View style={styles.axis} {...getAdjustableProps({ ...y, label: `Y, ${y.label}` })} />}
+      {x && <View style={styles.axis} {...getAdjustableProps({ ...x, label: `X, ${x.label}`, onChange: moveX })} />}
+      {y && <View style={styles.axis} {...getAdjustableProps({ ...y, label: `Y, ${y.label}`, onChange: moveY })} />}
       <PadSurface xPosition={xPosition} yPosition={yPosition} isDragging={isDragging} onMove={handleMove} />
     </View>
   );
@@ -63,11 +68,10 @@ function describeGrid({ width, height }: Size): string {
   return commands.join('');
 }
 
-interface PadSurfaceProps {
+interface PadSurfaceProps extends Pick<XyPadProps, 'onMove'> {
   xPosition: SharedValue<number>;
   yPosition: SharedValue<number>;
   isDragging: SharedValue<boolean>;
-  onMove: (xPosition: number, yPosition: number) => void;
 }
 
 const PadSurface = memo(function PadSurface({

@@ -1,10 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@lib/util/geometry';
 
 const EMPTY_SIZE: Size = { width: 0, height: 0 };
 

@@ -1,10 +1,15 @@
-/** Zoom and pan of a plugin window inside a view. The functions are worklets, so gestures call them on the UI thread. */
-import type { Point, Size } from './rectangles';
+/** Zoom and pan of a plugin window inside a view. Gestures call the worklets on the UI thread. */
+import type { Point, Size } from '@lib/util/geometry';
 
 /** The window's pixel (0, 0) is drawn at the view's point (`x`, `y`), and one pixel spans `scale` points. */
 export interface Viewport extends Point {
   scale: number;
+  /** Whether the user has zoomed in from the whole window. */
+  isZoomed: boolean;
 }
+
+/** Draws nothing until `refitViewport` has given it a scale. */
+export const INITIAL_VIEWPORT: Viewport = { scale: 0, x: 0, y: 0, isZoomed: false };
 
 export interface ViewportBounds {
   viewSize: Size;
@@ -33,25 +38,26 @@ export function panViewport(viewport: Viewport, translation: Point, bounds: View
   'worklet';
   const { viewSize, windowSize } = bounds;
   return {
-    scale: viewport.scale,
+    ...viewport,
     x: constrainOffset(viewport.x + translation.x, windowSize.width * viewport.scale, viewSize.width),
     y: constrainOffset(viewport.y + translation.y, windowSize.height * viewport.scale, viewSize.height),
   };
 }
 
-/** Returns the viewport that shows the whole window, centred. */
-export function fitViewport(bounds: ViewportBounds): Viewport {
-  'worklet';
-  return panViewport({ scale: computeFittedScale(bounds), x: 0, y: 0 }, { x: 0, y: 0 }, bounds);
+/** Returns `viewport` for new `bounds`, as when a menu opens. It shows the whole window unless the user has zoomed in. */
+export function refitViewport(viewport: Viewport, bounds: ViewportBounds): Viewport {
+  const scale = Math.max(computeFittedScale(bounds), viewport.isZoomed ? viewport.scale : 0);
+  return panViewport({ ...viewport, scale }, { x: 0, y: 0 }, bounds);
 }
 
 /** Returns `viewport` zoomed by `factor`, with the pixel under the view's point `focus` left in place. */
 export function zoomViewport(viewport: Viewport, factor: number, focus: Point, bounds: ViewportBounds): Viewport {
   'worklet';
-  const scale = Math.min(MAX_SCALE, Math.max(computeFittedScale(bounds), viewport.scale * factor));
+  const fittedScale = computeFittedScale(bounds);
+  const scale = Math.min(MAX_SCALE, Math.max(fittedScale, viewport.scale * factor));
   const growth = scale / viewport.scale - 1;
   const translation = { x: (viewport.x - focus.x) * growth, y: (viewport.y - focus.y) * growth };
-  return panViewport({ scale, x: viewport.x, y: viewport.y }, translation, bounds);
+  return panViewport({ ...viewport, scale, isZoomed: scale > fittedScale }, translation, bounds);
 }
 
 /** Returns the window pixel under the view's point `viewPoint`. It may lie outside the window. */

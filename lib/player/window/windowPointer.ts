@@ -1,5 +1,5 @@
 import type { PlayerSession } from '../playerSession';
-import type { Point } from './rectangles';
+import type { Point } from '@lib/util/geometry';
 
 const NO_BUTTON = 0;
 const LEFT_BUTTON = 1;

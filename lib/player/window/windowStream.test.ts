@@ -1,7 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 
 import type { SessionEvents } from '../playerSession';
-import type { Rectangle, Size } from './rectangles';
+import type { Rectangle, Size } from '@lib/util/geometry';
 import { MAX_TILE_COUNT, WindowStream } from './windowStream';
 
 const INSTANCE_ID = 3;

@@ -1,9 +1,10 @@
 import { createNanoEvents, type Unsubscribe } from 'nanoevents';
 
 import type { WindowFrame, WindowTile } from '@lib/api/types.gen';
+import { getErrorMessage } from '@lib/util/errors';
 
 import type { PlayerSession } from '../playerSession';
-import { intersectRectangles, type Rectangle, type Size, subtractRectangle } from './rectangles';
+import { intersectRectangles, type Rectangle, type Size, subtractRectangle } from '@lib/util/geometry';
 
 /** Each tile is a native image view. Above this count, one whole frame is cheaper to draw than the stack. */
 export const MAX_TILE_COUNT = 200;
@@ -91,7 +92,7 @@ export class WindowStream {
       await this.session.startWindow(this.instanceId);
     } catch (error) {
       if (subscription === this.unsubscribeFromFrames) {
-        this.setState({ phase: 'failed', reason: error instanceof Error ? error.message : String(error) });
+        this.setState({ phase: 'failed', reason: getErrorMessage(error) });
       }
     }
   }

@@ -3,7 +3,8 @@ import { Gesture, type ManualGesture, type TouchData } from 'react-native-gestur
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Size } from '../useLayoutSize';
+import type { Size } from '@lib/util/geometry';
+
 import type { KeyShape } from './keyLayout';
 import { applyPointerUpdates, type NoteEvent, type PointerNotes, type PointerUpdate } from './pointerNotes';
 

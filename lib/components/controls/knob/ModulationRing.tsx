@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@lib/hooks/useTheme';
@@ -25,9 +25,11 @@ export const ModulationRing = memo(function ModulationRing({
   const { colors } = useTheme();
   const { center, ringRadius } = computeKnobGeometry(size);
   const dotRadius = size * 0.045;
-  const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${convertPositionToAngle(livePosition.get()).toFixed(2)}deg` }],
-  }));
+  const rotationStyle = useAnimatedStyle(() => {
+    // The host's reading lags a turn of the knob, which would leave the dot outside its arc.
+    const position = clamp(livePosition.get(), startPosition, endPosition);
+    return { transform: [{ rotate: `${convertPositionToAngle(position).toFixed(2)}deg` }] };
+  });
 
   return (
     <View style={StyleSheet.absoluteFill}>

@@ -1,0 +1,70 @@
+import '@lib/sheets/player/registerSheets';
+
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { Activity, type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SheetManager } from 'react-native-actions-sheet';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { SessionAlert } from '@lib/components/player/header/SessionAlert';
+import { LandscapeLayout } from '@lib/components/player/layouts/LandscapeLayout';
+import { PortraitLayout } from '@lib/components/player/layouts/PortraitLayout';
+import { TabletLayout } from '@lib/components/player/layouts/TabletLayout';
+import { PlayerBackdrop } from '@lib/components/player/PlayerBackdrop';
+import { SessionProgress } from '@lib/components/player/SessionProgress';
+import { useActiveSession } from '@lib/hooks/player/useActiveSession';
+import { useFormFactor } from '@lib/hooks/useFormFactor';
+import { useTheme } from '@lib/hooks/useTheme';
+import { ThemeProvider } from '@lib/providers/ThemeProvider';
+import { useSessionStore } from '@lib/stores/session';
+
+const LAYOUTS = { phone: PortraitLayout, phoneLandscape: LandscapeLayout, tablet: TabletLayout };
+
+export function PlayerScreen(): ReactNode {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const session = useSessionStore((state) => state.active?.session);
+
+  useEffect(() => {
+    if (isFocused && !session) {
+      navigation.goBack();
+    }
+  }, [isFocused, session, navigation]);
+
+  // Behind another tab the Player has no effects, so it polls no meter and streams no window.
+  return (
+    session && (
+      <ThemeProvider pluginId={session.plugin.id}>
+        <Activity mode={isFocused ? 'visible' : 'hidden'}>
+          <Player key={session.id} pluginId={session.plugin.id} />
+        </Activity>
+      </ThemeProvider>
+    )
+  );
+}
+
+function Player({ pluginId }: { pluginId: string }): ReactElement {
+  const { colors } = useTheme();
+  const Layout = LAYOUTS[useFormFactor()];
+  const isPlayable = useActiveSession(({ status }) => status.state === 'open' || status.state === 'reconnecting');
+
+  useEffect(() => {
+    if (!isPlayable) {
+      SheetManager.hideAll();
+    }
+  }, [isPlayable]);
+
+  return (
+    <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
+      <PlayerBackdrop pluginId={pluginId} />
+      <View style={styles.fill}>
+        {isPlayable ? <Layout /> : <SessionProgress />}
+        {isPlayable && <SessionAlert />}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

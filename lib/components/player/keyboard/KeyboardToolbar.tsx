@@ -1,0 +1,92 @@
+import IconMinus from '@tabler/icons-react-native/IconMinus';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { CONTROL_CHIP_HEIGHT, ControlChip } from '@lib/components/controls/ControlChip';
+import { ControlText } from '@lib/components/controls/ControlText';
+import { formatNoteName, SEMITONES_PER_OCTAVE } from '@lib/components/controls/keyboard/keyLayout';
+import { TapTarget } from '@lib/components/controls/TapTarget';
+import { Icon } from '@lib/components/Icon';
+import { playHaptic } from '@lib/feedback/haptics';
+import { useSessionControls } from '@lib/hooks/player/useActiveSession';
+import { useAreWheelsShown } from '@lib/hooks/player/useAreWheelsShown';
+import { useTheme } from '@lib/hooks/useTheme';
+import { updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
+import { RADII } from '@lib/theme/theme';
+
+/** From C0 to C7, which reaches both ends of a piano. */
+const FIRST_NOTE_RANGE = { min: 12, max: 96 };
+
+interface KeyboardToolbarProps extends PropsWithChildren {
+  hasWheelsSwitch?: boolean;
+}
+
+/** Octave shift, Wheels, Hold and Panic. `children` fill the space in the middle. */
+export const KeyboardToolbar = memo(function KeyboardToolbar({
+  hasWheelsSwitch = true,
+  children,
+}: KeyboardToolbarProps): ReactElement {
+  const { keyboard } = useSessionControls();
+  const isHoldOn = useStore(keyboard.store, (state) => state.isHoldOn);
+  const areWheelsShown = useAreWheelsShown();
+
+  return (
+    <View style={styles.toolbar}>
+      <OctaveStepper />
+      <View style={styles.middle}>{children}</View>
+      {hasWheelsSwitch && (
+        <ControlChip
+          label="Wheels"
+          isOn={areWheelsShown}
+          onPress={() => updatePlayerView({ areWheelsShown: !areWheelsShown })}
+        />
+      )}
+      <ControlChip label="Hold" isOn={isHoldOn} onPress={() => keyboard.setHold(!isHoldOn)} />
+      <ControlChip
+        label="Panic"
+        accessibilityHint="Stops every note"
+        onPress={() => {
+          keyboard.sendPanic();
+          playHaptic('impact');
+        }}
+      />
+    </View>
+  );
+});
+
+function OctaveStepper(): ReactElement {
+  const { colors } = useTheme();
+  const firstNote = usePlayerViewStore((view) => view.firstNote);
+  return (
+    <View style={styles.stepper}>
+      <View style={[styles.stepperSurface, { backgroundColor: colors.fill }]} />
+      <TapTarget
+        label="Octave down"
+        disabled={firstNote <= FIRST_NOTE_RANGE.min}
+        onPress={() => updatePlayerView({ firstNote: firstNote - SEMITONES_PER_OCTAVE })}
+      >
+        <Icon icon={IconMinus} size={16} />
+      </TapTarget>
+      <ControlText weight="medium" align="center" aria-live="polite" style={styles.octave}>
+        {formatNoteName(firstNote)}
+      </ControlText>
+      <TapTarget
+        label="Octave up"
+        disabled={firstNote >= FIRST_NOTE_RANGE.max}
+        onPress={() => updatePlayerView({ firstNote: firstNote + SEMITONES_PER_OCTAVE })}
+      >
+        <Icon icon={IconPlus} size={16} />
+      </TapTarget>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', gap: 6 },
+  middle: { flex: 1 },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepperSurface: { position: 'absolute', left: 0, right: 0, height: CONTROL_CHIP_HEIGHT, borderRadius: RADII.chip },
+  octave: { width: 28, marginHorizontal: -7, pointerEvents: 'none' },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PlayerHeader } from '../header/PlayerHeader';
+import { RecordButton } from '../header/RecordButton';
+import { KeyboardToolbar } from '../keyboard/KeyboardToolbar';
+import { SessionKeyboard } from '../keyboard/SessionKeyboard';
+import { KnobGrid } from '../play/KnobGrid';
+import { MoreButton } from '../play/MoreButton';
+import { SnapshotBar } from '../play/SnapshotBar';
+import { PresetStepper } from '../PresetStepper';
+import { SessionLevelMeter } from '../SessionLevelMeter';
+import { useKeyboardParts, useVisiblePane } from './panes';
+import { PaneStack, RetainedPane } from './PaneStack';
+import { PaneTabs } from './PaneTabs';
+
+const KNOB_SIZE = 58;
+
+/** A phone held sideways. Height is scarce, so the tabs are a column and the snapshots share the keyboard's toolbar. */
+export function LandscapeLayout(): ReactElement {
+  return (
+    <View style={styles.layout}>
+      <View style={styles.fill}>
+        <PlayerHeader style={styles.header}>
+          <SessionLevelMeter width={44} />
+          <PresetStepper style={styles.preset} />
+          <MoreButton sections={['morph', 'output', 'tempo']} />
+          <RecordButton />
+        </PlayerHeader>
+        <PaneAndKeyboard />
+      </View>
+      <PaneTabs style={styles.tabs} />
+    </View>
+  );
+}
+
+function PaneAndKeyboard(): ReactElement {
+  const pane = useVisiblePane();
+  const { hasKeyboard, hasToolbar } = useKeyboardParts(pane);
+  const isPlayPane = pane === 'play';
+  return (
+    <>
+      <RetainedPane isVisible={isPlayPane}>
+        <KnobGrid rowCount={1} knobSize={KNOB_SIZE} />
+      </RetainedPane>
+      <PaneStack pane={pane} style={styles.fill} />
+      <RetainedPane isVisible={hasToolbar} style={styles.toolbar}>
+        <KeyboardToolbar hasWheelsSwitch={isPlayPane}>
+          <SnapshotBar />
+        </KeyboardToolbar>
+      </RetainedPane>
+      <RetainedPane isVisible={hasKeyboard} style={[styles.keyboard, isPlayPane ? styles.fill : styles.shortKeyboard]}>
+        <SessionKeyboard isShort={!isPlayPane} />
+      </RetainedPane>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, paddingLeft: 12, paddingBottom: 8, flexDirection: 'row' },
+  fill: { flex: 1 },
+  header: { gap: 10 },
+  preset: { flex: 1.3, maxWidth: 300 },
+  toolbar: { marginTop: 3 },
+  keyboard: { marginTop: 4 },
+  shortKeyboard: { height: 76 },
+  tabs: { width: 76, paddingTop: 8 },
+});

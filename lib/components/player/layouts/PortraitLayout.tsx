@@ -1,0 +1,94 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TAB_BUTTON_HEIGHT } from '@lib/components/TabButton';
+import { PAGE_MARGIN } from '@lib/theme/theme';
+
+import { HEADER_HEIGHT, PlayerHeader } from '../header/PlayerHeader';
+import { RecordButton } from '../header/RecordButton';
+import { KeyboardToolbar } from '../keyboard/KeyboardToolbar';
+import { SessionKeyboard } from '../keyboard/SessionKeyboard';
+import { KnobGrid, useKnobLabelHeight } from '../play/KnobGrid';
+import { MoreButton } from '../play/MoreButton';
+import { MorphRow } from '../play/MorphRow';
+import { OutputRow } from '../play/OutputRow';
+import { SnapshotBar } from '../play/SnapshotBar';
+import { TempoButton } from '../play/TempoButton';
+import { PresetStepper } from '../PresetStepper';
+import { useKeyboardParts, useVisiblePane } from './panes';
+import { PaneStack, RetainedPane } from './PaneStack';
+import { PaneTabs } from './PaneTabs';
+import { planPortraitLayout } from './portraitPlan';
+
+export function PortraitLayout(): ReactElement {
+  return (
+    <>
+      <PlayerHeader style={styles.margins}>
+        <RecordButton />
+      </PlayerHeader>
+      <PaneAndKeyboard />
+      <PaneTabs style={styles.tabs} />
+    </>
+  );
+}
+
+function PaneAndKeyboard(): ReactElement {
+  const pane = useVisiblePane();
+  const { hasKeyboard, hasToolbar } = useKeyboardParts(pane);
+  const isPlayPane = pane === 'play';
+  return (
+    <>
+      <RetainedPane isVisible={isPlayPane} style={styles.margins}>
+        <PlayPane />
+      </RetainedPane>
+      <PaneStack pane={pane} style={styles.pane} />
+      <RetainedPane isVisible={hasToolbar} style={styles.margins}>
+        <KeyboardToolbar hasWheelsSwitch={isPlayPane} />
+      </RetainedPane>
+      <RetainedPane isVisible={hasKeyboard} style={[styles.keyboard, isPlayPane ? styles.fill : styles.shortKeyboard]}>
+        <SessionKeyboard isShort={!isPlayPane} />
+      </RetainedPane>
+    </>
+  );
+}
+
+const PlayPane = memo(function PlayPane(): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const paneSize = {
+    width: width - 2 * PAGE_MARGIN,
+    height: height - top - bottom - HEADER_HEIGHT - TAB_BUTTON_HEIGHT,
+  };
+  const { knobSize, hasMorphRow, hasOutputRow } = planPortraitLayout(paneSize, useKnobLabelHeight());
+
+  return (
+    <>
+      <View style={styles.presetRow}>
+        <PresetStepper style={styles.fill} />
+        {hasOutputRow ? (
+          <TempoButton />
+        ) : (
+          <MoreButton sections={hasMorphRow ? ['output', 'tempo'] : ['morph', 'output', 'tempo']} />
+        )}
+      </View>
+      <KnobGrid rowCount={2} knobSize={knobSize} />
+      <View style={styles.snapshots}>
+        <SnapshotBar />
+      </View>
+      {hasMorphRow && <MorphRow />}
+      {hasOutputRow && <OutputRow />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  margins: { marginHorizontal: PAGE_MARGIN },
+  pane: { flex: 1, marginHorizontal: PAGE_MARGIN, marginTop: 2 },
+  presetRow: { marginTop: 2, marginBottom: 6, flexDirection: 'row', gap: 6 },
+  snapshots: { marginTop: 8 },
+  keyboard: { marginHorizontal: 6, marginTop: 4 },
+  shortKeyboard: { height: 100 },
+  tabs: { paddingHorizontal: 8, flexDirection: 'row' },
+});

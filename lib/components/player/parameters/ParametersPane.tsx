@@ -1,0 +1,100 @@
+import { LegendList } from '@legendapp/list/react-native';
+import IconAdjustmentsOff from '@tabler/icons-react-native/IconAdjustmentsOff';
+import { memo, type ReactElement, useState } from 'react';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import type { Instance, Parameter } from '@lib/api/types.gen';
+import { Badge } from '@lib/components/Badge';
+import { SearchField } from '@lib/components/SearchField';
+import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
+import { useSelectedInstance } from '@lib/hooks/player/useActiveSession';
+import { useSearchResults } from '@lib/hooks/player/useSearchResults';
+import { KNOB_LIMIT_MESSAGE } from '@lib/player/controls/knobs';
+import { formatCount } from '@lib/text/count';
+
+import { InstancePicker } from '../InstancePicker';
+import { NoMatches } from '../NoMatches';
+import { PaneMessage } from '../PaneMessage';
+import { PresetStepper } from '../PresetStepper';
+import { useAreAllKnobsInUse } from './AssignKnobButton';
+import { PARAMETER_ROW_HEIGHT, ParameterRow } from './ParameterRow';
+
+export const ParametersPane = memo(function ParametersPane(): ReactElement {
+  const instance = useSelectedInstance();
+  // The key gives each plugin its own search text and scroll position.
+  return <InstanceParameters key={instance.instanceId} instance={instance} />;
+});
+
+function getParameterName(parameter: Parameter): string {
+  return parameter.name;
+}
+
+function InstanceParameters({ instance: { instanceId, parameters } }: { instance: Instance }): ReactElement {
+  const [query, setQuery] = useState('');
+  const matches = useSearchResults(parameters, getParameterName, query);
+  const areAllKnobsInUse = useAreAllKnobsInUse();
+
+  return (
+    <View style={styles.fill}>
+      <View style={styles.toolbar}>
+        <InstancePicker />
+        {instanceId !== MAIN_INSTANCE_ID && <PresetStepper instanceId={instanceId} style={styles.toolbarItem} />}
+        <View style={[styles.toolbarItem, styles.search]}>
+          <SearchField
+            placeholder={`Search ${formatCount(parameters.length, 'parameter')}`}
+            value={query}
+            style={styles.fill}
+            onChangeText={setQuery}
+          />
+          {areAllKnobsInUse && <Badge label={KNOB_LIMIT_MESSAGE} tone="warning" />}
+        </View>
+      </View>
+      {matches.length > 0 && <ParameterList instanceId={instanceId} parameters={matches} />}
+      {matches.length === 0 && parameters.length > 0 && <NoMatches query={query} />}
+      {parameters.length === 0 && (
+        <PaneMessage
+          icon={IconAdjustmentsOff}
+          title="No parameters"
+          message="Shape this plugin's sound with its presets or in its own window."
+        />
+      )}
+    </View>
+  );
+}
+
+/** With React Native's own scroll view, Android cancels the keys that are held when a scroll starts. */
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <ScrollView {...props} />;
+}
+
+interface ParameterListProps {
+  instanceId: number;
+  parameters: Parameter[];
+}
+
+const ParameterList = memo(function ParameterList({ instanceId, parameters }: ParameterListProps): ReactElement {
+  return (
+    <LegendList
+      data={parameters}
+      recycleItems
+      keyExtractor={(parameter) => String(parameter.index)}
+      getItemType={(parameter) => parameter.kind}
+      estimatedItemSize={PARAMETER_ROW_HEIGHT}
+      getFixedItemSize={() => PARAMETER_ROW_HEIGHT}
+      renderItem={({ item }) => <ParameterRow instanceId={instanceId} index={item.index} />}
+      renderScrollComponent={renderScrollView}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      style={styles.fill}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  toolbarItem: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  search: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,117 @@
+import IconAppWindow from '@tabler/icons-react-native/IconAppWindow';
+import IconKeyboard from '@tabler/icons-react-native/IconKeyboard';
+import IconMouse from '@tabler/icons-react-native/IconMouse';
+import { memo, type ReactElement, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Instance } from '@lib/api/types.gen';
+import { Button } from '@lib/components/Button';
+import { ControlChip } from '@lib/components/controls/ControlChip';
+import { ControlText } from '@lib/components/controls/ControlText';
+import { Spinner } from '@lib/components/Spinner';
+import { useActiveSession, useSelectedInstance, useSessionControls } from '@lib/hooks/player/useActiveSession';
+import { useTheme } from '@lib/hooks/useTheme';
+import { WindowStream } from '@lib/player/window/windowStream';
+import { updatePlayerView } from '@lib/stores/playerView';
+import { applyOpacity } from '@lib/theme/color';
+import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
+
+import { InstancePicker } from '../InstancePicker';
+import { KeyboardSwitch } from '../keyboard/KeyboardSwitch';
+import { PaneMessage } from '../PaneMessage';
+import { WindowCanvas } from './WindowCanvas';
+import { WindowTextInput } from './WindowTextInput';
+
+const POINTER_HINT = 'Pinch to zoom, two fingers to pan. Hold to right-click.';
+const SCROLL_HINT = 'Drag up or down to scroll.';
+
+export const WindowPane = memo(function WindowPane(): ReactElement {
+  const { colors } = useTheme();
+  const instance = useSelectedInstance();
+  const hasEffects = useActiveSession((active) => active.status.effects.length > 0);
+  const [isScrollMode, setIsScrollMode] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
+  const { hasWindow } = instance;
+  const toolProps = { height: MIN_TOUCH_SIZE, disabled: !hasWindow };
+
+  return (
+    <View style={styles.pane}>
+      <View style={styles.toolbar}>
+        {hasEffects ? (
+          <InstancePicker />
+        ) : (
+          <ControlText variant="caption" weight="regular" color="secondaryText" numberOfLines={2} style={styles.hint}>
+            {hasWindow && (isScrollMode ? SCROLL_HINT : POINTER_HINT)}
+          </ControlText>
+        )}
+        <ControlChip
+          label="Drag to scroll"
+          icon={IconMouse}
+          isOn={isScrollMode}
+          onPress={() => setIsScrollMode(!isScrollMode)}
+          {...toolProps}
+        />
+        <ControlChip
+          label="Type text"
+          icon={IconKeyboard}
+          isOn={isTyping}
+          onPress={() => setIsTyping(!isTyping)}
+          {...toolProps}
+        />
+        <KeyboardSwitch height={MIN_TOUCH_SIZE} />
+      </View>
+      {hasWindow && isTyping && <WindowTextInput />}
+      <View style={[styles.frame, { backgroundColor: applyOpacity(colors.white, 0.04) }]}>
+        {hasWindow ? (
+          <StreamedWindow key={instance.instanceId} instance={instance} isScrollMode={isScrollMode} />
+        ) : (
+          <WindowUnavailable reason={`${instance.name} has no window of its own.`} />
+        )}
+      </View>
+    </View>
+  );
+});
+
+/** The host streams only while this is mounted and visible. */
+function StreamedWindow({ instance, isScrollMode }: { instance: Instance; isScrollMode: boolean }): ReactElement {
+  const { session } = useSessionControls();
+  const stream = useMemo(() => new WindowStream(session, instance.instanceId), [session, instance.instanceId]);
+  const pendingState = useSyncExternalStore(stream.subscribe, () => {
+    const state = stream.getState();
+    return state.phase === 'streaming' ? undefined : state;
+  });
+
+  useEffect(() => {
+    stream.start();
+    return () => stream.stop();
+  }, [stream]);
+
+  if (pendingState === undefined) {
+    return <WindowCanvas stream={stream} pluginName={instance.name} isScrollMode={isScrollMode} />;
+  }
+  if (pendingState.phase === 'failed') {
+    return <WindowUnavailable reason={pendingState.reason} onRetry={() => stream.start()} />;
+  }
+  return <PaneMessage illustration={<Spinner size="large" />} title="Opening the window…" />;
+}
+
+function WindowUnavailable({ reason, onRetry }: { reason: string; onRetry?: () => void }): ReactElement {
+  return (
+    <PaneMessage
+      icon={IconAppWindow}
+      tone={onRetry ? 'warning' : 'neutral'}
+      title="Window unavailable"
+      message={reason}
+    >
+      {onRetry && <Button label="Try again" variant="secondary" isCompact onPress={onRetry} />}
+      <Button label="Show its parameters" variant="link" onPress={() => updatePlayerView({ pane: 'parameters' })} />
+    </PaneMessage>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, gap: 6 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  hint: { flex: 1 },
+  frame: { flex: 1, borderRadius: RADII.button, overflow: 'hidden' },
+});

@@ -1,0 +1,42 @@
+import { create } from 'zustand';
+
+import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
+
+import { useSessionStore } from './session';
+
+export type PlayerPane = 'play' | 'xyPad' | 'parameters' | 'effects' | 'window';
+
+interface PlayerView {
+  pane: PlayerPane;
+  /** The instrument or effect that the Parameters and Window panes show. */
+  instanceId: number;
+  /** The MIDI note of the keyboard's leftmost key. */
+  firstNote: number;
+  /** Undefined until the user chooses. The wheels then show wherever the screen is wide. */
+  areWheelsShown: boolean | undefined;
+  /** Whether the XY pad and Window panes of a phone show the keyboard. */
+  isOptionalKeyboardShown: boolean;
+}
+
+const C3_NOTE = 48;
+
+const INITIAL_VIEW: PlayerView = {
+  pane: 'play',
+  instanceId: MAIN_INSTANCE_ID,
+  firstNote: C3_NOTE,
+  areWheelsShown: undefined,
+  isOptionalKeyboardShown: false,
+};
+
+/** What the Player shows. It outlives a rotation, which replaces the Player's components, but not the session. */
+export const usePlayerViewStore = create<PlayerView>(() => INITIAL_VIEW);
+
+export function updatePlayerView(changes: Partial<PlayerView>): void {
+  usePlayerViewStore.setState(changes);
+}
+
+useSessionStore.subscribe(({ active }, previous) => {
+  if (active?.session !== previous.active?.session) {
+    updatePlayerView(INITIAL_VIEW);
+  }
+});
