@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"net"
 	"sync"
 	"time"
@@ -46,6 +47,7 @@ type Socket struct {
 
 	// Only the reading goroutine uses these.
 	receiveCipher *noise.CipherState
+	frameReader   io.LimitedReader
 	frame         bytes.Buffer
 	fragments     []byte
 	idleTimeout   time.Duration
@@ -59,7 +61,8 @@ type Socket struct {
 }
 
 func newSocket(connection *websocket.Conn, transport net.Conn, config Config) *Socket {
-	connection.SetReadLimit(maxNoiseMessageBytes)
+	// readFrame enforces the limit, with a reason that names it.
+	connection.SetReadLimit(-1)
 	return &Socket{connection: connection, transport: transport, maxMessageBytes: config.MaxMessageBytes}
 }
 
@@ -146,8 +149,12 @@ func (s *Socket) readFrame() ([]byte, error) {
 		return nil, s.closeWithError(websocket.StatusPolicyViolation, errors.New("expected a binary WebSocket message, received text"))
 	}
 	s.frame.Reset()
-	if _, err := s.frame.ReadFrom(reader); err != nil {
+	s.frameReader = io.LimitedReader{R: reader, N: maxNoiseMessageBytes + 1}
+	if _, err := s.frame.ReadFrom(&s.frameReader); err != nil {
 		return nil, err
+	}
+	if s.frame.Len() > maxNoiseMessageBytes {
+		return nil, s.closeWithError(websocket.StatusMessageTooBig, fmt.Errorf("frame exceeds the limit of %d bytes", maxNoiseMessageBytes))
 	}
 	return s.frame.Bytes(), nil
 }

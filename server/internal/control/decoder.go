@@ -1,0 +1,94 @@
+package control
+
+import (
+	"encoding/json"
+	"errors"
+	"math"
+	"strings"
+
+	"github.com/getkin/kin-openapi/openapi3"
+
+	"plughop/server/api"
+	"plughop/server/internal/schema"
+)
+
+// maxMessageID is the largest integer that JavaScript and float64 represent exactly.
+const maxMessageID = 1<<53 - 1
+
+// Decoder parses and validates the messages of one direction. It is safe for concurrent use.
+type Decoder struct {
+	schemasByType   map[string]*openapi3.Schema
+	sessionIDSchema *openapi3.Schema
+}
+
+// NewPlayerMessageDecoder returns the Decoder that a host uses. document is api.Document.
+func NewPlayerMessageDecoder(document *openapi3.T) *Decoder {
+	return newDecoder(document, "PlayerMessage")
+}
+
+// NewHostMessageDecoder returns the Decoder that a player uses. document is api.Document.
+func NewHostMessageDecoder(document *openapi3.T) *Decoder {
+	return newDecoder(document, "HostMessage")
+}
+
+func newDecoder(document *openapi3.T, unionName string) *Decoder {
+	schemas := document.Components.Schemas
+	decoder := &Decoder{schemasByType: map[string]*openapi3.Schema{}, sessionIDSchema: schemas["Uuid"].Value}
+	for _, variant := range schemas[unionName].Value.OneOf {
+		messageType := variant.Value.Properties["type"].Value.Enum[0].(string)
+		decoder.schemasByType[messageType] = variant.Value
+	}
+	return decoder
+}
+
+// DecodeMessage does not retain data. On failure the error has the code invalid_message, and the
+// Envelope holds the ID and SessionID as far as they are valid, so that the reply can repeat them.
+func (d *Decoder) DecodeMessage(data []byte) (Envelope, error) {
+	var value any
+	parseError := json.Unmarshal(data, &value)
+	// Unmarshal reports a number that overflows float64 in this way, and decodes it as null.
+	overflow, hasOverflow := errors.AsType[*json.UnmarshalTypeError](parseError)
+	if parseError != nil && !hasOverflow {
+		return d.rejectMessage(nil, "message is not valid JSON: %v", parseError)
+	}
+	message, isObject := value.(map[string]any)
+	if !isObject {
+		return d.rejectMessage(nil, "message is not a JSON object")
+	}
+	messageType, _ := message["type"].(string)
+	messageSchema, isKnown := d.schemasByType[messageType]
+	if !isKnown {
+		return d.rejectMessage(message, "type %.80q is not a message type", messageType)
+	}
+	if err := schema.ValidateValue(messageSchema, message); err != nil {
+		if property, violation := schema.FindViolation(err); hasOverflow && violation != nil && violation.Value == nil {
+			number := strings.TrimPrefix(overflow.Value, "number ")
+			return d.rejectMessage(message, "%s is %.80s: value must be a finite number", property, number)
+		}
+		return d.rejectMessage(message, "%s", schema.DescribeError(err))
+	}
+
+	// encoding/json matches names in any letter case and merges repeated ones, so the original text
+	// could decode to values that were never validated.
+	schema.RemoveUnknownProperties(messageSchema, message)
+	body, err := json.Marshal(message["body"])
+	sessionID, _ := message["sessionId"].(string)
+	return Envelope{Type: messageType, ID: readMessageID(message), SessionID: sessionID, Body: body}, err
+}
+
+func (d *Decoder) rejectMessage(message map[string]any, format string, arguments ...any) (Envelope, error) {
+	envelope := Envelope{ID: readMessageID(message)}
+	if sessionID, _ := message["sessionId"].(string); d.sessionIDSchema.IsMatchingJSONString(sessionID) {
+		envelope.SessionID = sessionID
+	}
+	return envelope, api.Errorf(api.ErrorCodeInvalidMessage, format, arguments...)
+}
+
+// readMessageID returns 0 unless message has a valid id.
+func readMessageID(message map[string]any) api.MessageID {
+	id, _ := message["id"].(float64)
+	if id < 0 || id > maxMessageID || id != math.Trunc(id) {
+		return 0
+	}
+	return api.MessageID(id)
+}
