@@ -1,0 +1,1 @@
+DROP TABLE state_references, plugin_states;
