@@ -1,0 +1,159 @@
+// Package endpoint serves the peer API of api/openapi.yaml on the selected network interfaces.
+package endpoint
+
+import (
+	"context"
+	"log/slog"
+	"maps"
+	"net/http"
+	"slices"
+	"sync"
+	"time"
+
+	"github.com/coder/websocket"
+	"golang.org/x/time/rate"
+
+	"plughop/server/api"
+	"plughop/server/internal/catalog"
+	"plughop/server/internal/control"
+	"plughop/server/internal/devices"
+	"plughop/server/internal/httpjson"
+	"plughop/server/internal/interfaces"
+	"plughop/server/internal/pairing"
+	"plughop/server/internal/schema"
+	"plughop/server/internal/session"
+)
+
+const (
+	requestReadTimeout   = 5 * time.Second
+	responseWriteTimeout = 30 * time.Second
+	// keepAliveTimeout keeps the connection of an unpaired player that pings every 2 s.
+	keepAliveTimeout = 30 * time.Second
+	maxHeaderBytes   = 8 << 10
+
+	// The plugin list is the one costly response that needs no pairing, so a flood of requests is slowed.
+	pluginListsPerSecond = 50
+)
+
+// Config holds the dependencies of an Endpoint.
+type Config struct {
+	Identity api.DeviceIdentity
+	// Port is 0 to pick a free one.
+	Port       int
+	Interfaces interfaces.Watcher
+	Catalog    *catalog.Catalog
+	Pairing    *pairing.Host
+	Devices    *devices.Store
+	Sessions   *session.Manager
+	Logger     *slog.Logger
+}
+
+// Endpoint is what players connect to. It is safe for concurrent use.
+type Endpoint struct {
+	config            Config
+	decoder           *control.Decoder
+	pluginListLimiter *rate.Limiter
+	server            *http.Server
+	listeners         *listenerSet
+
+	// mutex guards players, which is nil after Close.
+	mutex   sync.Mutex
+	players map[*playerConnection]struct{}
+}
+
+// Listen starts to serve. The caller must call Run, and Close after it.
+func Listen(config Config) (*Endpoint, error) {
+	document := schema.MustLoadDocument(api.Document)
+	endpoint := &Endpoint{
+		config:            config,
+		decoder:           control.NewPlayerMessageDecoder(document),
+		pluginListLimiter: rate.NewLimiter(pluginListsPerSecond, pluginListsPerSecond),
+		players:           map[*playerConnection]struct{}{},
+	}
+	handler := api.HandlerWithOptions(routes{endpoint}, api.StdHTTPServerOptions{ErrorHandlerFunc: httpjson.RejectParameter})
+	endpoint.server = &http.Server{
+		Handler:        guardRequests(config.Interfaces, httpjson.ValidateRequests(document, handler)),
+		ReadTimeout:    requestReadTimeout,
+		WriteTimeout:   responseWriteTimeout,
+		IdleTimeout:    keepAliveTimeout,
+		MaxHeaderBytes: maxHeaderBytes,
+		ErrorLog:       slog.NewLogLogger(config.Logger.Handler(), slog.LevelWarn),
+	}
+	endpoint.listeners = newListenerSet(endpoint.server, config.Logger)
+	list, _ := config.Interfaces.Watch()
+	return endpoint, endpoint.listeners.start(list, config.Port)
+}
+
+// Port returns the TCP port that every address shares.
+func (e *Endpoint) Port() int {
+	return int(e.listeners.port)
+}
+
+// ListAddresses returns the addresses at which another device can reach the endpoint.
+func (e *Endpoint) ListAddresses() []api.DeviceAddress {
+	return removeLoopback(e.listeners.addresses.Get())
+}
+
+// Run follows the interfaces' addresses until ctx ends, and then stops accepting connections. The
+// encrypted sockets stay open, so that sessions can still tell their players about the shutdown.
+func (e *Endpoint) Run(ctx context.Context) {
+	e.listeners.followInterfaces(ctx, e.config.Interfaces)
+	e.server.Close()
+}
+
+// Close sends each player's queued messages and closes its control socket.
+func (e *Endpoint) Close() {
+	e.mutex.Lock()
+	players := slices.Collect(maps.Keys(e.players))
+	e.players = nil
+	e.mutex.Unlock()
+	closePlayers(players, websocket.StatusGoingAway, "the host is shutting down")
+}
+
+// IsConnected reports whether keyID has a control socket.
+func (e *Endpoint) IsConnected(keyID string) bool {
+	return len(e.findPlayers(keyID)) > 0
+}
+
+// DisconnectUnpaired closes the sessions and sockets of a key that was just deleted.
+func (e *Endpoint) DisconnectUnpaired(keyID string) {
+	e.config.Sessions.CloseUnpairedSessions(keyID)
+	closePlayers(e.findPlayers(keyID), websocket.StatusPolicyViolation, "the device was unpaired")
+}
+
+func (e *Endpoint) findPlayers(keyID string) []*playerConnection {
+	e.mutex.Lock()
+	defer e.mutex.Unlock()
+	var found []*playerConnection
+	for player := range e.players {
+		if player.pairing.Key.ID == keyID {
+			found = append(found, player)
+		}
+	}
+	return found
+}
+
+// addPlayer returns false if the endpoint was closed, or the key unpaired, during the handshake.
+func (e *Endpoint) addPlayer(player *playerConnection) bool {
+	e.mutex.Lock()
+	defer e.mutex.Unlock()
+	if e.players == nil || !player.isPaired() {
+		return false
+	}
+	e.players[player] = struct{}{}
+	return true
+}
+
+func (e *Endpoint) removePlayer(player *playerConnection) {
+	e.mutex.Lock()
+	defer e.mutex.Unlock()
+	delete(e.players, player)
+}
+
+func closePlayers(players []*playerConnection, status websocket.StatusCode, reason string) {
+	var closing sync.WaitGroup
+	for _, player := range players {
+		closing.Go(func() { player.connection.Close(status, reason) })
+	}
+	closing.Wait()
+}

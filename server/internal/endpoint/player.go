@@ -1,0 +1,155 @@
+package endpoint
+
+import (
+	"context"
+	"encoding/json"
+	"net/netip"
+	"reflect"
+	"sync"
+	"sync/atomic"
+	"time"
+
+	"github.com/coder/websocket"
+
+	"plughop/server/api"
+	"plughop/server/internal/control"
+	"plughop/server/internal/devices"
+	"plughop/server/internal/printable"
+	"plughop/server/internal/session"
+)
+
+// controlIdleTimeout is four of the player's 2 s ping intervals.
+const controlIdleTimeout = 8 * time.Second
+
+// playerConnection is one authenticated control socket. It implements session.Connection.
+type playerConnection struct {
+	endpoint      *Endpoint
+	connection    *control.Connection
+	pairing       devices.Pairing
+	handshakeHash []byte
+	localAddress  netip.Addr
+
+	// name is nil until the player has sent `hello`.
+	name atomic.Pointer[string]
+	// isRecording admits one database write for `hello` at a time.
+	isRecording atomic.Bool
+	tasks       sync.WaitGroup
+}
+
+func (p *playerConnection) Player() session.Player {
+	return session.Player{KeyID: p.pairing.Key.ID, DeviceID: p.pairing.Player.ID, Name: *p.name.Load()}
+}
+
+func (p *playerConnection) Send(message session.Message) {
+	p.connection.Send(control.Message(message))
+}
+
+func (p *playerConnection) isPaired() bool {
+	_, err := p.endpoint.config.Devices.FindPairing(p.pairing.Key.ID)
+	return err == nil
+}
+
+// serveMessages returns when the socket is closed.
+func (p *playerConnection) serveMessages(firstMessage []byte) {
+	config := p.endpoint.config
+	if !p.endpoint.addPlayer(p) {
+		p.connection.Close(websocket.StatusGoingAway, "the host is shutting down, or the device was unpaired")
+		return
+	}
+	ctx, cancel := context.WithCancel(context.Background())
+	defer p.tasks.Wait()
+	defer cancel()
+
+	initialInfo := p.endpoint.describeDevice(p.localAddress)
+	p.handleMessage(p.endpoint.decoder.DecodeMessage(firstMessage))
+	p.tasks.Go(func() { p.sendDeviceChanges(ctx, initialInfo) })
+	err := p.connection.ReadMessages(p.handleMessage)
+
+	p.endpoint.removePlayer(p)
+	if p.name.Load() != nil {
+		config.Sessions.DetachConnection(p)
+		config.Logger.Info("player disconnected", "playerName", p.Player().Name)
+	}
+	if !p.isPaired() {
+		// The player may have opened a session while its socket was being closed.
+		config.Sessions.CloseUnpairedSessions(p.pairing.Key.ID)
+	}
+	config.Logger.Debug("control socket closed", "error", err)
+	p.connection.Close(websocket.StatusGoingAway, "no message arrived for "+controlIdleTimeout.String())
+}
+
+func (p *playerConnection) handleMessage(envelope control.Envelope, err error) {
+	if err == nil {
+		err = p.dispatchMessage(envelope)
+	}
+	if err != nil {
+		p.connection.Send(envelope.NewErrorReply(err))
+	}
+}
+
+func (p *playerConnection) dispatchMessage(envelope control.Envelope) error {
+	if envelope.Type == control.TypeHello {
+		return p.handleHello(envelope)
+	}
+	if p.name.Load() == nil {
+		return api.Errorf(api.ErrorCodeInvalidMessage, "expected hello as the first message, received %s", envelope.Type)
+	}
+	switch envelope.Type {
+	case control.TypePing:
+		p.connection.Send(envelope.NewReply(api.EmptyBody{}))
+	case control.TypeList:
+		p.connection.Send(envelope.NewReply(p.endpoint.config.Catalog.GetView().List))
+	default:
+		p.endpoint.config.Sessions.HandleRequest(p, session.Request(envelope))
+	}
+	return nil
+}
+
+func (p *playerConnection) handleHello(envelope control.Envelope) error {
+	var info api.DeviceInfo
+	if err := json.Unmarshal(envelope.Body, &info); err != nil {
+		return api.Errorf(api.ErrorCodeInvalidMessage, "%v", err)
+	}
+	if info.ID != p.pairing.Player.ID {
+		return api.Errorf(api.ErrorCodeForbidden, "body.id is %s, but the key belongs to device %s", info.ID, p.pairing.Player.ID)
+	}
+	name := printable.SanitizeText(info.Name)
+	hostInfo := p.endpoint.describeDevice(p.localAddress)
+	if p.name.Swap(&name) == nil {
+		p.endpoint.config.Logger.Info("player connected", "playerName", name, "interfaceKind", hostInfo.InterfaceKind)
+	}
+	p.recordConnection(name)
+	p.connection.Send(envelope.NewReply(hostInfo))
+	return nil
+}
+
+// recordConnection works in the background, because no message may wait for the database.
+func (p *playerConnection) recordConnection(name string) {
+	if !p.isRecording.CompareAndSwap(false, true) {
+		return
+	}
+	p.tasks.Go(func() {
+		defer p.isRecording.Store(false)
+		if err := p.endpoint.config.Devices.RecordConnection(context.Background(), p.pairing.Key.ID, name); err != nil {
+			p.endpoint.config.Logger.Debug("cannot record the connection", "error", err)
+		}
+	})
+}
+
+// sendDeviceChanges sends an unsolicited `hello` whenever the host's description changes.
+func (p *playerConnection) sendDeviceChanges(ctx context.Context, sentInfo api.DeviceInfo) {
+	for {
+		_, catalogChanged := p.endpoint.config.Catalog.WatchView()
+		_, addressesChanged := p.endpoint.listeners.addresses.Watch()
+		if info := p.endpoint.describeDevice(p.localAddress); !reflect.DeepEqual(info, sentInfo) {
+			p.connection.Send(control.Message{Type: control.TypeHello, Body: info})
+			sentInfo = info
+		}
+		select {
+		case <-ctx.Done():
+			return
+		case <-catalogChanged:
+		case <-addressesChanged:
+		}
+	}
+}

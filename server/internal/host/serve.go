@@ -1,0 +1,139 @@
+// Package host assembles the desktop server from its parts, and starts and stops them in order.
+package host
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net"
+	"net/http"
+	"sync"
+	"time"
+
+	"plughop/server/api"
+	"plughop/server/internal/admin"
+	"plughop/server/internal/discovery"
+	"plughop/server/internal/endpoint"
+	"plughop/server/internal/interfaces"
+	"plughop/server/internal/localsocket"
+	"plughop/server/internal/pairing"
+	"plughop/server/internal/session"
+)
+
+// sessionShutdownTimeout exceeds the deadline at which a worker that hangs on close is killed.
+const sessionShutdownTimeout = 10 * time.Second
+
+// Config holds the settings of `plughop serve`.
+type Config struct {
+	StorageConfig
+	Name       string
+	Port       int
+	Interfaces interfaces.Selection
+	// ShowPairingCode must not block.
+	ShowPairingCode func(pairing.Prompt)
+}
+
+// Serve runs the server until ctx ends, and then shuts it down gracefully.
+func Serve(ctx context.Context, config Config) error {
+	adminListener, err := localsocket.Listen(ctx, config.DataDirectory.AdminSocketPath(), 0o600)
+	if errors.Is(err, localsocket.ErrInUse) {
+		return fmt.Errorf("a server is already running with the data directory %s; a second one needs its own --data-directory and --port",
+			config.DataDirectory)
+	}
+	if err != nil {
+		return fmt.Errorf("cannot use the data directory: %w", err)
+	}
+	defer adminListener.Close()
+
+	storage, err := OpenStorage(ctx, config.StorageConfig)
+	if err != nil {
+		return err
+	}
+	server, err := newServer(config, storage)
+	if err == nil {
+		err = server.run(ctx, adminListener)
+	}
+	return errors.Join(err, storage.Close())
+}
+
+type server struct {
+	config   Config
+	storage  *Storage
+	identity api.DeviceIdentity
+	monitor  *interfaces.Monitor
+	pairing  *pairing.Host
+	sessions *session.Manager
+	endpoint *endpoint.Endpoint
+}
+
+func newServer(config Config, storage *Storage) (*server, error) {
+	monitor, err := interfaces.NewMonitor(config.Interfaces)
+	if err != nil {
+		return nil, err
+	}
+	s := &server{
+		config:   config,
+		storage:  storage,
+		identity: api.DeviceIdentity{ID: storage.deviceID, Name: config.Name, Kind: api.DeviceKindDesktop},
+		monitor:  monitor,
+		sessions: session.NewManager(session.Config{Catalog: storage.catalog, States: storage.states, Logger: config.Logger}),
+	}
+	s.pairing = pairing.NewHost(pairing.HostConfig{HostID: storage.deviceID, ShowCode: config.ShowPairingCode, StoreKey: s.storeKey})
+	s.endpoint, err = endpoint.Listen(endpoint.Config{
+		Identity:   s.identity,
+		Port:       config.Port,
+		Interfaces: monitor,
+		Catalog:    storage.catalog,
+		Pairing:    s.pairing,
+		Devices:    storage.devices,
+		Sessions:   s.sessions,
+		Logger:     config.Logger,
+	})
+	return s, err
+}
+
+func (s *server) storeKey(ctx context.Context, player api.DeviceIdentity, key pairing.Key) error {
+	if err := s.storage.devices.AddPairing(ctx, player, key); err != nil {
+		s.config.Logger.Error("cannot store the pairing", "playerName", player.Name, "error", err)
+		return err
+	}
+	s.config.Logger.Info("device paired", "playerName", player.Name, "playerId", player.ID)
+	return nil
+}
+
+func (s *server) run(ctx context.Context, adminListener net.Listener) error {
+	logger := s.config.Logger
+	logger.Info("listening", "name", s.identity.Name, "port", s.endpoint.Port(),
+		"addresses", endpoint.FormatAddresses(s.endpoint.ListAddresses()), "deviceId", s.identity.ID)
+
+	announcer := discovery.Announcer{DeviceID: s.identity.ID, Port: s.endpoint.Port(), Interfaces: s.monitor, Logger: logger}
+	var tasks sync.WaitGroup
+	defer tasks.Wait()
+	tasks.Go(func() { s.monitor.Run(ctx) })
+	tasks.Go(func() { announcer.Run(ctx) })
+	tasks.Go(func() { s.storage.catalog.Run(ctx) })
+	tasks.Go(func() { s.storage.states.Run(ctx) })
+	tasks.Go(func() { s.serveAdministration(ctx, adminListener) })
+	s.endpoint.Run(ctx)
+
+	logger.Info("shutting down")
+	shutdownContext, cancel := context.WithTimeout(context.Background(), sessionShutdownTimeout)
+	defer cancel()
+	// The sessions queue their `close` messages first.
+	defer s.endpoint.Close()
+	return s.sessions.Shutdown(shutdownContext)
+}
+
+func (s *server) serveAdministration(ctx context.Context, listener net.Listener) {
+	adminServer := &http.Server{Handler: admin.NewHandler(admin.HandlerConfig{
+		Identity: s.identity,
+		Service:  s.storage.NewAdminService(s.endpoint),
+		Endpoint: s.endpoint,
+		Pairing:  s.pairing,
+		Sessions: s.sessions,
+	})}
+	context.AfterFunc(ctx, func() { adminServer.Close() })
+	if err := adminServer.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+		s.config.Logger.Error("administration socket failed", "error", err)
+	}
+}
