@@ -6,7 +6,7 @@ const DEFAULT_KNOB_COUNT = 6;
 /** What a player reaches for first, in that order. Within a role, an earlier pattern is the better match. */
 const ROLE_PATTERNS: RegExp[][] = [
   [/cut ?off/i, /(filter|vcf|dcf).*freq/i, /bright|muffl|\btone\b/i],
-  [/\bres(o|onance)?\b/i, /\bq\b/i],
+  [/\breso(nance)?\b/i, /\b(res|q)\b/i],
   [/(amp|vca|dca).*attack/i, /attack|\batt\b/i],
   [/(amp|vca|dca).*release/i, /release|\brel\b/i],
   [/detune/i],

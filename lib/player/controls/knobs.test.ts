@@ -24,6 +24,16 @@ it('moves a parameter that is assigned to a second slot', async () => {
   expect(controls.knobs.listKnobs().map(({ slot }) => slot)).toEqual([1, 2, 3, 4, 5, 7]);
 });
 
+it('restores a cleared knob on undo', async () => {
+  const { knobs } = (await openSynth()).controls;
+  knobs.setRange(0, { min: 200, max: 800 });
+  knobs.setMidiBinding(0, { channel: 0, controller: 74 });
+  const expectedKnobs = knobs.listKnobs();
+  const undoClear = knobs.clearSlot(0);
+  undoClear();
+  expect(knobs.listKnobs()).toEqual(expectedKnobs);
+});
+
 it("turns a parameter within the knob's range", async () => {
   const { controls, getValue } = await openSynth();
   controls.knobs.setRange(0, { min: 200, max: 800 });

@@ -80,9 +80,17 @@ export class Knobs {
     return slot;
   }
 
-  clearSlot(slot: number): void {
+  /** Returns the function that undoes it. */
+  clearSlot(slot: number): () => void {
+    const { address, taper, modulation, midiBinding } = this.requireKnob(slot);
     this.storedKnobs = this.storedKnobs.filter((knob) => knob.slot !== slot);
     this.publishSlots();
+    return () => {
+      if (this.session.getParameter(address) !== undefined) {
+        this.assignParameter(address, slot);
+        this.updateKnob(slot, { range: { min: taper.min, max: taper.max }, modulation, midiBinding });
+      }
+    };
   }
 
   /** Also moves the parameter's value into the range. */
