@@ -77,7 +77,8 @@ export class SessionDriver {
   }
 
   sendRequest<Type extends SessionRequestType>(type: Type, body: Body<Type>): Promise<ReplyBody<Type>> {
-    return this.connection.request<Type>({ type, sessionId: this.sessionId, body } as PlayerRequest & { type: Type });
+    const request = { type, sessionId: this.sessionId, body } as PlayerRequest;
+    return this.connection.request(request) as Promise<ReplyBody<Type>>;
   }
 
   sendNotification<Type extends NotificationType>(type: Type, body: Body<Type>): void {

@@ -2,13 +2,14 @@ import type { AudioBlock } from '@lib/audio/audioMessages';
 import { copySamples, createSilence, sliceSamples, type StereoSamples } from '@lib/audio/stereoSamples';
 import { HeldNotes } from '@lib/midi/heldNotes';
 import { getCommand, type MidiMessage, NOTE_ON } from '@lib/midi/messages';
+import { findPeak } from '@lib/synth/dsp/peak';
 import { MAX_BLOCK_FRAME_COUNT } from '@lib/synth/plugin';
 
 import type { PluginInstance } from '../pluginInstance';
 import { type Effect, EffectsChain } from './effectsChain';
 import { EventQueue, type QueuedEvent } from './eventQueue';
 import { KnobModulators } from './knobModulators';
-import { findPeak, VolumeControl } from './levels';
+import { VolumeControl } from './volumeControl';
 
 const DEFAULT_BEATS_PER_MINUTE = 120;
 /** +24 dBFS. No music reaches it, and an unstable filter passes it within milliseconds. */

@@ -3,11 +3,16 @@ const TIME_CONSTANT_SECONDS = 0.008;
 /** At this distance the value takes its target, so that a settled gain of 0 or 1 is exact. */
 const SETTLING_DISTANCE = 1e-6;
 
+/** A value that changes linearly during a block. */
+export interface Ramp {
+  start: number;
+  /** The change per frame. */
+  step: number;
+}
+
 /** Moves a control value exponentially to its target, one block at a time. A new smoother starts at its first target. */
-export class Smoother {
-  /** The value at the start of the latest block. */
+export class Smoother implements Ramp {
   start = 0;
-  /** The change per frame that leads from `start` to `end`. */
   step = 0;
   end = 0;
   private hasValue = false;
@@ -17,13 +22,7 @@ export class Smoother {
     this.timeConstantFrames = TIME_CONSTANT_SECONDS * sampleRate;
   }
 
-  /** Makes the next block start at its target. */
-  clearValue(): void {
-    this.hasValue = false;
-  }
-
-  /** Returns the value at the end of the block. */
-  advanceTo(target: number, frameCount: number): number {
+  advanceTo(target: number, frameCount: number): void {
     const start = this.hasValue ? this.end : target;
     const distance = start - target;
     const isSettled = distance < SETTLING_DISTANCE && distance > -SETTLING_DISTANCE;
@@ -32,6 +31,5 @@ export class Smoother {
     this.start = start;
     this.step = (end - start) / frameCount;
     this.end = end;
-    return end;
   }
 }

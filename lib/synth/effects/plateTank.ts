@@ -3,27 +3,27 @@ import type { Smoother } from '../dsp/smoother';
 import { MAX_BLOCK_FRAME_COUNT } from '../plugin';
 
 /** The sample rate for which the paper gives its lengths in frames. */
-export const REFERENCE_SAMPLE_RATE = 29_761;
+const REFERENCE_SAMPLE_RATE = 29_761;
 
-/** Each list follows the order of its destructuring in `processBlock`. */
-export interface TankLayout {
+export function scaleLength(referenceLength: number, sampleRate: number): number {
+  return Math.round((referenceLength * sampleRate) / REFERENCE_SAMPLE_RATE);
+}
+
+/** `processBlock` names the elements of each list. */
+interface TankLayout {
   lengths: number[];
-  /** The taps that feed the output channel on this half's side, and the other channel. */
-  nearTaps: number[];
-  farTaps: number[];
+  taps: number[];
   sweepRateHz: number;
 }
 
 export const LEFT_TANK_LAYOUT: TankLayout = {
   lengths: [908, 4217, 2656, 3163],
-  nearTaps: [266, 2974, 1913, 1996],
-  farTaps: [2111, 335, 121],
+  taps: [266, 2111, 2974, 1913, 1996],
   sweepRateHz: 0.71,
 };
 export const RIGHT_TANK_LAYOUT: TankLayout = {
   lengths: [672, 4453, 1800, 3720],
-  nearTaps: [353, 3627, 1228, 2673],
-  farTaps: [1990, 187, 1066],
+  taps: [353, 1990, 3627, 1228, 2673],
   sweepRateHz: 0.93,
 };
 
@@ -51,34 +51,27 @@ export class PlateTank {
     layout: TankLayout,
     private readonly sampleRate: number,
   ) {
-    const scaleLength = (length: number): number => Math.round((length * sampleRate) / REFERENCE_SAMPLE_RATE);
-    this.layout = {
-      ...layout,
-      lengths: layout.lengths.map(scaleLength),
-      nearTaps: layout.nearTaps.map(scaleLength),
-      farTaps: layout.farTaps.map(scaleLength),
-    };
+    const scaleLengths = (lengths: number[]): number[] => lengths.map((length) => scaleLength(length, sampleRate));
+    this.layout = { ...layout, lengths: scaleLengths(layout.lengths), taps: scaleLengths(layout.taps) };
     // The buffers of both halves have one length, so that they share a position and a mask.
-    const frameCount = scaleLength(Math.max(...ALL_LENGTHS)) + MAX_BLOCK_FRAME_COUNT;
+    const frameCount = Math.max(...scaleLengths(ALL_LENGTHS)) + MAX_BLOCK_FRAME_COUNT;
     this.allPass1 = createRingBuffer(frameCount);
     this.delay1 = createRingBuffer(frameCount);
     this.allPass2 = createRingBuffer(frameCount);
     this.delay2 = createRingBuffer(frameCount);
   }
 
-  /** Takes `input` and the end of `otherHalf`, and adds its taps to both outputs. */
+  /** Takes `input` and the end of `otherHalf`, and writes the sum of its taps to `output`. */
   processBlock(
     input: Float32Array,
     otherHalf: PlateTank,
-    nearOutput: Float32Array,
-    farOutput: Float32Array,
+    output: Float32Array,
     frameCount: number,
     controls: { decayGain: Smoother; damping: Smoother },
   ): void {
     const { allPass1, delay1, allPass2, delay2, layout } = this;
     const [allPass1Length, delay1Length, allPass2Length] = layout.lengths;
-    const [earlyDelay1Tap, lateDelay1Tap, allPass2Tap, delay2Tap] = layout.nearTaps;
-    const [farDelay1Tap, farAllPass2Tap, farDelay2Tap] = layout.farTaps;
+    const [earlyDelay1Tap, middleDelay1Tap, lateDelay1Tap, allPass2Tap, delay2Tap] = layout.taps;
     const [, , , feedbackLength] = otherHalf.layout.lengths;
     const feedback = otherHalf.delay2;
     const { start: decayStart, step: decayStep } = controls.decayGain;
@@ -107,15 +100,12 @@ export class PlateTank {
       allPass2[position] = node2;
       delay2[position] = delayed2 + SECOND_DIFFUSION * node2;
 
-      nearOutput[frame] +=
-        delay1[(position - earlyDelay1Tap) & mask] +
+      output[frame] =
+        delay1[(position - earlyDelay1Tap) & mask] -
+        delay1[(position - middleDelay1Tap) & mask] +
         delay1[(position - lateDelay1Tap) & mask] -
         allPass2[(position - allPass2Tap) & mask] +
         delay2[(position - delay2Tap) & mask];
-      farOutput[frame] -=
-        delay1[(position - farDelay1Tap) & mask] +
-        allPass2[(position - farAllPass2Tap) & mask] +
-        delay2[(position - farDelay2Tap) & mask];
       position = (position + 1) & mask;
     }
     this.position = position;
@@ -123,6 +113,6 @@ export class PlateTank {
   }
 
   private getSweepFrames(): number {
-    return ((SWEEP_DEPTH * this.sampleRate) / REFERENCE_SAMPLE_RATE) * Math.sin(2 * Math.PI * this.sweepPhase);
+    return scaleLength(SWEEP_DEPTH, this.sampleRate) * Math.sin(2 * Math.PI * this.sweepPhase);
   }
 }

@@ -4,28 +4,20 @@ import { getLowPassCoefficient } from '../dsp/onePole';
 import { Smoother } from '../dsp/smoother';
 import { defineLogarithmic, definePercentage } from '../parameterDefinitions';
 import { MAX_BLOCK_FRAME_COUNT, type ParameterValues, type Plugin, type Processor } from '../plugin';
-import { AllPassFilter } from './allPassFilter';
 import { DelayLine } from './delayLine';
-import {
-  DECAY_INTERVAL_SECONDS,
-  LEFT_TANK_LAYOUT,
-  PlateTank,
-  REFERENCE_SAMPLE_RATE,
-  RIGHT_TANK_LAYOUT,
-} from './plateTank';
+import { Diffuser } from './diffuser';
+import { DECAY_INTERVAL_SECONDS, LEFT_TANK_LAYOUT, PlateTank, RIGHT_TANK_LAYOUT, scaleLength } from './plateTank';
 import { WetDryMixer } from './wetDryMixer';
 
 const MAX_PRE_DELAY_MS = 250;
 /** The decay time is the time in which the tail falls by 60 dB. */
 const DECAY_END_GAIN = 0.001;
 /** Makes the tail of a held sound about as loud as the sound itself. */
-const INPUT_GAIN = 0.5;
+const INPUT_GAIN = 0.55;
 
 const INPUT_DIFFUSERS = [
-  { length: 142, gain: 0.75 },
-  { length: 107, gain: 0.75 },
-  { length: 379, gain: 0.625 },
-  { length: 277, gain: 0.625 },
+  { lengths: [142, 107], gain: 0.75 },
+  { lengths: [379, 277], gain: 0.625 },
 ];
 
 const REVERB_PARAMETERS = {
@@ -37,19 +29,20 @@ const REVERB_PARAMETERS = {
 };
 type ReverbParameterId = keyof typeof REVERB_PARAMETERS;
 
-/** A plate reverb with the topology and lengths of Jon Dattorro's paper "Effect Design, Part 1" (1997). */
+/** A plate reverb after Jon Dattorro's "Effect Design, Part 1" (1997), with fewer output taps. */
 class Reverb implements Processor {
   private readonly monoInput = new Float32Array(MAX_BLOCK_FRAME_COUNT);
   private readonly tankInput = new Float32Array(MAX_BLOCK_FRAME_COUNT);
   private readonly wet = createSilence(MAX_BLOCK_FRAME_COUNT);
   private readonly preDelay: DelayLine;
-  private readonly diffusers: AllPassFilter[];
+  private readonly diffusers: Diffuser[];
   private readonly leftTank: PlateTank;
   private readonly rightTank: PlateTank;
   private readonly tankControls: { decayGain: Smoother; damping: Smoother };
   private readonly inputGain: Smoother;
   private readonly mixer: WetDryMixer;
   private lowBandSample = 0;
+  private passBandSample = 0;
 
   constructor(
     private readonly values: Readonly<ParameterValues<ReverbParameterId>>,
@@ -57,7 +50,8 @@ class Reverb implements Processor {
   ) {
     this.preDelay = new DelayLine(MAX_PRE_DELAY_MS, sampleRate);
     this.diffusers = INPUT_DIFFUSERS.map(
-      ({ length, gain }) => new AllPassFilter(Math.round((length * sampleRate) / REFERENCE_SAMPLE_RATE), gain),
+      ({ lengths, gain }) =>
+        new Diffuser(scaleLength(lengths[0], sampleRate), scaleLength(lengths[1], sampleRate), gain),
     );
     this.leftTank = new PlateTank(LEFT_TANK_LAYOUT, sampleRate);
     this.rightTank = new PlateTank(RIGHT_TANK_LAYOUT, sampleRate);
@@ -80,25 +74,27 @@ class Reverb implements Processor {
     for (const diffuser of this.diffusers) {
       diffuser.processBlock(tankInput, frameCount);
     }
-    wet.left.fill(0);
-    wet.right.fill(0);
-    this.leftTank.processBlock(tankInput, this.rightTank, wet.left, wet.right, frameCount, tankControls);
-    this.rightTank.processBlock(tankInput, this.leftTank, wet.right, wet.left, frameCount, tankControls);
+    this.leftTank.processBlock(tankInput, this.rightTank, wet.left, frameCount, tankControls);
+    this.rightTank.processBlock(tankInput, this.leftTank, wet.right, frameCount, tankControls);
     this.mixer.mixBlock(block, wet, frameCount, values.mix / 100);
   }
 
+  /** Keeps the band between the low cut and the tone. */
   private computeMonoInput({ left, right }: StereoSamples, frameCount: number): void {
     const { monoInput } = this;
     const { start, step } = this.inputGain;
-    const coefficient = getLowPassCoefficient(this.values.lowCut, this.sampleRate);
-    let { lowBandSample } = this;
+    const lowCutCoefficient = getLowPassCoefficient(this.values.lowCut, this.sampleRate);
+    const toneCoefficient = this.tankControls.damping.end;
+    let { lowBandSample, passBandSample } = this;
     for (let frame = 0; frame < frameCount; frame++) {
       const sample = (left[frame] + right[frame]) / 2;
       const highBandSample = sample - lowBandSample;
-      lowBandSample += coefficient * highBandSample;
-      monoInput[frame] = (start + step * frame) * highBandSample;
+      lowBandSample += lowCutCoefficient * highBandSample;
+      passBandSample += toneCoefficient * (highBandSample - passBandSample);
+      monoInput[frame] = (start + step * frame) * passBandSample;
     }
     this.lowBandSample = lowBandSample;
+    this.passBandSample = passBandSample;
   }
 }
 

@@ -2,6 +2,7 @@ import type { StereoSamples } from '@lib/audio/stereoSamples';
 
 import { createRingBuffer } from '../dsp/ringBuffer';
 import { Smoother } from '../dsp/smoother';
+import { MAX_BLOCK_FRAME_COUNT } from '../plugin';
 
 const CENTER_DELAY_SECONDS = 0.007;
 /** With RATE_HZ, this detunes each copy by up to 13 cents. */
@@ -16,52 +17,47 @@ export class Chorus {
   private phase = 0;
 
   constructor(private readonly sampleRate: number) {
-    this.history = createRingBuffer((CENTER_DELAY_SECONDS + SWEEP_SECONDS) * sampleRate + 2);
+    this.history = createRingBuffer((CENTER_DELAY_SECONDS + SWEEP_SECONDS) * sampleRate + MAX_BLOCK_FRAME_COUNT + 1);
     this.wetGain = new Smoother(sampleRate);
   }
 
-  /** Writes to `output` from `outputOffset`. `amount` is in 0..1. */
-  renderBlock(
-    input: Float32Array,
-    output: StereoSamples,
-    outputOffset: number,
-    frameCount: number,
-    amount: number,
-  ): void {
-    let sweep = this.getSweepFrames();
-    this.phase = (this.phase + (RATE_HZ * frameCount) / this.sampleRate) % 1;
-    const sweepStep = (this.getSweepFrames() - sweep) / frameCount;
-    this.wetGain.advanceTo(amount / 2, frameCount);
-
-    const { history } = this;
-    const { left, right } = output;
+  /** Both channels of `block` hold the input. `amount` is in 0..1. */
+  processBlock({ left, right }: StereoSamples, frameCount: number, amount: number): void {
+    const { history, position, wetGain } = this;
     const mask = history.length - 1;
-    // Adding the length keeps read positions positive, so that truncation rounds them down.
-    const readOffset = history.length - CENTER_DELAY_SECONDS * this.sampleRate;
-    const wetGainStep = this.wetGain.step;
-    let wetGain = this.wetGain.start;
-    let { position } = this;
     for (let frame = 0; frame < frameCount; frame++) {
-      const dry = input[frame];
-      history[position] = dry;
-      sweep += sweepStep;
-      wetGain += wetGainStep;
-      left[outputOffset + frame] =
-        dry + wetGain * (interpolateSample(history, position + readOffset + sweep, mask) - dry);
-      right[outputOffset + frame] =
-        dry + wetGain * (interpolateSample(history, position + readOffset - sweep, mask) - dry);
-      position = (position + 1) & mask;
+      history[(position + frame) & mask] = left[frame];
     }
-    this.position = position;
+
+    wetGain.advanceTo(amount / 2, frameCount);
+    if (wetGain.start > 0 || wetGain.end > 0) {
+      const startSweep = this.getSweepFrames();
+      this.phase = (this.phase + (RATE_HZ * frameCount) / this.sampleRate) % 1;
+      const endSweep = this.getSweepFrames();
+      this.mixDelayedCopy(left, frameCount, startSweep, endSweep);
+      this.mixDelayedCopy(right, frameCount, -startSweep, -endSweep);
+    }
+    this.position = (position + frameCount) & mask;
+  }
+
+  private mixDelayedCopy(samples: Float32Array, frameCount: number, startSweep: number, endSweep: number): void {
+    const { history } = this;
+    const { start: gainStart, step: gainStep } = this.wetGain;
+    const mask = history.length - 1;
+    // Adding the length keeps the position positive, so that truncation rounds it down.
+    const startPosition = this.position + history.length - CENTER_DELAY_SECONDS * this.sampleRate + startSweep;
+    const positionStep = 1 + (endSweep - startSweep) / frameCount;
+    for (let frame = 0; frame < frameCount; frame++) {
+      const position = startPosition + positionStep * frame;
+      const index = position | 0;
+      const older = history[index & mask];
+      const wet = older + (position - index) * (history[(index + 1) & mask] - older);
+      const dry = samples[frame];
+      samples[frame] = dry + (gainStart + gainStep * frame) * (wet - dry);
+    }
   }
 
   private getSweepFrames(): number {
     return SWEEP_SECONDS * this.sampleRate * Math.sin(2 * Math.PI * this.phase);
   }
-}
-
-function interpolateSample(history: Float32Array, position: number, mask: number): number {
-  const index = position | 0;
-  const sample = history[index & mask];
-  return sample + (position - index) * (history[(index + 1) & mask] - sample);
 }

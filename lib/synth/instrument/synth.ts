@@ -13,7 +13,6 @@ import {
   SUSTAIN_CONTROLLER,
 } from '@lib/midi/messages';
 
-import { Smoother } from '../dsp/smoother';
 import type { Plugin, Processor } from '../plugin';
 import { Chorus } from './chorus';
 import { Limiter } from './limiter';
@@ -21,9 +20,8 @@ import { SYNTH_PARAMETERS, type SynthParameterId, type SynthValues } from './par
 import { SYNTH_PRESETS } from './presets';
 import { CONTROL_FRAME_COUNT } from './voice';
 import { VoiceAllocator } from './voiceAllocator';
+import { VoiceControls } from './voiceControls';
 
-/** At this gain a triad stays below the limiter's threshold. */
-const VOICE_GAIN = 0.25;
 const PITCH_BEND_SEMITONES = 2;
 const PITCH_BEND_CENTER = 8192;
 const MODULATION_WHEEL_CENTS = 50;
@@ -34,21 +32,16 @@ class Synth implements Processor {
   private readonly allocator: VoiceAllocator;
   private readonly limiter: Limiter;
   private readonly chorus: Chorus;
-  private readonly gain: Smoother;
-  private readonly pitchOffset: Smoother;
-  private bendSemitones = 0;
-  private wheelCents = 0;
-  private vibratoPhase = 0;
+  private readonly controls: VoiceControls;
 
   constructor(
     private readonly values: SynthValues,
-    private readonly sampleRate: number,
+    sampleRate: number,
   ) {
     this.allocator = new VoiceAllocator(values, sampleRate);
     this.limiter = new Limiter(sampleRate);
     this.chorus = new Chorus(sampleRate);
-    this.gain = new Smoother(sampleRate);
-    this.pitchOffset = new Smoother(sampleRate);
+    this.controls = new VoiceControls(values, sampleRate);
   }
 
   /** Responds on every channel. */
@@ -59,7 +52,7 @@ class Synth implements Processor {
     } else if (command === NOTE_ON || command === NOTE_OFF) {
       this.allocator.releaseKey(number);
     } else if (command === PITCH_BEND) {
-      this.bendSemitones = PITCH_BEND_SEMITONES * (((value << 7) | number) / PITCH_BEND_CENTER - 1);
+      this.controls.bendSemitones = PITCH_BEND_SEMITONES * (((value << 7) | number) / PITCH_BEND_CENTER - 1);
     } else if (command === CONTROL_CHANGE) {
       this.handleController(number, value);
     }
@@ -70,14 +63,16 @@ class Synth implements Processor {
       const controlFrameCount = Math.min(frameCount - offset, CONTROL_FRAME_COUNT);
       this.mixVoices(controlFrameCount);
       this.limiter.processBlock(this.mix, controlFrameCount);
-      this.chorus.renderBlock(this.mix, block, offset, controlFrameCount, this.values.chorus / 100);
+      block.left.set(this.mix.subarray(0, controlFrameCount), offset);
     }
+    block.right.set(block.left);
+    this.chorus.processBlock(block, frameCount, this.values.chorus / 100);
   }
 
   private handleController(controller: number, value: number): void {
     switch (controller) {
       case MOD_WHEEL_CONTROLLER:
-        this.wheelCents = (MODULATION_WHEEL_CENTS * value) / MAX_DATA_VALUE;
+        this.controls.wheelCents = (MODULATION_WHEEL_CENTS * value) / MAX_DATA_VALUE;
         break;
       case SUSTAIN_CONTROLLER:
         this.allocator.setPedal(value > MAX_DATA_VALUE / 2);
@@ -86,7 +81,7 @@ class Synth implements Processor {
         this.allocator.silenceAllNotes();
         break;
       case RESET_ALL_CONTROLLER:
-        this.bendSemitones = this.wheelCents = 0;
+        this.controls.bendSemitones = this.controls.wheelCents = 0;
         this.allocator.setPedal(false);
         break;
       case ALL_NOTES_OFF_CONTROLLER:
@@ -96,22 +91,13 @@ class Synth implements Processor {
   }
 
   private mixVoices(frameCount: number): void {
-    const { mix, values } = this;
-    this.vibratoPhase = (this.vibratoPhase + (values.vibratoRate * frameCount) / this.sampleRate) % 1;
-    const vibratoSemitones =
-      ((values.vibratoDepth + this.wheelCents) / 100) * Math.sin(2 * Math.PI * this.vibratoPhase);
-    const pitchOffset = this.pitchOffset.advanceTo(this.bendSemitones + vibratoSemitones, frameCount);
+    const { mix, controls } = this;
+    controls.advanceFrames(frameCount);
     mix.fill(0);
     for (const voice of this.allocator.voices) {
       if (voice.state !== 'idle') {
-        voice.addBlock(mix, frameCount, pitchOffset);
+        voice.addBlock(mix, frameCount, controls);
       }
-    }
-
-    this.gain.advanceTo(VOICE_GAIN * 10 ** (values.level / 20), frameCount);
-    const { start, step } = this.gain;
-    for (let frame = 0; frame < frameCount; frame++) {
-      mix[frame] *= start + step * frame;
     }
   }
 }

@@ -1,14 +1,14 @@
-import { Smoother } from '../dsp/smoother';
+import type { Ramp } from '../dsp/smoother';
 import { approachTarget, Envelope } from './envelope';
-import { LadderFilter } from './ladderFilter';
-import { OscillatorPair } from './oscillatorPair';
 import type { SynthValues } from './parameters';
+import { SignalPath } from './signalPath';
+import type { VoiceControls } from './voiceControls';
 
-/** Envelopes and pitch are computed once per this many frames, and gains are interpolated in between. */
+/** Envelopes, pitch and cutoff are computed once per this many frames, and gains are interpolated in between. */
 export const CONTROL_FRAME_COUNT = 64;
 
 /** The release of a stolen voice: too slow to click, and too fast to be heard as a ninth note. */
-const FADE_OUT_MS = 15;
+const FADE_OUT_MS = 25;
 /** -80 dB. */
 const SILENT_LEVEL = 1e-4;
 /** Middle C has the cutoff that the parameter shows. */
@@ -22,29 +22,21 @@ export class Voice {
   state: VoiceState = 'idle';
   /** The MIDI note that the pitch glides to. */
   note = 0;
+  /** The amplitude envelope's level, scaled by the velocity. */
+  gain = 0;
   private pitch = 0;
   /** The velocity in 0..1, after the velocity sensitivity. */
   private intensity = 1;
   private readonly amplitudeEnvelope = new Envelope();
   private readonly filterEnvelope = new Envelope();
-  private readonly samples = new Float32Array(CONTROL_FRAME_COUNT);
-  private readonly oscillators: OscillatorPair;
-  private readonly filter: LadderFilter;
-  private readonly cutoffOctaves: Smoother;
-  private readonly envelopeOctaves: Smoother;
+  private readonly gainRamp: Ramp = { start: 0, step: 0 };
+  private readonly signalPath: SignalPath;
 
   constructor(
     private readonly values: SynthValues,
     private readonly sampleRate: number,
   ) {
-    this.oscillators = new OscillatorPair(values, sampleRate);
-    this.filter = new LadderFilter(sampleRate);
-    this.cutoffOctaves = new Smoother(sampleRate);
-    this.envelopeOctaves = new Smoother(sampleRate);
-  }
-
-  get gain(): number {
-    return this.amplitudeEnvelope.level * this.intensity * this.intensity;
+    this.signalPath = new SignalPath(sampleRate);
   }
 
   get isGateOpen(): boolean {
@@ -55,31 +47,29 @@ export class Voice {
   startNote(note: number, velocity: number, glideStartNote: number): void {
     this.state = 'held';
     this.note = note;
+    this.gain = 0;
     this.pitch = glideStartNote;
     this.intensity = 1 - (this.values.velocity / 100) * (1 - velocity);
     this.amplitudeEnvelope.startAttack();
     this.filterEnvelope.startAttack();
-    this.oscillators.resetState();
-    this.filter.resetState();
-    this.cutoffOctaves.clearValue();
-    this.envelopeOctaves.clearValue();
+    this.signalPath.resetState();
   }
 
-  /** Adds at most CONTROL_FRAME_COUNT frames to `mix`. `pitchOffset` is in semitones. */
-  addBlock(mix: Float32Array, frameCount: number, pitchOffset: number): void {
-    const { samples, values } = this;
+  /** Adds at most CONTROL_FRAME_COUNT frames to `mix`. */
+  addBlock(mix: Float32Array, frameCount: number, controls: VoiceControls): void {
+    const { gainRamp, signalPath } = this;
     const elapsedMs = (1000 * frameCount) / this.sampleRate;
-    let gain = this.gain;
+    gainRamp.start = this.gain * controls.gain.start;
     this.advanceEnvelopes(elapsedMs);
-    const gainStep = (this.gain - gain) / frameCount;
-    this.pitch = approachTarget(this.pitch, this.note, elapsedMs, values.glide);
-
-    this.oscillators.renderBlock(samples, frameCount, this.pitch + pitchOffset);
-    this.filter.processBlock(samples, frameCount, this.advanceCutoff(frameCount), values.resonance / 100);
-    for (let frame = 0; frame < frameCount; frame++) {
-      gain += gainStep;
-      mix[frame] += gain * samples[frame];
+    this.gain = this.amplitudeEnvelope.level * this.intensity * this.intensity;
+    gainRamp.step = (this.gain * controls.gain.end - gainRamp.start) / frameCount;
+    if (this.pitch !== this.note) {
+      this.pitch = approachTarget(this.pitch, this.note, elapsedMs, this.values.glide);
     }
+
+    this.tuneOscillators(controls);
+    signalPath.setFilter(this.getCutoffHz(controls), controls.resonance.end);
+    signalPath.addBlock(mix, frameCount, controls.balance, gainRamp);
   }
 
   private advanceEnvelopes(elapsedMs: number): void {
@@ -96,13 +86,21 @@ export class Voice {
     }
   }
 
-  /** Returns the cutoff in Hz at the end of the block. */
-  private advanceCutoff(frameCount: number): number {
-    const { values } = this;
-    const trackingOctaves = (values.keyTracking / 100) * ((this.pitch - KEY_TRACKING_CENTER_NOTE) / 12);
+  /** The louder oscillator is detuned less, which keeps the perceived pitch in tune. */
+  private tuneOscillators(controls: VoiceControls): void {
+    const { signalPath, values } = this;
+    const balance = controls.balance.end;
+    const secondPowerShare = (balance * balance) / (balance * balance + (1 - balance) * (1 - balance));
+    const detune = values.detune / 100;
+    const pitch = this.pitch + controls.pitchOffset.end - detune * secondPowerShare;
+    signalPath.oscillator1.setTone(values.osc1Waveform, pitch);
+    signalPath.oscillator2.setTone(values.osc2Waveform, pitch + detune + values.osc2Pitch);
+  }
+
+  private getCutoffHz(controls: VoiceControls): number {
+    const trackingOctaves = (controls.keyTracking.end * (this.pitch - KEY_TRACKING_CENTER_NOTE)) / 12;
     const velocityOctaves = VELOCITY_CUTOFF_OCTAVES * (this.intensity - 1);
-    const octaves = this.cutoffOctaves.advanceTo(Math.log2(values.cutoff) + trackingOctaves, frameCount);
-    const envelopeOctaves = this.envelopeOctaves.advanceTo(values.filterEnvelope, frameCount);
-    return 2 ** (octaves + velocityOctaves + envelopeOctaves * this.filterEnvelope.level);
+    const envelopeOctaves = controls.envelopeOctaves.end * this.filterEnvelope.level;
+    return 2 ** (controls.cutoffOctaves.end + trackingOctaves + velocityOctaves + envelopeOctaves);
   }
 }

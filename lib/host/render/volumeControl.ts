@@ -4,19 +4,6 @@ import { Smoother } from '@lib/synth/dsp/smoother';
 /** The lowest value of VolumeBody.gainDb, which means silence. */
 const SILENT_GAIN_DB = -60;
 
-/** Returns the largest magnitude among the first `frameCount` samples, or Infinity if one is NaN. */
-export function findPeak(samples: Float32Array, frameCount: number): number {
-  let peak = 0;
-  for (let frame = 0; frame < frameCount; frame++) {
-    const sample = samples[frame];
-    const magnitude = sample < 0 ? -sample : sample;
-    if (!(magnitude <= peak)) {
-      peak = magnitude > peak ? magnitude : Infinity;
-    }
-  }
-  return peak;
-}
-
 /** A smoothed gain that leaves the samples bit-exact at 0 dB. */
 export class VolumeControl {
   gainDb = 0;

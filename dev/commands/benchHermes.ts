@@ -1,0 +1,44 @@
+import { program } from 'commander';
+
+import { QUANTUM_FRAME_COUNT } from '@lib/audio/stereoSamples';
+
+import { measureWorkload } from '../hermes/measureWorkload';
+import { SAMPLE_RATE } from '../hermes/workload';
+
+const BLOCK_SECONDS = QUANTUM_FRAME_COUNT / SAMPLE_RATE;
+/** Many short runs, so that one of them has the core and its caches to itself. */
+const AUDIO_SECONDS = 1;
+const RUN_COUNT = 12;
+const TARGET_REAL_TIME_FACTOR = 5;
+const TARGET_RECEIVE_PERCENT = 15;
+
+/** Prints the workload's cost, and returns it as a percentage of real time. */
+function reportWorkload(title: string, moduleName: string, exportName: string): number {
+  const cost = measureWorkload({ moduleName, exportName }, AUDIO_SECONDS / BLOCK_SECONDS, RUN_COUNT);
+  const percent = (100 * cost.secondsPerBlock) / BLOCK_SECONDS;
+  const microseconds = (cost.secondsPerBlock * 1e6).toFixed(0).padStart(4);
+  const setUpMs = (cost.setUpSeconds * 1000).toFixed(0);
+  console.log(
+    `${title.padEnd(28)}${microseconds} µs a block ${percent.toFixed(1).padStart(5)}%   set-up ${setUpMs} ms`,
+  );
+  return percent;
+}
+
+program
+  .description("Measures the CPU time of the phone's audio code on Hermes, without the native libraries that it calls.")
+  .parse();
+
+reportWorkload('8 voices', 'synth', 'createSynthWorkload');
+const synthPercent = reportWorkload('8 voices, delay and reverb', 'synth', 'createSynthWithEffectsWorkload');
+const receivePercent = reportWorkload('Receive', 'receive', 'createReceiveWorkload');
+const recordPercent = reportWorkload('Record', 'record', 'createRecordWorkload');
+
+const synthRealTimeFactor = Number((100 / synthPercent).toFixed(1));
+const receiveAndRecordPercent = Number((receivePercent + recordPercent).toFixed(1));
+console.log(
+  `\nSynth with effects: ${synthRealTimeFactor} times real time (target: ${TARGET_REAL_TIME_FACTOR} or more)`,
+);
+console.log(
+  `Receive and record: ${receiveAndRecordPercent}% of real time (target: ${TARGET_RECEIVE_PERCENT}% or less)`,
+);
+console.log(JSON.stringify({ synthRealTimeFactor, receiveAndRecordPercent }));
