@@ -35,6 +35,8 @@ export class Route {
   /** The latest probe was answered. */
   isReachable = false;
   isTyped = false;
+  /** The device's latest address list lacks this address. */
+  isUnlisted = false;
   /** Kept per address, because whoever answers there has not proved that it is the paired device. */
   hasRefusedKeys = false;
   /** In `performance.now()` milliseconds. */
@@ -68,7 +70,7 @@ export class Route {
    */
   get isOnLocalLink(): boolean {
     const { network } = this.context.localDevice;
-    const mayBeTethered = this.remoteKind === 'cable' || this.isTyped || this.hasRecentAnswer;
+    const mayBeTethered = (this.remoteKind === 'cable' && !this.isUnlisted) || this.isTyped || this.hasRecentAnswer;
     const findKind = mayBeTethered ? findInterfaceKind : findListedInterfaceKind;
     return findKind(network, this.target.address) !== undefined;
   }

@@ -1,0 +1,29 @@
+import type { NetworkState } from '@lib/platform/networkStatus';
+
+import { classifyLink } from './link';
+import { findInterfaceKind } from './localLink';
+
+it.each([
+  ['cable', 'wifi', 'wifi'],
+  ['other', 'cable', 'cable'],
+  ['loopback', 'cable', 'cable'],
+  ['loopback', 'other', 'loopback'],
+  ['other', 'other', 'wifi'],
+] as const)('classifies the ends %s and %s as %s', (localKind, remoteKind, expected) => {
+  expect(classifyLink(localKind, remoteKind)).toBe(expected);
+});
+
+it.each([
+  ['192.168.1.20', 'wifi'],
+  ['172.20.10.2', 'cable'],
+  ['127.0.0.1', 'loopback'],
+  ['192.0.2.1', undefined],
+])("classifies a phone's interface towards %s as %s", (remoteAddress, expected) => {
+  const network: NetworkState = {
+    isConnected: true,
+    interfaces: [{ address: '192.168.1.5', netmask: '255.255.255.0', kind: 'wifi' }],
+    unlistedInterfaceKind: 'cable',
+  };
+
+  expect(findInterfaceKind(network, remoteAddress)).toBe(expected);
+});
