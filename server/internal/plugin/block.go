@@ -60,3 +60,9 @@ func (t Transport) PositionSeconds() float64 {
 	}
 	return t.PositionQuarterNotes * 60 / t.BeatsPerMinute
 }
+
+// ClearOutput fills the output with silence.
+func (b *Block) ClearOutput() {
+	clear(b.Output[0])
+	clear(b.Output[1])
+}

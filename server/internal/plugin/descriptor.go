@@ -2,6 +2,7 @@ package plugin
 
 import (
 	"errors"
+	"fmt"
 	"strings"
 
 	"plughop/server/api"
@@ -16,6 +17,23 @@ func FormatID(format api.PluginFormat, nativeID string) string {
 func (d Descriptor) NativeID() string {
 	_, nativeID, _ := strings.Cut(d.ID, ":")
 	return nativeID
+}
+
+// CollectDescriptors returns the results of Loader.ScanBundle for the plugins of one bundle. describe sets
+// the descriptor's Name also when it fails.
+func CollectDescriptors[T any](bundlePath string, plugins []T, describe func(T) (Descriptor, error)) ([]Descriptor, error) {
+	var descriptors []Descriptor
+	var failures []error
+	for _, candidate := range plugins {
+		descriptor, err := describe(candidate)
+		if err != nil {
+			failures = append(failures, fmt.Errorf("%s: %w", descriptor.Name, err))
+			continue
+		}
+		descriptor.BundlePath = bundlePath
+		descriptors = append(descriptors, descriptor)
+	}
+	return descriptors, errors.Join(failures...)
 }
 
 // Capabilities holds the facts that decide a plugin's kind.

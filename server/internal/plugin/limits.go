@@ -1,8 +1,6 @@
 package plugin
 
 import (
-	"fmt"
-
 	"plughop/server/api"
 )
 
@@ -18,14 +16,6 @@ func CheckParameterCount(count int) error {
 func CheckStateSize(byteCount int) error {
 	if byteCount > api.MaxStateBytes {
 		return api.Errorf(api.ErrorCodeLimitExceeded, "The plugin's state is larger than the limit of %d MiB", api.MaxStateBytes>>20)
-	}
-	return nil
-}
-
-// CheckPresetIndex returns an error unless presetIndex is in 0..presetCount-1.
-func CheckPresetIndex(presetIndex, presetCount int) error {
-	if presetIndex < 0 || presetIndex >= presetCount {
-		return fmt.Errorf("preset index %d is out of range: the plugin has %d presets", presetIndex, presetCount)
 	}
 	return nil
 }

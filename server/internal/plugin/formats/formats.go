@@ -8,7 +8,9 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/plugin"
+	"plughop/server/internal/plugin/clap"
 	"plughop/server/internal/plugin/lv2"
+	"plughop/server/internal/plugin/vst3"
 )
 
 // NewLoader returns the loader for format.
@@ -16,6 +18,10 @@ func NewLoader(format api.PluginFormat) (plugin.Loader, error) {
 	switch format {
 	case api.PluginFormatLv2:
 		return lv2.Loader{}, nil
+	case api.PluginFormatVst3:
+		return vst3.Loader{}, nil
+	case api.PluginFormatClap:
+		return clap.Loader{}, nil
 	default:
 		return nil, fmt.Errorf("plugin format %q is not supported", format)
 	}

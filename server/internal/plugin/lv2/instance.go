@@ -35,7 +35,7 @@ type instance struct {
 	parameters      []parameter
 	indexBySymbol   map[string]int
 	indexByProperty map[urid]int
-	presets         []preset
+	plugin.PresetList
 
 	// Shared between threads.
 	uridMap          *uridMap

@@ -38,25 +38,22 @@ func (Loader) ScanBundle(bundlePath string) ([]plugin.Descriptor, error) {
 	if err != nil {
 		return nil, err
 	}
-	var descriptors []plugin.Descriptor
-	var failures []error
-	for _, lilvPlugin := range world.listPlugins() {
-		metadata, err := readMetadata(world, lilvPlugin)
-		if err != nil {
-			failures = append(failures, err)
-			continue
-		}
-		descriptors = append(descriptors, plugin.Descriptor{
-			ID:         plugin.FormatID(api.PluginFormatLv2, formatNode(metadata.uri)),
-			Name:       metadata.name,
-			Vendor:     formatNode(world.adoptNode(C.lilv_plugin_get_author_name(lilvPlugin))),
-			Kind:       metadata.kind,
-			Format:     api.PluginFormatLv2,
-			HasWindow:  len(metadata.listUIs()) > 0,
-			BundlePath: bundlePath,
-		})
+	return plugin.CollectDescriptors(bundlePath, world.listPlugins(), world.describePlugin)
+}
+
+func (w *world) describePlugin(lilvPlugin *C.LilvPlugin) (plugin.Descriptor, error) {
+	metadata, err := readMetadata(w, lilvPlugin)
+	if err != nil {
+		return plugin.Descriptor{Name: metadata.name}, err
 	}
-	return descriptors, errors.Join(failures...)
+	return plugin.Descriptor{
+		ID:        plugin.FormatID(api.PluginFormatLv2, formatNode(metadata.uri)),
+		Name:      metadata.name,
+		Vendor:    formatNode(w.adoptNode(C.lilv_plugin_get_author_name(lilvPlugin))),
+		Kind:      metadata.kind,
+		Format:    api.PluginFormatLv2,
+		HasWindow: len(metadata.listUIs()) > 0,
+	}, nil
 }
 
 // LoadPlugin implements plugin.Loader.
@@ -81,13 +78,13 @@ func findMetadata(arena *native.Arena, descriptor plugin.Descriptor) (*metadata,
 	return readMetadata(world, lilvPlugin)
 }
 
-// readMetadata fails, with the plugin's name in the error, for a plugin that cannot be hosted.
+// readMetadata fails for a plugin that cannot be hosted. The result then still has the plugin's name.
 func readMetadata(world *world, lilvPlugin *C.LilvPlugin) (*metadata, error) {
 	m := &metadata{world: world, lilvPlugin: lilvPlugin, uri: C.lilv_plugin_get_uri(lilvPlugin)}
 	m.name = cmp.Or(formatNode(world.adoptNode(C.lilv_plugin_get_name(lilvPlugin))), formatNode(m.uri))
 	for _, step := range []func() error{m.checkDescription, m.readPorts, m.classifyKind, m.checkFeatures, m.checkBinary} {
 		if err := step(); err != nil {
-			return nil, fmt.Errorf("%s: %w", m.name, err)
+			return m, err
 		}
 	}
 	return m, nil

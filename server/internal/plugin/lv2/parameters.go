@@ -6,7 +6,6 @@ import (
 	"cmp"
 	"math"
 	"slices"
-	"strconv"
 	"strings"
 
 	"plughop/server/api"
@@ -142,13 +141,8 @@ func (p *instance) readScalePoints(subject node, minimum, maximum float64) []api
 	return slices.CompactFunc(choices, func(a, b api.ParameterChoice) bool { return a.Value == b.Value })
 }
 
-// toReportedValue clamps value to the range. If value is a float32, it returns the shortest decimal for
-// it, so that a preset's 0.1 is not reported as 0.10000000149.
 func (p *parameter) toReportedValue(value float64) float64 {
-	if float64(float32(value)) == value {
-		value, _ = strconv.ParseFloat(strconv.FormatFloat(value, 'g', -1, 32), 64)
-	}
-	return min(max(value, p.Min), p.Max)
+	return min(max(plugin.RoundToDecimal(value), p.Min), p.Max)
 }
 
 // ListParameters implements plugin.Controller.

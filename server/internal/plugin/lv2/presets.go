@@ -15,32 +15,27 @@ import (
 	"plughop/server/internal/plugin"
 )
 
-type preset struct {
-	name string
-	load func() error
-}
-
 // readPresets uses the plugin's LV2 presets or, if it has none, its programs. Plugins with both list the
 // same sounds twice.
 func (p *instance) readPresets(presetBundles []string) {
 	for _, bundlePath := range presetBundles {
 		p.world.loadBundle(bundlePath)
 	}
-	if p.presets = p.listStatePresets(); len(p.presets) == 0 {
-		p.presets = p.listPrograms()
+	if p.PresetList = p.listStatePresets(); len(p.PresetList) == 0 {
+		p.PresetList = p.listPrograms()
 	}
 }
 
-func (p *instance) listStatePresets() []preset {
+func (p *instance) listStatePresets() []plugin.Preset {
 	resources := p.world.findNodes(nil, nsCore+"appliesTo", p.uri)
 	slices.SortFunc(resources, func(a, b node) int { return cmp.Compare(formatNode(a), formatNode(b)) })
-	var presets []preset
+	var presets []plugin.Preset
 	for _, resource := range resources {
 		if p.world.findURISet(resource, nsRDF+"type")[nsPresets+"Preset"] {
-			presets = append(presets, preset{name: p.readPresetName(resource), load: func() error { return p.loadStatePreset(resource) }})
+			presets = append(presets, plugin.Preset{Name: p.readPresetName(resource), Load: func() error { return p.loadStatePreset(resource) }})
 		}
 	}
-	slices.SortStableFunc(presets, func(a, b preset) int { return cmp.Compare(strings.ToLower(a.name), strings.ToLower(b.name)) })
+	slices.SortStableFunc(presets, func(a, b plugin.Preset) int { return cmp.Compare(strings.ToLower(a.Name), strings.ToLower(b.Name)) })
 	return presets
 }
 
@@ -64,19 +59,19 @@ func (p *instance) loadStatePreset(resource node) error {
 	return nil
 }
 
-func (p *instance) listPrograms() []preset {
+func (p *instance) listPrograms() []plugin.Preset {
 	programs := (*C.ProgramsInterface)(p.findExtension(nsPrograms + "Interface"))
 	if programs == nil {
 		return nil
 	}
-	var presets []preset
+	var presets []plugin.Preset
 	for {
 		program := C.call_get_program(programs, p.lilvInstance.lv2_handle, C.uint32_t(len(presets)))
 		if program == nil {
 			return presets
 		}
 		bank, number := program.bank, program.number
-		presets = append(presets, preset{name: C.GoString(program.name), load: func() error {
+		presets = append(presets, plugin.Preset{Name: C.GoString(program.name), Load: func() error {
 			p.selectProgram(programs, bank, number)
 			return nil
 		}})
@@ -90,25 +85,5 @@ func (p *instance) selectProgram(programs *C.ProgramsInterface, bank, number C.u
 	for _, index := range p.indexBySymbol {
 		p.values.SetFromProcessor(index, float64(p.controlValues[p.parameters[index].portIndex]))
 	}
-}
-
-// ListPresetNames implements plugin.Controller.
-func (p *instance) ListPresetNames() []string {
-	names := make([]string, len(p.presets))
-	for index, preset := range p.presets {
-		names[index] = preset.name
-	}
-	return names
-}
-
-// LoadPreset implements plugin.Controller.
-func (p *instance) LoadPreset(presetIndex int) error {
-	if err := plugin.CheckPresetIndex(presetIndex, len(p.presets)); err != nil {
-		return err
-	}
-	if err := p.presets[presetIndex].load(); err != nil {
-		return err
-	}
 	p.refreshValues()
-	return nil
 }

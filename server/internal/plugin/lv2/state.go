@@ -74,7 +74,6 @@ func (p *instance) LoadState(text []byte) error {
 		return fmt.Errorf("the state belongs to plugin %q, not %q", formatNode(owner), formatNode(p.uri))
 	}
 	p.restoreState(state)
-	p.refreshValues()
 	return nil
 }
 
@@ -98,8 +97,9 @@ func (p *instance) restoreState(state *C.LilvState) {
 	defer arena.Release()
 	// LV2 forbids any other call into the plugin during a restore.
 	p.worker.workMutex.Lock()
-	defer p.worker.workMutex.Unlock()
 	C.lilv_state_restore(state, p.lilvInstance, C.LilvSetPortValueFunc(C.lv2SetPortValue), arena.NewHandle(p), 0, p.featureArray)
+	p.worker.workMutex.Unlock()
+	p.refreshValues()
 }
 
 //export lv2GetPortValue

@@ -111,3 +111,8 @@ func validateELFFile(path string) error {
 func formatMachine(machine elf.Machine) string {
 	return strings.ToLower(strings.TrimPrefix(machine.String(), "EM_"))
 }
+
+// Handle returns the result of dlopen.
+func (l *Library) Handle() unsafe.Pointer {
+	return l.handle
+}

@@ -1,0 +1,100 @@
+//go:build linux && cgo
+
+package vst3
+
+// #include "calls.h"
+import "C"
+
+import (
+	"fmt"
+	"strings"
+
+	"plughop/server/api"
+	"plughop/server/internal/plugin"
+	"plughop/server/internal/plugin/paramtext"
+)
+
+func (p *instance) readParameters() error {
+	parameters, infos := p.readParameterMap()
+	if err := plugin.CheckParameterCount(parameters.visibleCount); err != nil {
+		return err
+	}
+	p.List = paramtext.NewList(p, parameters.visibleCount, len(infos)-parameters.visibleCount)
+	parameters.values = p.Values
+	p.parameters.Store(parameters)
+	p.describeParameters(infos)
+
+	p.readControllerValues()
+	p.Values.ToEditor.Clear()
+	p.Values.DiscardHostChanges()
+	return nil
+}
+
+func (p *instance) describeParameters(infos []C.Vst3ParameterInfo) {
+	parameters := p.parameters.Load()
+	for index, binding := range parameters.bindings[:parameters.visibleCount] {
+		info := &infos[index]
+		description := api.Parameter{
+			Index:        index,
+			ID:           fmt.Sprint(binding.id),
+			Name:         decodeString(&info.title),
+			Unit:         strings.TrimSpace(decodeString(&info.unit)),
+			Kind:         api.ParameterKindContinuous,
+			Min:          binding.minimum,
+			Max:          binding.maximum,
+			DefaultValue: binding.denormalize(info.default_normalized_value),
+		}
+		if binding.isStepped {
+			description.Kind = api.ParameterKindInteger
+		}
+		p.Describe(description)
+	}
+}
+
+// sendValuesToController is needed because the controller learns of the processor's values only from the host.
+func (p *instance) sendValuesToController() {
+	bindings := p.parameters.Load().bindings
+	for index, value := range p.Values.ToEditor.Drain {
+		binding := bindings[index]
+		// Setting a program parameter to its current value would reload the program.
+		if binding.denormalize(C.controller_get_normalized_value(p.controller, binding.id)) != value {
+			C.controller_set_normalized_value(p.controller, binding.id, binding.normalize(value))
+		}
+	}
+}
+
+// readControllerValues records the values that the controller changed without reporting each edit. It skips a
+// parameter for which the audio thread has a newer value.
+func (p *instance) readControllerValues() {
+	parameters := p.parameters.Load()
+	for _, binding := range parameters.bindings {
+		index, value, isChange := parameters.decodeChange(binding.id, C.controller_get_normalized_value(p.controller, binding.id))
+		if isChange && !p.Values.ToEditor.IsPending(index) {
+			p.Values.SetFromProcessor(index, value)
+		}
+	}
+}
+
+// flushValues delivers the queued values of a suspended plugin.
+func (p *instance) flushValues() {
+	p.sendValuesToController()
+	// The specification allows 0 frames here, but some plugins then ignore the parameter changes.
+	p.ProcessBlock(plugin.NewSilentBlock(1))
+	p.sendValuesToController()
+}
+
+// ConvertToText implements paramtext.Converter.
+func (p *instance) ConvertToText(index int, value float64) (string, bool) {
+	binding := p.parameters.Load().bindings[index]
+	var text C.Vst3String
+	result := C.controller_format_value(p.controller, binding.id, binding.normalize(value), &text[0])
+	return decodeString(&text), result == C.VST3_OK
+}
+
+// ConvertFromText implements paramtext.Converter.
+func (p *instance) ConvertFromText(index int, text string) (float64, bool) {
+	binding := p.parameters.Load().bindings[index]
+	var normalizedValue C.double
+	result := C.controller_parse_value(p.controller, binding.id, &encodeString(text)[0], &normalizedValue)
+	return binding.denormalize(normalizedValue), result == C.VST3_OK
+}
