@@ -117,7 +117,9 @@ export async function startSessionStore(): Promise<() => Promise<void>> {
   const { recordStore } = getServices();
   useSessionStore.setState({ active: undefined, lastPlayed: await recordStore.readRecord(LAST_PLAYED_RECORD) });
   const unsubscribeFromSession = useSessionStore.subscribe(({ active }, previous) => {
-    if (active?.status.state === 'open' && active.status.instances !== previous.active?.status.instances) {
+    const previousStatus = previous.active?.status;
+    const isUnchanged = previousStatus?.state === 'open' && previousStatus.instances === active?.status.instances;
+    if (active?.status.state === 'open' && !isUnchanged) {
       saveLastPlayed(active);
     }
   });
