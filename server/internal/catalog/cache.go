@@ -49,6 +49,10 @@ func (c *cache) loadSources(ctx context.Context) (sources, error) {
 	columns := []any{&source, &path, &bundle.Format, &bundle.Fingerprint, &bundle.IsDenied, &bundle.Plugins, &bundle.Failure}
 	_, err := pgx.ForEachRow(rows, columns, func() error {
 		bundle.Path = string(path)
+		// JSON replaces the bytes of a path that are not UTF-8.
+		for index := range bundle.Plugins {
+			bundle.Plugins[index].BundlePath = bundle.Path
+		}
 		if source == sourceHelper {
 			loaded.helperBundles = append(loaded.helperBundles, bundle)
 		} else {
