@@ -83,7 +83,7 @@ func (s *session) executeEffects(next task) error {
 	if !s.isHelperWorker && slices.ContainsFunc(addedEffects, s.needsHelper) {
 		chain, err = s.moveToHelper(request, restored.states, next.sequence)
 	} else {
-		command := workerprotocol.Command{Type: workerprotocol.TypeEffects, Sequence: next.sequence, Plugins: s.listDescriptors(), States: restored.states}
+		command := workerprotocol.Command{Type: workerprotocol.TypeEffects, Sequence: next.sequence, Plugins: s.listDescriptors(s.isHelperWorker), States: restored.states}
 		chain, err = decodeReply[api.ChainUpdate](s.callWorker(command, request))
 	}
 	if err != nil {

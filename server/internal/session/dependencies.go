@@ -60,6 +60,8 @@ type InstalledPlugin struct {
 	// Launcher starts a worker that can read the plugin's bundle.
 	Launcher    worker.Launcher
 	NeedsHelper bool
+	// HelperBundlePath is where the helper found the plugin, or empty if it did not.
+	HelperBundlePath string
 }
 
 // Catalog resolves plugin ids.

@@ -22,6 +22,12 @@ func (s *session) moveToHelper(request api.EffectsRequest, states workerprotocol
 	for _, sound := range currentSounds {
 		states[sound.InstanceID] = currentStates[sound.InstanceID]
 	}
+	// The helper may have started after these plugins were looked up.
+	for pluginID := range s.plugins {
+		if installed, err := s.manager.config.Catalog.FindPlugin(s.ctx, pluginID); err == nil {
+			s.plugins[pluginID] = installed
+		}
+	}
 
 	opened, err := s.openWorker(api.OpenRequest{
 		PluginID:   s.target.PluginID,

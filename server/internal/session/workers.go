@@ -63,7 +63,7 @@ func (s *session) openWorker(request api.OpenRequest, states workerprotocol.Stat
 		client.Close()
 	})
 
-	command := workerprotocol.Command{Type: workerprotocol.TypeOpen, Sequence: sequence, Plugins: s.listDescriptors(), States: states}
+	command := workerprotocol.Command{Type: workerprotocol.TypeOpen, Sequence: sequence, Plugins: s.listDescriptors(launchedPlugin.NeedsHelper), States: states}
 	reply, err := callClient(client, command, request, ignoreNotification)
 	chain, err := decodeReply[api.ChainUpdate](reply, err)
 	if err != nil {
@@ -92,9 +92,12 @@ func (s *session) needsHelper(slot api.EffectSlot) bool {
 	return s.plugins[slot.PluginID].NeedsHelper
 }
 
-func (s *session) listDescriptors() map[api.PluginID]plugin.Descriptor {
+func (s *session) listDescriptors(isHelperWorker bool) map[api.PluginID]plugin.Descriptor {
 	descriptors := make(map[api.PluginID]plugin.Descriptor, len(s.plugins))
 	for id, installed := range s.plugins {
+		if isHelperWorker && installed.HelperBundlePath != "" {
+			installed.Descriptor.BundlePath = installed.HelperBundlePath
+		}
 		descriptors[id] = installed.Descriptor
 	}
 	return descriptors
