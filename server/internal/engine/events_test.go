@@ -1,0 +1,122 @@
+package engine
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"plughop/server/api"
+	"plughop/server/internal/audiomessage"
+)
+
+func TestEventAppliesAtItsFrameInALaterRequest(t *testing.T) {
+	e := newTestEngine(emitValuePerNote)
+	e.PushEvent(newMIDIEvent(5, noteOn, 60, 1))
+	assert.Equal(t, []float32{0, 0, 0, 0}, render(e, 4))
+	assert.Equal(t, []float32{0, 0.5, 0.5}, render(e, 3))
+}
+
+func TestLateEventDoesNotOvertakeAScheduledOne(t *testing.T) {
+	e := newTestEngine(emitValue)
+	e.PushEvent(newValueEvent(2, 2, 0.25))
+	e.PushEvent(newValueEvent(0, 3, 1))
+	assert.Equal(t, []float32{0.5, 0.5, 1}, render(e, 3))
+}
+
+func TestJumpInTheTimelineAppliesPendingEventsAtOnce(t *testing.T) {
+	e := newTestEngine(emitValue)
+	e.PushEvent(newValueEvent(1_000_000, 2, 1))
+	_, output := e.Render(audiomessage.Request{StartFrame: 500, FrameCount: 1})
+	assert.Equal(t, []float32{1}, output[0])
+}
+
+func TestMoreNotesThanOneBlockHoldsAreAllDelivered(t *testing.T) {
+	e := newTestEngine(emitValue)
+	for range EventQueueCapacity {
+		e.PushEvent(newMIDIEvent(0, noteOn, 60, 1))
+	}
+	render(e, 2*MaxBlockFrameCount)
+	assert.Equal(t, EventQueueCapacity, getFake(e.main).heldNoteCount)
+	assert.False(t, e.TakeMIDIOverflow())
+}
+
+func TestOverflowIsReportedAndLeavesNoNoteHeld(t *testing.T) {
+	e := newTestEngine(emitValuePerNote)
+	e.PushEvent(newMIDIEvent(0, noteOn, 60, 1))
+	render(e, 1)
+	e.PushEvent(newMIDIEvent(0, noteOff, 60, 0))
+	for range 3 * EventQueueCapacity {
+		e.PushEvent(newMIDIEvent(0, controlChange, 1, 1))
+	}
+	assert.Equal(t, []float32{0}, render(e, 1))
+	assert.True(t, e.TakeMIDIOverflow())
+}
+
+func TestReleaseEndsHeldNotesAndPedalsAndCancelsScheduledNotes(t *testing.T) {
+	e := newTestEngine(emitValue)
+	e.PushEvent(newMIDIEvent(0, controlChange|3, sustainController, 127))
+	e.PushEvent(newMIDIEvent(0, noteOn|3, 60, 1))
+	e.PushEvent(newMIDIEvent(50, noteOn, 72, 1))
+	render(e, 1)
+
+	e.ReleaseNotes()
+	render(e, 100)
+	assert.Equal(t, [][3]byte{{controlChange | 3, sustainController, 0}, {noteOff | 3, 60, 0}}, getFake(e.main).midiData[2:])
+}
+
+// loadPreset sets the main plugin's value to 0.125, as the control message numbered sequence.
+func loadPreset(e *Engine, sequence uint64, whileSuspended func()) {
+	e.main.RunSuspended(sequence, nil, func() []api.Parameter {
+		getFake(e.main).value = 0.125
+		whileSuspended()
+		return describeValue(0.125)
+	})
+}
+
+func TestPresetSupersedesAnEarlierChangeThatIsStillScheduled(t *testing.T) {
+	e := newTestEngine(emitValue)
+	e.PushEvent(newValueEvent(1, 2, 1))
+	loadPreset(e, 3, func() {})
+	assert.Equal(t, []float32{0.125, 0.125}, render(e, 2))
+}
+
+func TestChangeThatOvertookAPresetStillWins(t *testing.T) {
+	e := newTestEngine(emitValue)
+	e.PushEvent(newValueEvent(0, 3, 1))
+	render(e, 1)
+	loadPreset(e, 2, func() {})
+	assert.Equal(t, []float32{1}, render(e, 1))
+}
+
+func TestSuspendedPluginFadesAndKeepsItsNotes(t *testing.T) {
+	e := newTestEngine(emitValuePerNote)
+	e.PushEvent(newMIDIEvent(0, noteOn, 60, 1))
+	samples := render(e, 100)
+	loadPreset(e, 2, func() {
+		e.PushEvent(newMIDIEvent(0, noteOn, 64, 1))
+		samples = append(samples, render(e, 500)...)
+	})
+	samples = append(samples, render(e, settleFrameCount)...)
+
+	assert.Less(t, findLargestStep(samples), clickThreshold)
+	assert.Equal(t, float32(0.25), samples[len(samples)-1])
+}
+
+func TestConstrainValueClampsAndTakesTheNearestStep(t *testing.T) {
+	choices := []api.ParameterChoice{{Value: 0}, {Value: 2.5}, {Value: 10}}
+	for _, testCase := range []struct {
+		kind            api.ParameterKind
+		value, expected float64
+	}{
+		{api.ParameterKindContinuous, 4.4, 4.4},
+		{api.ParameterKindContinuous, 11, 10},
+		{api.ParameterKindInteger, 4.6, 5},
+		{api.ParameterKindToggle, 4.6, 0},
+		{api.ParameterKindToggle, 5, 10},
+		{api.ParameterKindChoice, 4.6, 2.5},
+		{api.ParameterKindChoice, -1e300, 0},
+	} {
+		parameter := api.Parameter{Kind: testCase.kind, Max: 10, Choices: choices}
+		assert.Equal(t, testCase.expected, ConstrainValue(&parameter, testCase.value), "%+v", testCase)
+	}
+}
