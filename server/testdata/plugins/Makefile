@@ -35,6 +35,14 @@ $(OUTPUT_DIRECTORY)/lv2/property.lv2/scale.txt:
 	@mkdir -p $(@D)
 	echo 0.5 > $@
 
+# CLAP
+
+clap: $(OUTPUT_DIRECTORY)/clap/clap_synth.clap
+
+$(OUTPUT_DIRECTORY)/clap/clap_synth.clap: $(wildcard clap/* ../../abi/clap*.h)
+	@mkdir -p $(@D)
+	$(CC) $(C_FLAGS) -I../../abi -o $@ $(filter %.c,$^)
+
 # DPF
 
 DPF_SOURCES := dpf/synth.cpp dpf/window.cpp \

@@ -43,7 +43,7 @@ const uiUpdateRateHz = 60
 // supportedFeatures lists what a plugin may require. lilv supplies the path features to save and restore.
 var supportedFeatures = []string{
 	nsURID + "map", nsURID + "unmap", nsOptions + "options", nsLog + "log", nsWorker + "schedule",
-	nsBufSize + "boundedBlockLength",
+	nsBufSize + "boundedBlockLength", eventFeature, uriMapFeature,
 	nsState + "loadDefaultState", nsState + "threadSafeRestore", nsState + "mapPath", nsState + "freePath",
 	nsCore + "isLive", nsCore + "inPlaceBroken", nsCore + "hardRTCapable", nsPortProps + "supportsStrictBounds",
 }
@@ -76,6 +76,7 @@ func (p *instance) createFeatures() {
 		newFeature(arena, nsState+"loadDefaultState", nil),
 		newFeature(arena, nsCore+"isLive", nil),
 	}
+	p.features = append(p.features, p.createLegacyFeatures(mapHandle)...)
 }
 
 func (p *instance) createOptions() *C.LV2_Options_Option {

@@ -7,6 +7,7 @@ const (
 	nsAtom       = "http://lv2plug.in/ns/ext/atom#"
 	nsBufSize    = "http://lv2plug.in/ns/ext/buf-size#"
 	nsCore       = "http://lv2plug.in/ns/lv2core#"
+	nsEvent      = eventFeature + "#"
 	nsLog        = "http://lv2plug.in/ns/ext/log#"
 	nsMIDI       = "http://lv2plug.in/ns/ext/midi#"
 	nsOptions    = "http://lv2plug.in/ns/ext/options#"
@@ -28,4 +29,10 @@ const (
 
 	nsRDF  = "http://www.w3.org/1999/02/22-rdf-syntax-ns#"
 	nsRDFS = "http://www.w3.org/2000/01/rdf-schema#"
+)
+
+// Features of the extensions that atoms and URIDs replaced.
+const (
+	eventFeature  = "http://lv2plug.in/ns/ext/event"
+	uriMapFeature = "http://lv2plug.in/ns/ext/uri-map"
 )

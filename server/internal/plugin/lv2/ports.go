@@ -21,6 +21,7 @@ const (
 	controlPort
 	cvPort
 	atomPort
+	legacyEventPort
 )
 
 type port struct {
@@ -59,6 +60,9 @@ func (m *metadata) readPorts() error {
 		case classes[nsAtom+"AtomPort"]:
 			port.kind = atomPort
 			port.supportsMIDI = m.supportsAtomType(port, nsMIDI+"MidiEvent")
+		case classes[nsEvent+"EventPort"]:
+			port.kind = legacyEventPort
+			port.supportsMIDI = m.world.findURISet(portNode, nsEvent+"supportsEvent")[nsMIDI+"MidiEvent"]
 		case !port.properties[nsCore+"connectionOptional"]:
 			return fmt.Errorf("port %q has an unsupported type", port.symbol)
 		}
@@ -112,6 +116,8 @@ func (p *instance) connectPorts() {
 			buffer = p.addCVPort(port)
 		case atomPort:
 			buffer = p.addAtomPort(port)
+		case legacyEventPort:
+			buffer = p.addLegacyEventPort(port)
 		}
 		C.lilv_instance_connect_port(p.lilvInstance, C.uint32_t(port.index), buffer)
 	}

@@ -20,11 +20,12 @@ type audioState struct {
 	atomInputs           []*sequence
 	atomOutputs          []*sequence
 	positionInputs       []*sequence
-	// midiInput, patchInput and latencyOutput are nil if the plugin has no such port.
-	midiInput     *sequence
-	patchInput    *sequence
-	latencyOutput *float32
-	builder       *atomBuilder
+	// The next four are nil if the plugin has no such port.
+	legacyMIDIInput *legacyEventBuffer
+	midiInput       *sequence
+	patchInput      *sequence
+	latencyOutput   *float32
+	builder         *atomBuilder
 	// expectedTransport is what the plugin extrapolates for the next block.
 	expectedTransport plugin.Transport
 }
@@ -76,6 +77,9 @@ func (p *instance) writeParameters() {
 }
 
 func (p *instance) writeMIDIEvents(events []plugin.MIDIEvent) {
+	if p.legacyMIDIInput != nil {
+		p.legacyMIDIInput.replaceEvents(events, p.urids.midiEvent)
+	}
 	if p.midiInput == nil {
 		return
 	}
@@ -109,8 +113,15 @@ func (p *instance) refreshValues() {
 	if p.expectedTransport != (plugin.Transport{}) {
 		block.Transport = p.expectedTransport
 	}
-	p.worker.runPendingWork()
-	p.ProcessBlock(block)
+	// Samplers load their files in work that they schedule from a run. Others schedule work from every run.
+	const maxRunCount = 8
+	for range maxRunCount {
+		p.ProcessBlock(block)
+		p.worker.runPendingWork()
+		if !p.worker.hasScheduledWork.Swap(false) {
+			break
+		}
+	}
 	if len(p.indexByProperty) > 0 && p.patchInput != nil {
 		p.builder.startObject(p.urids.patchGet)
 		p.patchInput.appendMessage(p.builder.getAtom())

@@ -90,8 +90,6 @@ func (p *instance) restoreDefaultState() {
 func (p *instance) restoreState(state *C.LilvState) {
 	// Edits that are still queued must not override the state.
 	p.refreshValues()
-	p.worker.runPendingWork()
-	p.worker.deliverResponses()
 
 	var arena native.Arena
 	defer arena.Release()

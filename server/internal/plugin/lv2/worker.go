@@ -10,6 +10,7 @@ import "C"
 
 import (
 	"sync"
+	"sync/atomic"
 	"unsafe"
 
 	"plughop/server/internal/plugin/native"
@@ -32,6 +33,8 @@ type worker struct {
 	requests  *ringBuffer
 	responses *ringBuffer
 	wakeUp    chan struct{}
+	// hasScheduledWork is set by each request.
+	hasScheduledWork atomic.Bool
 }
 
 func newWorker(arena *native.Arena) *worker {
@@ -95,6 +98,7 @@ func lv2ScheduleWork(handle unsafe.Pointer, size C.uint32_t, data unsafe.Pointer
 	if !w.requests.push(0, unsafe.Slice((*byte)(data), size)) {
 		return C.LV2_WORKER_ERR_NO_SPACE
 	}
+	w.hasScheduledWork.Store(true)
 	select {
 	case w.wakeUp <- struct{}{}:
 	default:

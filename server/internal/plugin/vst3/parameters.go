@@ -24,8 +24,11 @@ func (p *instance) readParameters() error {
 	p.parameters.Store(parameters)
 	p.describeParameters(infos)
 
+	for index, binding := range parameters.bindings {
+		p.Values.SetFromEditor(index, removeRoundingNoise(binding.denormalize(infos[index].default_normalized_value)))
+	}
 	p.readControllerValues()
-	p.Values.ToEditor.Clear()
+	p.Values.ToProcessor.Clear()
 	p.Values.DiscardHostChanges()
 	return nil
 }
@@ -42,7 +45,7 @@ func (p *instance) describeParameters(infos []C.Vst3ParameterInfo) {
 			Kind:         api.ParameterKindContinuous,
 			Min:          binding.minimum,
 			Max:          binding.maximum,
-			DefaultValue: binding.denormalize(info.default_normalized_value),
+			DefaultValue: removeRoundingNoise(binding.denormalize(info.default_normalized_value)),
 		}
 		if binding.isStepped {
 			description.Kind = api.ParameterKindInteger
@@ -68,11 +71,23 @@ func (p *instance) sendValuesToController() {
 func (p *instance) readControllerValues() {
 	parameters := p.parameters.Load()
 	for _, binding := range parameters.bindings {
-		index, value, isChange := parameters.decodeChange(binding.id, C.controller_get_normalized_value(p.controller, binding.id))
-		if isChange && !p.Values.ToEditor.IsPending(index) {
+		normalizedValue := C.controller_get_normalized_value(p.controller, binding.id)
+		switch index, value, isChange := parameters.decodeChange(binding.id, normalizedValue); {
+		case !isChange || p.Values.ToEditor.IsPending(index):
+		case !binding.isVisible:
 			p.Values.SetFromProcessor(index, value)
+		case normalizedValue == 0 && C.controller_set_normalized_value(p.controller, binding.id, 0) == C.VST3_INVALID_ARGUMENT:
+			// The controller reports 0 for a parameter that it does not hold, such as a DPF 1.6 synth's first.
+		default:
+			// The processor gets the value too, because some plugins load a program only into their controller.
+			p.Values.SetFromEditor(index, removeRoundingNoise(value))
 		}
 	}
+}
+
+// removeRoundingNoise undoes the error of a plugin's float32 normalization, which turns 160 into 159.999995.
+func removeRoundingNoise(value float64) float64 {
+	return plugin.RoundToDecimal(float64(float32(value)))
 }
 
 // flushValues delivers the queued values of a suspended plugin.

@@ -6,6 +6,7 @@ package vst3
 import "C"
 
 import (
+	"bytes"
 	"errors"
 	"fmt"
 	"strings"
@@ -70,7 +71,10 @@ func (p *instance) LoadState(state []byte) error {
 	var arena native.Arena
 	defer arena.Release()
 	if C.component_set_state(p.component, newStream(&arena, plugin.NewStateBuffer(file.componentState))) != C.VST3_OK {
-		return errors.New("the plugin rejected the state")
+		// Some plugins with nothing to save reject their own empty state.
+		if currentState, err := p.saveComponentState(); err != nil || !bytes.Equal(currentState, file.componentState) {
+			return errors.New("the plugin rejected the state")
+		}
 	}
 	if p.isControllerSeparate {
 		p.sendComponentState(file.componentState)
@@ -93,5 +97,6 @@ func (p *instance) refreshDescription() error {
 	if p.PollChanges().NeedsRestart {
 		return p.Restart()
 	}
+	p.flushValues()
 	return nil
 }

@@ -8,7 +8,7 @@ class TestSynth : public Plugin {
   enum { PROGRAM_COUNT = 2, STATE_COUNT = 1 };
   enum { NOTE_OFF = 0x80, NOTE_ON = 0x90, CONTROL_CHANGE = 0xB0, VOLUME_CONTROLLER = 7, ALL_NOTES_OFF = 123 };
 
-  float values[PARAMETER_COUNT] = {0.5f, SIGNAL_COSINE, 1000};
+  float values[PARAMETER_COUNT] = {1, 0.5f, SIGNAL_COSINE, 1000};
   int volume = 127;
   uint8_t note = 0, velocity = 0;
   uint8_t lastMessage[3] = {};
@@ -27,8 +27,9 @@ protected:
   void initParameter(uint32_t index, Parameter &parameter) override {
     parameter.hints = kParameterIsAutomatable;
     switch (index) {
+    case PARAMETER_TRIM:
     case PARAMETER_LEVEL:
-      parameter.name = parameter.symbol = "Level";
+      parameter.name = parameter.symbol = index == PARAMETER_TRIM ? "Trim" : "Level";
       parameter.ranges = ParameterRanges(values[index], 0, 1);
       break;
     case PARAMETER_SIGNAL:
@@ -92,7 +93,7 @@ private:
   }
 
   void renderFrame(float &left, float &right) {
-    const float amplitude = values[PARAMETER_LEVEL] * (velocity / 127.0f) * (volume / 127.0f);
+    const float amplitude = values[PARAMETER_TRIM] * values[PARAMETER_LEVEL] * (velocity / 127.0f) * (volume / 127.0f);
     const auto &time = getTimePosition().bbt;
     switch (static_cast<int>(values[PARAMETER_SIGNAL])) {
     case SIGNAL_CONSTANT:
