@@ -14,7 +14,7 @@ import { PageScrollView } from '@lib/components/PageScrollView';
 import { Screen } from '@lib/components/Screen';
 import { showErrorToast } from '@lib/feedback/toast';
 import { promptForDeviceAddress } from '@lib/flows/devices';
-import { usePageLayout } from '@lib/hooks/usePageLayout';
+import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useDevicesStore, refreshDevices } from '@lib/stores/devices';
 import { useHostingStore } from '@lib/stores/hosting';
 import { useSessionStore } from '@lib/stores/session';
@@ -49,7 +49,7 @@ export function DevicesScreen(): ReactElement {
 }
 
 function DeviceSections(): ReactElement {
-  if (usePageLayout().columnCount > 1) {
+  if (useFormFactor() === 'phoneLandscape') {
     return (
       <Columns
         first={

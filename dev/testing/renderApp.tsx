@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { Platform } from '@lib/platform/platform';
 
@@ -57,7 +57,7 @@ export async function renderApp({ peers = [], platform = createTestPlatform() }:
 }
 
 export async function closeApp(): Promise<void> {
-  screen.unmount();
+  await cleanupAsync();
   await advanceTime();
 }
 

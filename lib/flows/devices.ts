@@ -38,6 +38,19 @@ export async function confirmAndForgetDevice({ id, name }: DeviceIdentity): Prom
   }
 }
 
+export function isDevicePlayable(device: Device): boolean {
+  return device.status !== 'lost' && describeVersionMismatch(device) === undefined;
+}
+
+/** Shows the device's plugins, or what can be done about a device that cannot be played. */
+export function chooseDevice(device: Device): void {
+  if (isDevicePlayable(device)) {
+    navigationRef.navigate('Plugins', { deviceId: device.id });
+  } else {
+    void showDeviceMenu(device);
+  }
+}
+
 export async function showDeviceMenu(device: Device): Promise<void> {
   const runAction = await selectOption<() => unknown>({
     title: device.name,

@@ -27,7 +27,7 @@ import {
 import { getErrorMessage } from '@lib/util/errors';
 
 /** A stored sound can be the cause of these failures. */
-const PLUGIN_FAULT_CODES = ['plugin_crashed', 'plugin_failed'];
+export const PLUGIN_FAULT_CODES = ['plugin_crashed', 'plugin_failed'];
 
 function findSession(peer: Peer, plugin: PluginEntry): ActiveSession | undefined {
   const { active } = useSessionStore.getState();
@@ -48,7 +48,7 @@ async function confirmSessionEnd(): Promise<boolean> {
 }
 
 /** Pairs if necessary and requests `plugin`. Resolves to undefined if the user cancels or no session could be created. */
-async function requestSession(
+export async function requestSession(
   peer: Peer,
   plugin: PluginEntry,
   ignoresStoredSound = false,

@@ -12,7 +12,6 @@ export type RouteParams = {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from here.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
     interface RootParamList extends RouteParams {}

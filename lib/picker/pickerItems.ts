@@ -1,7 +1,7 @@
 import type { PluginList } from '@lib/api';
 import { createSearchMatcher } from '@lib/text/search';
 
-import { getPluginGroups, isFavorite, type PluginGroup } from './pluginGroups';
+import { getPluginGroups, hasKind, isFavorite, type PluginGroup } from './pluginGroups';
 
 export type PickerFilter = 'instrument' | 'effect' | 'favorites';
 
@@ -26,12 +26,8 @@ export interface PickerCriteria {
 
 function filterGroups(list: PluginList, { filter, query, favoritePluginIds }: PickerCriteria): PluginGroup[] {
   const matchesQuery = createSearchMatcher(query);
-  const matchesFilter = (group: PluginGroup): boolean => {
-    if (filter === 'favorites') {
-      return isFavorite(group, favoritePluginIds);
-    }
-    return group.variants.every(({ kind }) => kind === filter || kind === 'unknown');
-  };
+  const matchesFilter = (group: PluginGroup): boolean =>
+    filter === 'favorites' ? isFavorite(group, favoritePluginIds) : hasKind(group, filter);
   return getPluginGroups(list).filter((group) => matchesFilter(group) && matchesQuery(group.searchText));
 }
 
@@ -44,7 +40,7 @@ function getNotice(
     return { kind: 'busy', message: 'Getting its plugins…' };
   }
   if (list.isScanning) {
-    return { kind: 'busy', message: 'Scanning for plugins. More may show up.' };
+    return { kind: 'busy', message: 'Scanning for plugins…' };
   }
   if (filter === 'favorites' || query.trim() !== '') {
     return undefined;

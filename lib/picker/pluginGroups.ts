@@ -75,3 +75,8 @@ export function selectVariant({ variants }: PluginGroup, preferredPluginIds: rea
 export function isFavorite({ variants }: PluginGroup, favoritePluginIds: readonly string[]): boolean {
   return variants.some(({ id }) => favoritePluginIds.includes(id));
 }
+
+/** A plugin that has never been read counts as both kinds. */
+export function hasKind({ variants }: PluginGroup, kind: 'instrument' | 'effect'): boolean {
+  return variants.every((variant) => variant.kind === kind || variant.kind === 'unknown');
+}

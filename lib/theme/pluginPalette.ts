@@ -1,3 +1,5 @@
+import { SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
+
 import { convertHslToHex, getContrastRatio } from './color';
 
 /** The colors that a plugin's id determines. Every value is `#RRGGBB`. */
@@ -11,6 +13,16 @@ export interface PluginPalette {
 }
 
 const HUE_SPREAD_DEGREES = 60;
+/** Hues run from green through blue and red to orange. Yellow is left out, because darkened it is olive. */
+const MIN_HUE = 135;
+export const HUE_COUNT = 260;
+/** Past this hue the gradient runs backwards, away from yellow. */
+const MAX_FORWARD_HUE = 290;
+/** Darkened orange is brown, so the backdrop stops at red. */
+const MAX_BACKDROP_HUE = 370;
+/** The app icon's teal. The hues are rotated so that the built-in synth gets it. */
+const BRAND_HUE = 177;
+const HUE_OFFSET = BRAND_HUE - MIN_HUE + HUE_COUNT - (hashPluginId(SYNTH_PLUGIN_ID) % HUE_COUNT);
 const LIGHTNESS_STEP = 0.01;
 
 /** Returns the 32-bit FNV-1a hash of `pluginId`. */
@@ -38,10 +50,13 @@ function lightenForBlack(hue: number, saturation: number, lightness: number, min
 }
 
 function createPalette(hue: number): PluginPalette {
-  const secondHue = hue + HUE_SPREAD_DEGREES;
+  const secondHue = hue + (hue > MAX_FORWARD_HUE ? -HUE_SPREAD_DEGREES : HUE_SPREAD_DEGREES);
   return {
     artwork: [darkenForWhite(hue, 0.7, 0.52, 1.9), convertHslToHex(secondHue, 0.66, 0.3)],
-    backdrop: [darkenForWhite(hue, 0.56, 0.24, 10), darkenForWhite(secondHue, 0.52, 0.24, 11)],
+    backdrop: [
+      darkenForWhite(Math.min(hue, MAX_BACKDROP_HUE), 0.56, 0.24, 10),
+      darkenForWhite(secondHue, 0.52, 0.24, 11),
+    ],
     accent: lightenForBlack(hue, 0.82, 0.62, 9.5),
   };
 }
@@ -50,6 +65,6 @@ const palettesByHue: PluginPalette[] = [];
 
 /** Returns the same object for the same `pluginId`. */
 export function getPluginPalette(pluginId: string): PluginPalette {
-  const hue = hashPluginId(pluginId) % 360;
+  const hue = MIN_HUE + ((hashPluginId(pluginId) + HUE_OFFSET) % HUE_COUNT);
   return (palettesByHue[hue] ??= createPalette(hue));
 }

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its destructuring pattern. */
 import { test as baseTest, expect } from '@playwright/test';
 
 import { TestServer } from '../../../dev/harness/testServer';
@@ -41,8 +42,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   baseURL: ({}, provide) => provide(process.env.PLUGHOP_PREVIEW_URL),
 
-  async relay({ baseURL = '' }, provide) {
-    const relay = await startRelay({ port: 0, allowedOrigins: [new URL(baseURL).origin], interfaces: 'lo' });
+  async relay({ baseURL }, provide) {
+    const relay = await startRelay({ port: 0, allowedOrigins: [new URL(baseURL ?? '').origin], interfaces: 'lo' });
     await provide(relay);
     await relay.close();
   },

@@ -1,8 +1,7 @@
 import IconDots from '@tabler/icons-react-native/IconDots';
 import { memo, type ReactElement } from 'react';
 
-import { showDeviceMenu } from '@lib/flows/devices';
-import { navigationRef } from '@lib/navigation/routes';
+import { chooseDevice, isDevicePlayable, showDeviceMenu } from '@lib/flows/devices';
 import type { Device, DeviceStatus } from '@lib/network/peer';
 import { joinDetails } from '@lib/text/details';
 import { describeVersionMismatch, DEVICE_KIND_LABELS } from '@lib/text/devices';
@@ -14,10 +13,15 @@ import { DeviceTile } from './DeviceTile';
 
 const STATUS_LABELS: Record<DeviceStatus, string> = { found: 'Found', connected: 'Connected', lost: 'Lost' };
 
-export const DeviceRow = memo(function DeviceRow({ device }: { device: Device }): ReactElement {
+interface DeviceRowProps {
+  device: Device;
+  /** The row is part of a larger control, which takes the presses. */
+  isStatic?: boolean;
+}
+
+export const DeviceRow = memo(function DeviceRow({ device, isStatic }: DeviceRowProps): ReactElement {
   const isLost = device.status === 'lost';
   const versionProblem = isLost ? undefined : describeVersionMismatch(device);
-  const isPlayable = !isLost && versionProblem === undefined;
   return (
     <ListRow
       title={device.name}
@@ -27,13 +31,13 @@ export const DeviceRow = memo(function DeviceRow({ device }: { device: Device })
       detailLineCount={2}
       leading={<DeviceTile kind={device.kind} isDimmed={isLost} />}
       trailing={
-        isPlayable ? (
+        isDevicePlayable(device) ? (
           <LinkChip link={device.link} latencyMs={device.latencyMs} />
         ) : (
           <Icon icon={IconDots} color="secondaryText" />
         )
       }
-      onPress={() => (isPlayable ? navigationRef.navigate('Plugins', { deviceId: device.id }) : showDeviceMenu(device))}
+      onPress={isStatic ? undefined : () => chooseDevice(device)}
       onLongPress={() => showDeviceMenu(device)}
     />
   );

@@ -7,19 +7,15 @@ import { useDevicesStore } from '@lib/stores/devices';
 import { Button } from '../Button';
 import { Section } from '../Section';
 import { Text } from '../Text';
-import { DeviceRow } from './DeviceRow';
+import { DeviceList } from './DeviceList';
 import { SearchAnimation } from './SearchAnimation';
 
 export function NearbySection(): ReactElement {
-  const devices = useDevicesStore((state) => state.devices);
+  const hasDevices = useDevicesStore((state) => state.devices.length > 0);
   return (
     <Section title="Nearby">
-      {devices.length > 0 ? (
-        <View>
-          {devices.map((device) => (
-            <DeviceRow key={device.id} device={device} />
-          ))}
-        </View>
+      {hasDevices ? (
+        <DeviceList />
       ) : (
         <View style={styles.empty}>
           <SearchAnimation size={120} />

@@ -37,7 +37,11 @@ export function MiniPlayer({ isFloating }: { isFloating?: boolean }): ReactEleme
   return (
     <Animated.View
       entering={FadeInDown.duration(200)}
-      style={[styles.card, isFloating && styles.floating, { backgroundColor: colors.card, borderColor: colors.border }]}
+      style={[
+        styles.card,
+        isFloating && styles.floating,
+        { backgroundColor: isFloating ? colors.raised : colors.card, borderColor: colors.border },
+      ]}
     >
       <Touchable
         aria-label={`Show the player: ${plugin.name}`}
