@@ -13,8 +13,13 @@ import { selectOption } from '@lib/sheets/SelectSheet';
 import { updatePlayerView } from '@lib/stores/playerView';
 import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
-/** Chooses between the instrument and its effects. It fills its row, and is absent while there are no effects. */
-export function InstancePicker(): ReactNode {
+interface InstancePickerProps {
+  /** Shows only the artwork. Otherwise the picker fills its row. */
+  isCompact?: boolean;
+}
+
+/** Chooses between the instrument and its effects. It is absent while there are no effects. */
+export function InstancePicker({ isCompact }: InstancePickerProps): ReactNode {
   const { colors } = useTheme();
   const instances = useActiveSession((active) => active.status.instances);
   const { instanceId, pluginId, name } = useSelectedInstance();
@@ -36,14 +41,18 @@ export function InstancePicker(): ReactNode {
     instances.length > 1 && (
       <Touchable
         aria-label={`Plugin, ${name}`}
-        style={[styles.picker, { backgroundColor: colors.fill }]}
+        style={[styles.picker, !isCompact && styles.fullPicker, { backgroundColor: colors.fill }]}
         onPress={chooseInstance}
       >
         <Artwork pluginId={pluginId} kind={instanceId === MAIN_INSTANCE_ID ? 'instrument' : 'effect'} size={28} />
-        <ControlText variant="label" align="left" style={styles.name}>
-          {name}
-        </ControlText>
-        <Icon icon={IconChevronDown} size={16} color="secondaryText" />
+        {!isCompact && (
+          <>
+            <ControlText variant="label" align="left" style={styles.name}>
+              {name}
+            </ControlText>
+            <Icon icon={IconChevronDown} size={16} color="secondaryText" />
+          </>
+        )}
       </Touchable>
     )
   );
@@ -51,16 +60,13 @@ export function InstancePicker(): ReactNode {
 
 const styles = StyleSheet.create({
   picker: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 200,
     height: MIN_TOUCH_SIZE,
-    paddingLeft: 8,
-    paddingRight: 12,
+    paddingHorizontal: 8,
     borderRadius: RADII.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
   },
+  fullPicker: { flexGrow: 1, flexShrink: 1, flexBasis: 200, paddingRight: 12 },
   name: { flex: 1 },
 });

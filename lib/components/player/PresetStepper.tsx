@@ -33,7 +33,7 @@ export function PresetStepper({ instanceId = MAIN_INSTANCE_ID, style }: PresetSt
 
   async function loadPreset(index: number): Promise<void> {
     setLoadingIndex(index);
-    await session.loadPreset(instanceId, index).catch((error) => showErrorToast('Could not load the preset', error));
+    await session.loadPreset(instanceId, index).catch((error) => showErrorToast('Couldn’t load the preset', error));
     setLoadingIndex((latestIndex) => (latestIndex === index ? undefined : latestIndex));
   }
 

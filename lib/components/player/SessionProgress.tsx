@@ -6,15 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { Artwork } from '@lib/components/Artwork';
 import { Button } from '@lib/components/Button';
 import { Spinner } from '@lib/components/Spinner';
+import { PLUGIN_FAULT_CODES, requestSession } from '@lib/flows/playing';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
-import { closeSession, openPlugin } from '@lib/stores/session';
+import { closeSession } from '@lib/stores/session';
 import { PAGE_MARGIN } from '@lib/theme/theme';
 
 import { PlayerHeader } from './header/PlayerHeader';
 import { PaneMessage } from './PaneMessage';
-
-/** With these errors, the stored sound may be what the plugin fails on. */
-const PLUGIN_FAULT_CODES = ['plugin_crashed', 'plugin_failed'];
 
 /** The Player of a session that is not yet open, or has ended. */
 export function SessionProgress(): ReactElement {
@@ -52,15 +50,15 @@ function EndedMessage(): ReactElement {
     <PaneMessage
       icon={hasFailed ? IconAlertTriangle : IconPlugConnectedX}
       tone={hasFailed ? 'danger' : 'warning'}
-      title={hasFailed ? `Could not play ${plugin.name}` : 'Session closed'}
+      title={hasFailed ? `Couldn’t play ${plugin.name}` : 'Session closed'}
       message={status.error?.message}
     >
-      <Button label={hasFailed ? 'Try again' : 'Open again'} onPress={() => openPlugin(peer, plugin)} />
+      <Button label={hasFailed ? 'Try again' : 'Open again'} onPress={() => requestSession(peer, plugin)} />
       {PLUGIN_FAULT_CODES.includes(status.error?.code ?? '') && (
         <Button
           label="Open with default sound"
           variant="secondary"
-          onPress={() => openPlugin(peer, plugin, { ignoresStoredSound: true })}
+          onPress={() => requestSession(peer, plugin, true)}
         />
       )}
       <Button label="Close" variant="link" onPress={closeSession} />

@@ -79,7 +79,7 @@ function AxisPicker({ axis }: { axis: XyAxis }): ReactElement {
 const styles = StyleSheet.create({
   pane: { flex: 1, gap: 8 },
   landscapePane: { flexDirection: 'row' },
-  pickerRow: { flexDirection: 'row', gap: 6 },
+  pickerRow: { height: PICKER_HEIGHT, flexDirection: 'row', gap: 6 },
   pickerColumn: { width: 168, gap: 6 },
   picker: {
     flex: 1,

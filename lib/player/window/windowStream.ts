@@ -4,10 +4,7 @@ import type { WindowFrame, WindowTile } from '@lib/api/types.gen';
 import { getErrorMessage } from '@lib/util/errors';
 
 import type { PlayerSession } from '../playerSession';
-import { intersectRectangles, type Rectangle, type Size, subtractRectangle } from '@lib/util/geometry';
-
-/** Each tile is a native image view. Above this count, one whole frame is cheaper to draw than the stack. */
-export const MAX_TILE_COUNT = 200;
+import { type Rectangle, type Size, subtractRectangle } from '@lib/util/geometry';
 
 export type WindowSession = Pick<PlayerSession, 'on' | 'startWindow' | 'stopWindow' | 'acknowledgeWindowFrame'>;
 
@@ -44,7 +41,6 @@ export class WindowStream {
   private stack: StackedTile[] = [];
   private undrawnFrames: UndrawnFrame[] = [];
   private nextTileId = 0;
-  private isAwaitingWholeFrame = false;
   private unsubscribeFromFrames: Unsubscribe | undefined;
 
   constructor(
@@ -64,7 +60,7 @@ export class WindowStream {
     this.stack = [];
     this.undrawnFrames = [];
     this.setState({ phase: 'opening' });
-    void this.requestWholeFrame();
+    void this.requestWindow();
   }
 
   stop(): void {
@@ -86,7 +82,7 @@ export class WindowStream {
     this.acknowledgeDrawnFrames();
   };
 
-  private async requestWholeFrame(): Promise<void> {
+  private async requestWindow(): Promise<void> {
     const subscription = this.unsubscribeFromFrames;
     try {
       await this.session.startWindow(this.instanceId);
@@ -98,13 +94,7 @@ export class WindowStream {
   }
 
   private addFrame({ sequence, width, height, tiles }: WindowFrame): void {
-    this.dropHiddenTiles({ x: 0, y: 0, width, height });
-    const isStackTooDeep = this.stack.length > MAX_TILE_COUNT;
-    if (isStackTooDeep && !this.isAwaitingWholeFrame) {
-      void this.requestWholeFrame();
-    }
-    this.isAwaitingWholeFrame = isStackTooDeep;
-
+    this.dropHiddenTiles();
     const newTiles = tiles.map((tile) => ({ ...tile, id: this.nextTileId++ }));
     this.stack.push(...newTiles.map((tile) => ({ tile, visibleParts: [tile] })));
     this.undrawnFrames.push({ sequence, undrawnTileIds: new Set(newTiles.map((tile) => tile.id)) });
@@ -113,11 +103,10 @@ export class WindowStream {
   }
 
   /** An undrawn tile stays even if it is hidden, because its frame is acknowledged only when the view reports it. */
-  private dropHiddenTiles(bounds: Rectangle): void {
+  private dropHiddenTiles(): void {
     this.stack = this.stack.filter(
       ({ tile, visibleParts }) =>
-        visibleParts.some((part) => intersectRectangles(part, bounds)) ||
-        this.undrawnFrames.some((frame) => frame.undrawnTileIds.has(tile.id)),
+        visibleParts.length > 0 || this.undrawnFrames.some((frame) => frame.undrawnTileIds.has(tile.id)),
     );
   }
 

@@ -4,7 +4,7 @@ import { SheetManager } from 'react-native-actions-sheet';
 import { showToast } from '@lib/feedback/toast';
 import type { Knobs } from '@lib/player/controls/knobs';
 
-export type ControlSection = 'morph' | 'output' | 'tempo';
+export type ControlSection = 'snapshots' | 'morph' | 'output' | 'tempo';
 
 export function showControls(title: string, sections: ControlSection[]): void {
   void SheetManager.show('controls', { payload: { title, sections } });

@@ -54,7 +54,7 @@ export function AddEffectButton(): ReactElement {
     const effect = await chooseEffect(peer);
     if (effect) {
       setLoadingName(effect.name);
-      await addEffect(effect).catch((error) => showErrorToast(`Could not add ${effect.name}`, error));
+      await addEffect(effect).catch((error) => showErrorToast(`Couldn’t add ${effect.name}`, error));
       setLoadingName(undefined);
     }
   }

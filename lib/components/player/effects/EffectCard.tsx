@@ -35,7 +35,7 @@ export function EffectCard({ effect: { instanceId, pluginId, bypass } }: { effec
 
   function toggleBypass(): void {
     playHaptic('selection');
-    session.setEffectBypass(instanceId, !bypass).catch((error) => showErrorToast(`Could not switch ${name}`, error));
+    session.setEffectBypass(instanceId, !bypass).catch((error) => showErrorToast(`Couldn’t switch ${name}`, error));
   }
 
   return (

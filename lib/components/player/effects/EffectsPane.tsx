@@ -77,7 +77,7 @@ export const EffectsPane = memo(function EffectsPane(): ReactElement {
         <EmptyState
           icon={hasRoomForIcon ? IconStack2 : undefined}
           title="No effects yet"
-          message="Add a delay, a reverb or anything else on the host. The sound runs through them from top to bottom."
+          message="Chain up to four, such as a delay and a reverb. They run from top to bottom."
         />
       )}
     </Animated.ScrollView>
@@ -86,6 +86,6 @@ export const EffectsPane = memo(function EffectsPane(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: CARD_GAP, gap: CARD_GAP },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  heading: { marginTop: 4, flexDirection: 'row', alignItems: 'center', gap: 16 },
   summary: { flex: 1 },
 });

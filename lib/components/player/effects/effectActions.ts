@@ -16,13 +16,13 @@ export async function moveEffect(session: PlayerSession, instanceId: number, pos
     await session.moveEffect(instanceId, position);
     return true;
   } catch (error) {
-    showErrorToast('Could not move the effect', error);
+    showErrorToast('Couldn’t move the effect', error);
     return false;
   }
 }
 
 function restoreEffect(session: PlayerSession, effect: RemovedEffect): void {
-  session.restoreEffect(effect).catch((error) => showErrorToast(`Could not bring ${effect.name} back`, error));
+  session.restoreEffect(effect).catch((error) => showErrorToast(`Couldn’t bring ${effect.name} back`, error));
 }
 
 async function removeEffect(session: PlayerSession, instanceId: number): Promise<void> {
@@ -33,7 +33,7 @@ async function removeEffect(session: PlayerSession, instanceId: number): Promise
       action: { label: 'Undo', onPress: () => restoreEffect(session, effect) },
     });
   } catch (error) {
-    showErrorToast('Could not remove the effect', error);
+    showErrorToast('Couldn’t remove the effect', error);
   }
 }
 

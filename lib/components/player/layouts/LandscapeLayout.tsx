@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlayerHeader } from '../header/PlayerHeader';
 import { RecordButton } from '../header/RecordButton';
@@ -15,26 +16,30 @@ import { PaneStack, RetainedPane } from './PaneStack';
 import { PaneTabs } from './PaneTabs';
 
 const KNOB_SIZE = 58;
+/** On a narrower screen the snapshots and the meter move to the sheet of further controls. */
+const MIN_FULL_WIDTH = 720;
 
 /** A phone held sideways. Height is scarce, so the tabs are a column and the snapshots share the keyboard's toolbar. */
 export function LandscapeLayout(): ReactElement {
+  const { left, right } = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width - left - right < MIN_FULL_WIDTH;
   return (
     <View style={styles.layout}>
       <View style={styles.fill}>
         <PlayerHeader style={styles.header}>
-          <SessionLevelMeter width={44} />
+          {!isNarrow && <SessionLevelMeter width={44} />}
           <PresetStepper style={styles.preset} />
-          <MoreButton sections={['morph', 'output', 'tempo']} />
+          <MoreButton sections={isNarrow ? ['snapshots', 'morph', 'output', 'tempo'] : ['morph', 'output', 'tempo']} />
           <RecordButton />
         </PlayerHeader>
-        <PaneAndKeyboard />
+        <PaneAndKeyboard hasSnapshots={!isNarrow} />
       </View>
       <PaneTabs style={styles.tabs} />
     </View>
   );
 }
 
-function PaneAndKeyboard(): ReactElement {
+function PaneAndKeyboard({ hasSnapshots }: { hasSnapshots: boolean }): ReactElement {
   const pane = useVisiblePane();
   const { hasKeyboard, hasToolbar } = useKeyboardParts(pane);
   const isPlayPane = pane === 'play';
@@ -45,9 +50,7 @@ function PaneAndKeyboard(): ReactElement {
       </RetainedPane>
       <PaneStack pane={pane} style={styles.fill} />
       <RetainedPane isVisible={hasToolbar} style={styles.toolbar}>
-        <KeyboardToolbar hasWheelsSwitch={isPlayPane}>
-          <SnapshotBar />
-        </KeyboardToolbar>
+        <KeyboardToolbar hasWheelsSwitch={isPlayPane}>{hasSnapshots && <SnapshotBar />}</KeyboardToolbar>
       </RetainedPane>
       <RetainedPane isVisible={hasKeyboard} style={[styles.keyboard, isPlayPane ? styles.fill : styles.shortKeyboard]}>
         <SessionKeyboard isShort={!isPlayPane} />

@@ -85,10 +85,10 @@ const PlayPane = memo(function PlayPane(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   margins: { marginHorizontal: PAGE_MARGIN },
-  pane: { flex: 1, marginHorizontal: PAGE_MARGIN, marginTop: 2 },
-  presetRow: { marginTop: 2, marginBottom: 6, flexDirection: 'row', gap: 6 },
+  pane: { flex: 1, marginHorizontal: PAGE_MARGIN, marginTop: 4 },
+  presetRow: { marginTop: 4, marginBottom: 8, flexDirection: 'row', gap: 6 },
   snapshots: { marginTop: 8 },
   keyboard: { marginHorizontal: 6, marginTop: 4 },
   shortKeyboard: { height: 100 },
-  tabs: { paddingHorizontal: 8, flexDirection: 'row' },
+  tabs: { marginTop: 4, paddingHorizontal: 8, flexDirection: 'row' },
 });

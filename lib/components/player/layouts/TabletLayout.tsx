@@ -10,7 +10,7 @@ import { PlayerHeader } from '../header/PlayerHeader';
 import { RecordButton } from '../header/RecordButton';
 import { KeyboardToolbar } from '../keyboard/KeyboardToolbar';
 import { SessionKeyboard } from '../keyboard/SessionKeyboard';
-import { KnobGrid, useKnobLabelHeight } from '../play/KnobGrid';
+import { KNOB_GAP, KnobGrid, useKnobLabelHeight } from '../play/KnobGrid';
 import { MoreButton } from '../play/MoreButton';
 import { MorphRow } from '../play/MorphRow';
 import { OutputRow } from '../play/OutputRow';
@@ -23,7 +23,7 @@ import { PaneStack } from './PaneStack';
 
 /** A narrower header has no room for the tempo and the output beside the preset. */
 const MIN_FULL_HEADER_WIDTH = 1080;
-const MAX_KNOB_SIZE = 128;
+const MAX_KNOB_SIZE = 118;
 const KEYBOARD_HEIGHT_FRACTION = 0.27;
 const MAX_KEYBOARD_HEIGHT = 260;
 
@@ -36,7 +36,7 @@ export function TabletLayout(): ReactElement {
   const hasFullHeader = !isUpright && width >= MIN_FULL_HEADER_WIDTH;
   const soundControls = (
     <>
-      <PresetStepper style={styles.fill} />
+      <PresetStepper style={styles.preset} />
       <TempoButton />
       <OutputRow style={styles.output} />
     </>
@@ -49,7 +49,7 @@ export function TabletLayout(): ReactElement {
         {!hasFullHeader && !isUpright && (
           <>
             <SessionLevelMeter width={54} />
-            <PresetStepper style={styles.fill} />
+            <PresetStepper style={styles.preset} />
             <MoreButton sections={['output', 'tempo']} />
           </>
         )}
@@ -79,7 +79,7 @@ function FittedKnobGrid({ rowCount }: { rowCount: 1 | 2 }): ReactElement {
   const [{ width, height }, handleLayout] = useLayoutSize();
   const labelHeight = useKnobLabelHeight();
   const maxHeight = rowCount === 1 ? Infinity : height / rowCount - labelHeight;
-  const knobSize = Math.floor(Math.min((width * rowCount) / MAX_KNOB_COUNT, maxHeight, MAX_KNOB_SIZE));
+  const knobSize = Math.floor(Math.min((width * rowCount) / MAX_KNOB_COUNT - KNOB_GAP, maxHeight, MAX_KNOB_SIZE));
   return (
     <View style={[styles.knobs, rowCount > 1 && styles.fill]} onLayout={handleLayout}>
       {knobSize > 0 && <KnobGrid rowCount={rowCount} knobSize={knobSize} />}
@@ -106,11 +106,12 @@ function SidePane(): ReactElement {
 const styles = StyleSheet.create({
   layout: { flex: 1, paddingHorizontal: 28, paddingVertical: 16, gap: 8 },
   fill: { flex: 1 },
-  output: { width: 320 },
+  preset: { flex: 1.25 },
+  output: { width: 310 },
   soundRow: { flexDirection: 'row', gap: 8 },
   columns: { flex: 1, flexDirection: 'row', gap: 28 },
   rows: { flex: 1, gap: 4 },
-  knobs: { marginBottom: 12, justifyContent: 'center' },
+  knobs: { marginTop: 4, marginBottom: 10, justifyContent: 'center' },
   sidePane: { flex: 1, gap: 8 },
   keyboard: { gap: 4 },
 });

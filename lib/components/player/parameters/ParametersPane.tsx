@@ -10,6 +10,7 @@ import { SearchField } from '@lib/components/SearchField';
 import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
 import { useSelectedInstance } from '@lib/hooks/player/useActiveSession';
 import { useSearchResults } from '@lib/hooks/player/useSearchResults';
+import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { KNOB_LIMIT_MESSAGE } from '@lib/player/controls/knobs';
 import { formatCount } from '@lib/text/count';
 
@@ -42,7 +43,8 @@ function InstanceParameters({ instance: { instanceId, parameters } }: { instance
         {instanceId !== MAIN_INSTANCE_ID && <PresetStepper instanceId={instanceId} style={styles.toolbarItem} />}
         <View style={[styles.toolbarItem, styles.search]}>
           <SearchField
-            placeholder={`Search ${formatCount(parameters.length, 'parameter')}`}
+            aria-label="Search parameters"
+            placeholder={areAllKnobsInUse ? 'Search' : `Search ${formatCount(parameters.length, 'parameter')}`}
             value={query}
             style={styles.fill}
             onChangeText={setQuery}
@@ -56,7 +58,7 @@ function InstanceParameters({ instance: { instanceId, parameters } }: { instance
         <PaneMessage
           icon={IconAdjustmentsOff}
           title="No parameters"
-          message="Shape this plugin's sound with its presets or in its own window."
+          message="Shape this plugin’s sound with its presets or in its own window."
         />
       )}
     </View>
@@ -74,9 +76,12 @@ interface ParameterListProps {
 }
 
 const ParameterList = memo(function ParameterList({ instanceId, parameters }: ParameterListProps): ReactElement {
+  const columnCount = useFormFactor() === 'phoneLandscape' ? 2 : 1;
   return (
     <LegendList
       data={parameters}
+      numColumns={columnCount}
+      columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
       recycleItems
       keyExtractor={(parameter) => String(parameter.index)}
       getItemType={(parameter) => parameter.kind}
@@ -94,6 +99,7 @@ const ParameterList = memo(function ParameterList({ instanceId, parameters }: Pa
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  columns: { columnGap: 28 },
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   toolbarItem: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   search: { flexDirection: 'row', alignItems: 'center', gap: 6 },

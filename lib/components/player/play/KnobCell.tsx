@@ -14,6 +14,7 @@ import { useTheme } from '@lib/hooks/useTheme';
 import { formatParameter } from '@lib/parameters/format';
 import { chooseKnobParameter } from '@lib/sheets/player/parameterPrompts';
 import { showKnobEditor } from '@lib/sheets/player/showSheets';
+import { applyOpacity } from '@lib/theme/color';
 
 import { AssignedKnob } from './AssignedKnob';
 
@@ -40,7 +41,7 @@ export const KnobCell = memo(function KnobCell({ slot, size, modulatedValues }: 
         style={styles.cell}
         onPress={() => chooseKnobParameter(controls, slot)}
       >
-        <View style={[styles.outline, outline, { borderColor: colors.fillStrong }]}>
+        <View style={[styles.outline, outline, { borderColor: applyOpacity(colors.white, 0.26) }]}>
           <Icon icon={IconPlus} size={size * 0.3} color="secondaryText" />
         </View>
         <ControlText weight="medium" color="secondaryText" style={styles.name}>

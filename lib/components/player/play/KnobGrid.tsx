@@ -7,6 +7,9 @@ import { MAX_CONTROL_FONT_SCALE } from '@lib/theme/theme';
 
 import { KNOB_LABEL_HEIGHT, KnobCell } from './KnobCell';
 
+/** The least space between two knobs of a row. */
+export const KNOB_GAP = 12;
+
 /** Returns the height that each row of the grid needs besides `knobSize`. */
 export function useKnobLabelHeight(): number {
   return Math.ceil(KNOB_LABEL_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE));

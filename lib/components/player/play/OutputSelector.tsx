@@ -21,7 +21,7 @@ export function OutputSelector({ style }: { style?: StyleProp<ViewStyle> }): Rea
       options={ROUTES}
       value={output}
       style={style}
-      onChange={(route) => session.setOutput(route).catch((error) => showErrorToast('Could not move the sound', error))}
+      onChange={(route) => session.setOutput(route).catch((error) => showErrorToast('Couldn’t move the sound', error))}
     />
   );
 }

@@ -53,7 +53,7 @@ function SnapshotButton({ slot }: { slot: number }): ReactElement {
           styles.slot,
           isFilled
             ? { backgroundColor: applyOpacity(colors.white, 0.11), borderColor: 'transparent' }
-            : { borderStyle: 'dashed', borderColor: colors.fillStrong },
+            : { borderStyle: 'dashed', borderColor: applyOpacity(colors.white, 0.22) },
           isActive && { backgroundColor: applyOpacity(colors.accent, 0.16), borderColor: colors.accent },
         ]}
       >

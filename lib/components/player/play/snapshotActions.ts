@@ -20,7 +20,7 @@ async function writeSnapshot(snapshots: Snapshots, slot: number): Promise<void> 
     playHaptic('success');
   } catch (error) {
     playHaptic('error');
-    showErrorToast(`Could not save snapshot ${slot + 1}`, error);
+    showErrorToast(`Couldn’t save snapshot ${slot + 1}`, error);
   }
 }
 
@@ -33,7 +33,7 @@ export async function saveSnapshot(snapshots: Snapshots, slot: number): Promise<
   playHaptic('impact');
   const choice = await selectOption({
     title: `Replace snapshot ${slot + 1}?`,
-    message: `${describeSnapshotAge(snapshot)}. Replacing or deleting it cannot be undone.`,
+    message: `${describeSnapshotAge(snapshot)}. Replacing or deleting it can’t be undone.`,
     options: [
       { value: 'replace', label: 'Replace with this sound', icon: IconDeviceFloppy },
       { value: 'delete', label: 'Delete snapshot', icon: IconTrash, isDestructive: true },
@@ -43,7 +43,7 @@ export async function saveSnapshot(snapshots: Snapshots, slot: number): Promise<
   if (choice === 'replace') {
     await writeSnapshot(snapshots, slot);
   } else if (choice === 'delete') {
-    await snapshots.deleteSlot(slot).catch((error) => showErrorToast(`Could not delete snapshot ${slot + 1}`, error));
+    await snapshots.deleteSlot(slot).catch((error) => showErrorToast(`Couldn’t delete snapshot ${slot + 1}`, error));
   }
 }
 
@@ -52,13 +52,13 @@ export async function recallSnapshot(snapshots: Snapshots, slot: number): Promis
   if (snapshots.store.getState().slots[slot] === undefined) {
     showToast({
       message: `Snapshot ${slot + 1} is empty`,
-      detail: 'Touch and hold it to save this sound.',
+      detail: 'Hold it to save this sound.',
       action: { label: 'Save', onPress: () => void saveSnapshot(snapshots, slot) },
     });
     return;
   }
   playHaptic('selection');
-  await snapshots.recallSlot(slot).catch((error) => showErrorToast(`Could not recall snapshot ${slot + 1}`, error));
+  await snapshots.recallSlot(slot).catch((error) => showErrorToast(`Couldn’t recall snapshot ${slot + 1}`, error));
 }
 
 export async function chooseMorphEnd({ snapshots, morph }: SessionControls, end: 'a' | 'b'): Promise<void> {

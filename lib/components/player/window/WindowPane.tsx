@@ -10,6 +10,7 @@ import { ControlChip } from '@lib/components/controls/ControlChip';
 import { ControlText } from '@lib/components/controls/ControlText';
 import { Spinner } from '@lib/components/Spinner';
 import { useActiveSession, useSelectedInstance, useSessionControls } from '@lib/hooks/player/useActiveSession';
+import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
 import { WindowStream } from '@lib/player/window/windowStream';
 import { updatePlayerView } from '@lib/stores/playerView';
@@ -22,26 +23,26 @@ import { PaneMessage } from '../PaneMessage';
 import { WindowCanvas } from './WindowCanvas';
 import { WindowTextInput } from './WindowTextInput';
 
-const POINTER_HINT = 'Pinch to zoom, two fingers to pan. Hold to right-click.';
-const SCROLL_HINT = 'Drag up or down to scroll.';
+const POINTER_HINT = 'Two fingers zoom and pan · Hold to right-click';
+const SCROLL_HINT = 'Drag up or down to scroll';
 
 export const WindowPane = memo(function WindowPane(): ReactElement {
   const { colors } = useTheme();
   const instance = useSelectedInstance();
   const hasEffects = useActiveSession((active) => active.status.effects.length > 0);
+  const isLandscape = useFormFactor() === 'phoneLandscape';
   const [isScrollMode, setIsScrollMode] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
   const { hasWindow } = instance;
   const toolProps = { height: MIN_TOUCH_SIZE, disabled: !hasWindow };
 
   return (
-    <View style={styles.pane}>
-      <View style={styles.toolbar}>
-        {hasEffects ? (
-          <InstancePicker />
-        ) : (
-          <ControlText variant="caption" weight="regular" color="secondaryText" numberOfLines={2} style={styles.hint}>
-            {hasWindow && (isScrollMode ? SCROLL_HINT : POINTER_HINT)}
+    <View style={[styles.pane, isLandscape && styles.landscapePane]}>
+      <View style={[styles.toolbar, !isLandscape && styles.toolbarRow]}>
+        <InstancePicker isCompact={isLandscape} />
+        {!hasEffects && !isLandscape && (
+          <ControlText variant="section" role="heading" style={styles.heading}>
+            Window
           </ControlText>
         )}
         <ControlChip
@@ -60,13 +61,20 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
         />
         <KeyboardSwitch height={MIN_TOUCH_SIZE} />
       </View>
-      {hasWindow && isTyping && <WindowTextInput />}
-      <View style={[styles.frame, { backgroundColor: applyOpacity(colors.white, 0.04) }]}>
-        {hasWindow ? (
-          <StreamedWindow key={instance.instanceId} instance={instance} isScrollMode={isScrollMode} />
-        ) : (
-          <WindowUnavailable reason={`${instance.name} has no window of its own.`} />
-        )}
+      <View style={styles.pane}>
+        {hasWindow && isTyping && <WindowTextInput />}
+        <View style={[styles.frame, { backgroundColor: applyOpacity(colors.white, 0.04) }]}>
+          {hasWindow ? (
+            <StreamedWindow key={instance.instanceId} instance={instance} isScrollMode={isScrollMode} />
+          ) : (
+            <WindowUnavailable reason={`${instance.name} has no window of its own.`} />
+          )}
+          {hasWindow && !isLandscape && (
+            <ControlText variant="caption" weight="regular" color="secondaryText" align="center" style={styles.hint}>
+              {isScrollMode ? SCROLL_HINT : POINTER_HINT}
+            </ControlText>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -111,7 +119,10 @@ function WindowUnavailable({ reason, onRetry }: { reason: string; onRetry?: () =
 
 const styles = StyleSheet.create({
   pane: { flex: 1, gap: 6 },
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  hint: { flex: 1 },
+  landscapePane: { flexDirection: 'row' },
+  toolbar: { gap: 6 },
+  toolbarRow: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flex: 1 },
+  hint: { padding: 6 },
   frame: { flex: 1, borderRadius: RADII.button, overflow: 'hidden' },
 });

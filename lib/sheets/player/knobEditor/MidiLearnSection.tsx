@@ -49,7 +49,7 @@ export function MidiLearnSection({ slot }: { slot: number }): ReactElement {
     idle: hasController ? 'Link a knob on your controller' : 'Connect a controller in Settings first',
     listening: `Turn a knob on your controller · ${remainingSeconds} s`,
     conflict: 'That control already turns another knob',
-    timed_out: 'Nothing arrived. Check your controller and try again.',
+    timed_out: 'Nothing arrived. Check your controller.',
   };
 
   return (
