@@ -1,0 +1,102 @@
+import { program } from 'commander';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { getMedian } from '../bench/statistics';
+import { buildServer, buildTestPlugins } from '../harness/build';
+import { createIntegerParser, runWithCleanup, trackDisposable } from '../harness/commandLine';
+import { killWorker } from '../harness/namespaceDevices';
+import { NamespaceNetwork } from '../harness/namespaces';
+import { measureDiscoveryMs, NamespaceSession } from '../harness/namespaceSession';
+
+/** One outage ends before the device counts as lost, and one after. */
+const SHORT_OUTAGE_MS = 2000;
+const LONG_OUTAGE_MS = 10_000;
+/** Spreads the runs' outages over the period of the retry timers and of ARP. */
+const OUTAGE_SPREAD_MS = 1000;
+
+interface Measurement {
+  name: string;
+  title: string;
+  targetMs?: number;
+  /** `runFraction` is the run's index divided by the run count. */
+  measureMs(runFraction: number): Promise<number>;
+}
+
+function defineMeasurements(network: NamespaceNetwork, playing: NamespaceSession): Measurement[] {
+  const { server } = playing;
+  const measureLinkReturnMs = async (outageMs: number): Promise<number> => {
+    await network.setWifiForwarding(false);
+    await sleep(outageMs);
+    await network.setWifiForwarding(true);
+    return playing.measureSilenceMs(async () => undefined);
+  };
+  return [
+    { name: 'hostAppearsMs', title: 'Host appears in Devices', targetMs: 1000, measureMs: measureDiscoveryMs },
+    {
+      name: 'cablePluggedInMs',
+      title: 'Silence: cable plugged in',
+      measureMs: () => playing.measureSilenceMs(() => network.plugInCable().then(() => playing.waitForLink('cable'))),
+    },
+    {
+      name: 'cableUnpluggedMs',
+      title: 'Silence: cable unplugged',
+      targetMs: 1000,
+      measureMs: () => playing.measureSilenceMs(() => network.unplugCable()),
+    },
+    {
+      name: 'workerKilledMs',
+      title: 'Silence: worker killed',
+      targetMs: 1000,
+      measureMs: () => playing.measureSilenceMs(() => killWorker(server)),
+    },
+    {
+      name: 'serverRestartedMs',
+      title: 'Silence: server killed and restarted',
+      measureMs: () => playing.measureSilenceMs(() => server.stop('SIGKILL').then(() => server.restart())),
+    },
+    {
+      name: 'shortOutageMs',
+      title: 'Silence after a 2 s outage ends',
+      targetMs: 1000,
+      measureMs: (runFraction) => measureLinkReturnMs(SHORT_OUTAGE_MS + runFraction * OUTAGE_SPREAD_MS),
+    },
+    {
+      name: 'longOutageMs',
+      title: 'Silence after a 10 s outage ends',
+      targetMs: 1000,
+      measureMs: (runFraction) => measureLinkReturnMs(LONG_OUTAGE_MS + runFraction * OUTAGE_SPREAD_MS),
+    },
+  ];
+}
+
+const { runCount } = program
+  .description('Measures the silence that each fault causes, with the real server between network namespaces.')
+  .option('--run-count <count>', 'how often each fault occurs', createIntegerParser(1, 100), 5)
+  .parse()
+  .opts<{ runCount: number }>();
+
+void runWithCleanup(async (addCleanup) => {
+  buildServer();
+  buildTestPlugins('lv2');
+  const network = await trackDisposable(addCleanup, NamespaceNetwork.create());
+  const playing = await NamespaceSession.start(network, addCleanup);
+  await playing.measureNoteLevel();
+
+  const results = defineMeasurements(network, playing).map((measurement) => ({
+    ...measurement,
+    timesMs: [] as number[],
+  }));
+  for (let runIndex = 0; runIndex < runCount; runIndex++) {
+    for (const { measureMs, timesMs } of results) {
+      timesMs.push(Math.round(await measureMs(runIndex / runCount)));
+    }
+  }
+
+  for (const { title, targetMs, timesMs } of results) {
+    const [median, maximum] = [getMedian(timesMs), Math.max(...timesMs)].map((timeMs) => `${timeMs} ms`.padStart(7));
+    console.log(
+      `${title.padEnd(38)}median ${median}   maximum ${maximum}${targetMs ? `   target ${targetMs} ms` : ''}`,
+    );
+  }
+  console.log(JSON.stringify(Object.fromEntries(results.map(({ name, timesMs }) => [name, getMedian(timesMs)]))));
+});

@@ -1,0 +1,93 @@
+import { listWorkerProcessIds } from '@/dev/harness/namespaceDevices';
+import type { NamespaceNetwork } from '@/dev/harness/namespaces';
+import { NamespaceSession } from '@/dev/harness/namespaceSession';
+import { measurePeak } from '@/dev/testing/audioAnalysis';
+import { waitForValue } from '@/dev/testing/network/waitForValue';
+import { waitForSessionState } from '@/dev/testing/sessionListener';
+import type { PlayerSession } from '@lib/player/playerSession';
+
+import { setUpNetworkTests } from './support';
+
+const LEVEL_PARAMETER = { instanceId: 0, index: 0 };
+const SUSTAIN_ON = [0xb0, 64, 127];
+
+const { addCleanup, createNetwork } = setUpNetworkTests();
+let network: NamespaceNetwork;
+let playing: NamespaceSession;
+let session: PlayerSession;
+let workerProcessIds: number[];
+
+beforeEach(async () => {
+  network = await createNetwork();
+  playing = await NamespaceSession.start(network, addCleanup);
+  session = playing.session;
+  workerProcessIds = await listWorkerProcessIds(playing.server);
+});
+
+it('Acceptance check 5: Cable latency', async () => {
+  await network.plugInCable();
+  await playing.waitForLink('cable');
+  await playing.measureNoteLevel();
+
+  // After a stall of a busy machine, the buffer needs time to shrink.
+  const blocks = { subscribe: (listener: () => void) => session.on('audio', listener) };
+  await waitForValue(blocks, () => session.getLatency().roundTripMs < 30);
+
+  expect(playing.player.peer.getDevice().link).toBe('cable');
+  expect(session.getLatency().roundTripMs).toBeLessThan(30);
+});
+
+it('Acceptance check 12: Connection drop', async () => {
+  await playing.measureNoteLevel();
+
+  await network.setHostWifi(false);
+  await waitForSessionState(session, 'reconnecting');
+  const startTime = performance.now();
+  expect(measurePeak((await playing.audioOutput.captureSeconds(0.1)).left)).toBe(0);
+  await waitForSessionState(session, 'closed');
+
+  expect((performance.now() - startTime) / 1000).toBeCloseTo(30, 0);
+  expect(playing.player.peer.getDevice().status).toBe('lost');
+});
+
+it('moves to a cable and back with one plugin instance, and stays open', async () => {
+  const states = new Set([session.getStatus().state]);
+  session.on('status', ({ state }) => states.add(state));
+  session.setParameter(LEVEL_PARAMETER, 0.25);
+
+  await network.plugInCable();
+  await playing.waitForLink('cable');
+  await network.setWifiForwarding(false);
+  expect(await playing.measureNoteLevel()).toBe(0.25);
+
+  await network.setWifiForwarding(true);
+  await network.unplugCable();
+  await playing.waitForLink('wifi');
+  expect(await playing.measureNoteLevel()).toBe(0.25);
+
+  expect(await listWorkerProcessIds(playing.server)).toEqual(workerProcessIds);
+  expect([...states]).toEqual(['open']);
+});
+
+it('keeps an edit that the drop interrupted, with one plugin instance', async () => {
+  await network.setWifiForwarding(false);
+  session.setParameter(LEVEL_PARAMETER, 0.125);
+  await waitForSessionState(session, 'reconnecting');
+
+  await network.setWifiForwarding(true);
+
+  expect(await playing.measureNoteLevel()).toBe(0.125);
+  expect(await listWorkerProcessIds(playing.server)).toEqual(workerProcessIds);
+});
+
+it('leaves no voice sounding after a drop with a key and sustain held', async () => {
+  session.sendMidi(SUSTAIN_ON);
+  await playing.measureNoteLevel();
+
+  await network.setHostWifi(false);
+  await waitForSessionState(session, 'reconnecting');
+  const firstPeak = new Promise((resolve) => session.on('audio', (_, peak) => resolve(peak)));
+  await network.setHostWifi(true);
+
+  expect(await firstPeak).toBe(0);
+});
