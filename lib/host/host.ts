@@ -129,7 +129,7 @@ export class Host implements SessionHost {
       throw new PeerError('forbidden', `session ${sessionId} belongs to another pairing`);
     }
     if (this.sessions.size >= MAX_SESSION_COUNT) {
-      throw new PeerError('limit_exceeded', `the host has reached its limit of ${MAX_SESSION_COUNT} sessions`);
+      throw new PeerError('limit_exceeded', `The host has reached its limit of ${MAX_SESSION_COUNT} sessions`);
     }
     const session = new Session(connection, message, {
       provider: this.provider,

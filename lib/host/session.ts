@@ -5,11 +5,11 @@ import type { AudioOutput } from '@lib/platform/audioOutput';
 import { getErrorMessage } from '@lib/util/errors';
 
 import { applyChainMessage, type ChainMessage, type LoadedSession } from './chainMessages';
+import { EagerTaskQueue } from './eagerTaskQueue';
 import { createErrorReply } from './errorReply';
 import { PluginChain } from './pluginChain';
 import type { PluginProvider } from './pluginProvider';
 import { SessionAudio } from './sessionAudio';
-import { TaskQueue } from './taskQueue';
 
 /** The player's 30 s of reconnecting, plus the time that it needs to detect the loss. */
 const DETACHED_TIMEOUT_MS = 40_000;
@@ -33,7 +33,7 @@ export class Session {
   loaded: LoadedSession | undefined;
   private readonly pluginId: string;
   private readonly sampleRate: number;
-  private readonly tasks = new TaskQueue();
+  private readonly tasks = new EagerTaskQueue();
   private detachedTimer: ReturnType<typeof setTimeout> | undefined;
   /** The answer to each message that was still queued when the session closed. */
   private closeError: unknown;
@@ -131,7 +131,7 @@ export class Session {
     const sendError = (error: unknown): void => connection.send(createErrorReply(message, error));
     try {
       const reply = applyChainMessage(this.getLoadedSession(), message);
-      if (reply instanceof Promise) {
+      if (reply && 'then' in reply) {
         return reply.then((resolvedReply) => connection.send(resolvedReply), sendError);
       }
       if (reply) {

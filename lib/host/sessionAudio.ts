@@ -104,7 +104,7 @@ export class SessionAudio {
 
   private async openLocalOutput(): Promise<LocalOutput> {
     if (!this.audioOutput) {
-      throw new PeerError('output_unavailable', 'the host has no sound output');
+      throw new PeerError('output_unavailable', 'The host has no sound output');
     }
     try {
       return await LocalOutput.open(this.audioOutput, {
@@ -116,7 +116,7 @@ export class SessionAudio {
         },
       });
     } catch (error) {
-      throw new PeerError('output_unavailable', `the host's sound output did not open: ${getErrorMessage(error)}`);
+      throw new PeerError('output_unavailable', `The host's sound output did not open: ${getErrorMessage(error)}`);
     }
   }
 

@@ -53,9 +53,8 @@ export const createReceiveWorkload: WorkloadFactory = async () => {
   };
 };
 
-/** Stands in for a host, and converts bytes to and from base64 with the package that react-native-tcp-socket uses. */
+/** Stands in for a host, and decodes base64 with the package that react-native-tcp-socket uses. */
 class AnsweringSocket implements TcpSocket {
-  readonly localAddress = '127.0.0.1';
   readonly remoteAddress = '127.0.0.1';
   readonly end = ignoreCall;
   readonly destroy = ignoreCall;
@@ -68,7 +67,6 @@ class AnsweringSocket implements TcpSocket {
   }
 
   write(data: Uint8Array, onWritten?: () => void): void {
-    Buffer.from(data).toString('base64');
     this.requests.push(data.subarray(REQUEST_OFFSET, REQUEST_OFFSET + REQUEST_BYTES));
     onWritten?.();
   }

@@ -36,6 +36,10 @@ export class PluginDriver<Id extends string> {
     return this.processInput(new Float32Array(Math.round(seconds * this.sampleRate)));
   }
 
+  renderImpulseResponse(seconds: number): StereoSamples {
+    return this.processInput(new Float32Array(Math.round(seconds * this.sampleRate)).fill(1, 0, 1));
+  }
+
   /** Renders with `input` on both channels. */
   processInput(input: Float32Array): StereoSamples {
     const output = createSilence(input.length);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ChainUpdate, HostMessage, OpenRequest, Parameter } from '@lib/api';
+import type { ChainUpdate, HostMessage, OpenRequest, Parameter, Sound } from '@lib/api';
 import { type AudioBlock, decodeAudioBlock, encodeRenderRequest, type RenderRequest } from '@lib/audio/audioMessages';
 import { concatenateSamples } from '@lib/audio/stereoSamples';
 import { MAIN_INSTANCE_ID, MAX_FRAME_COUNT } from '@lib/constants/protocol';
@@ -94,6 +94,10 @@ export class SessionDriver {
     this.sendNotification('param', { frame, changes: [{ instanceId: MAIN_INSTANCE_ID, index, value }] });
   }
 
+  async exportSounds(): Promise<Sound[]> {
+    return (await this.sendRequest('snapshot', { action: 'export' })).sounds;
+  }
+
   /** Skips the messages of other types. */
   async waitForMessage<Type extends HostMessage['type']>(type: Type): Promise<Extract<HostMessage, { type: Type }>> {
     const message = await this.hostMessages.takeItem();
@@ -120,7 +124,8 @@ export class SessionDriver {
     return concatenateSamples(blocks).left;
   }
 
-  private requestBlock(partialRequest: Partial<RenderRequest> & { frameCount: number }): Promise<AudioBlock> {
+  /** Unlike `renderBlock`, it does not wait for earlier control messages. */
+  requestBlock(partialRequest: Partial<RenderRequest> & { frameCount: number }): Promise<AudioBlock> {
     const request = { startFrame: this.nextFrame, ...partialRequest };
     this.nextFrame = request.startFrame + request.frameCount;
     this.audioSocket.send(encodeRenderRequest(request));

@@ -12,8 +12,8 @@ import { KnobModulators } from './knobModulators';
 import { VolumeControl } from './volumeControl';
 
 const DEFAULT_BEATS_PER_MINUTE = 120;
-/** +24 dBFS. No music reaches it, and an unstable filter passes it within milliseconds. */
-const RUNAWAY_LEVEL = 16;
+/** +18 dBFS. No music reaches it, and an unstable filter passes it within milliseconds. */
+const RUNAWAY_LEVEL = 8;
 /** Turns a continuing fault into silence instead of a buzz. */
 const FAULT_MUTE_SECONDS = 0.25;
 

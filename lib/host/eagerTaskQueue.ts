@@ -1,8 +1,11 @@
 /** A task handles its own errors. */
 type Task = () => Promise<void> | void;
 
-/** Runs tasks in order. A task starts synchronously unless an earlier one is still running. */
-export class TaskQueue {
+/**
+ * Runs tasks in order. A task starts synchronously unless an earlier one is still running, so that a parameter change
+ * stays ahead of a note or render request that arrives in the same event loop task.
+ */
+export class EagerTaskQueue {
   private readonly tasks: Task[] = [];
   private isRunning = false;
 
