@@ -11,12 +11,12 @@ import (
 )
 
 // RequireErrorCode fails the test unless a peer would receive err with expectedCode.
-func RequireErrorCode(t testing.TB, expectedCode api.ErrorCode, err error) *api.ErrorBody {
+func RequireErrorCode(t testing.TB, expectedCode api.ErrorCode, err error) api.ErrorBody {
 	t.Helper()
 	require.Error(t, err)
 	body := api.ToErrorBody(err)
 	require.Equal(t, expectedCode, body.Code, body.Message)
-	return body
+	return *body
 }
 
 // NewPhone returns the identity of a player with a new id.

@@ -3,6 +3,7 @@ package endpoint
 import (
 	"context"
 	"encoding/json"
+	"fmt"
 	"net/netip"
 	"reflect"
 	"sync"
@@ -29,7 +30,7 @@ type playerConnection struct {
 	handshakeHash []byte
 	localAddress  netip.Addr
 
-	// name is nil until the player has sent `hello`.
+	// name comes from the player's latest `hello`.
 	name atomic.Pointer[string]
 	// isRecording admits one database write for `hello` at a time.
 	isRecording atomic.Bool
@@ -56,26 +57,39 @@ func (p *playerConnection) serveMessages(firstMessage []byte) {
 		p.connection.Close(websocket.StatusGoingAway, "the host is shutting down, or the device was unpaired")
 		return
 	}
-	ctx, cancel := context.WithCancel(context.Background())
 	defer p.tasks.Wait()
-	defer cancel()
+	defer p.endpoint.removePlayer(p)
 
 	initialInfo := p.endpoint.describeDevice(p.localAddress)
-	p.handleMessage(p.endpoint.decoder.DecodeMessage(firstMessage))
+	if err := p.handleFirstMessage(firstMessage); err != nil {
+		p.connection.Close(websocket.StatusPolicyViolation, "the first message must be a valid hello: "+err.Error())
+		return
+	}
+	ctx, cancel := context.WithCancel(context.Background())
+	defer cancel()
 	p.tasks.Go(func() { p.sendDeviceChanges(ctx, initialInfo) })
 	err := p.connection.ReadMessages(p.handleMessage)
 
-	p.endpoint.removePlayer(p)
-	if p.name.Load() != nil {
-		config.Sessions.DetachConnection(p)
-		config.Logger.Info("player disconnected", "playerName", p.Player().Name)
-	}
+	config.Sessions.DetachConnection(p)
+	config.Logger.Info("player disconnected", "playerName", p.Player().Name)
 	if !p.isPaired() {
 		// The player may have opened a session while its socket was being closed.
 		config.Sessions.CloseUnpairedSessions(p.pairing.Key.ID)
 	}
 	config.Logger.Debug("control socket closed", "error", err)
+	// Every failure but the idle timeout has already closed the socket, with its own reason.
 	p.connection.Close(websocket.StatusGoingAway, "no message arrived for "+controlIdleTimeout.String())
+}
+
+func (p *playerConnection) handleFirstMessage(message []byte) error {
+	envelope, err := p.endpoint.decoder.DecodeMessage(message)
+	if err != nil {
+		return err
+	}
+	if envelope.Type != control.TypeHello {
+		return fmt.Errorf("type is %q", envelope.Type)
+	}
+	return p.handleHello(envelope)
 }
 
 func (p *playerConnection) handleMessage(envelope control.Envelope, err error) {
@@ -88,13 +102,9 @@ func (p *playerConnection) handleMessage(envelope control.Envelope, err error) {
 }
 
 func (p *playerConnection) dispatchMessage(envelope control.Envelope) error {
-	if envelope.Type == control.TypeHello {
-		return p.handleHello(envelope)
-	}
-	if p.name.Load() == nil {
-		return api.Errorf(api.ErrorCodeInvalidMessage, "expected hello as the first message, received %s", envelope.Type)
-	}
 	switch envelope.Type {
+	case control.TypeHello:
+		return p.handleHello(envelope)
 	case control.TypePing:
 		p.connection.Send(envelope.NewReply(api.EmptyBody{}))
 	case control.TypeList:

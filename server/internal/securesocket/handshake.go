@@ -82,7 +82,6 @@ func Dial(ctx context.Context, url string, config Config) (*Socket, error) {
 	var transport net.Conn
 	trace := &httptrace.ClientTrace{GotConn: func(info httptrace.GotConnInfo) { transport = info.Conn }}
 	options := &websocket.DialOptions{HTTPClient: DirectClient}
-	//nolint:bodyclose // websocket.Dial owns the response body.
 	connection, response, err := websocket.Dial(httptrace.WithClientTrace(ctx, trace), url, options)
 	if err != nil {
 		var refusal api.ErrorBody
