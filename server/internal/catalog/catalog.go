@@ -134,16 +134,19 @@ func (c *Catalog) FindPlugin(ctx context.Context, pluginID api.PluginID) (sessio
 }
 
 func (c *Catalog) resolvePlugin(view View, pluginID api.PluginID) (session.InstalledPlugin, error) {
-	found := view.entriesByID[pluginID]
+	found, isListed := view.entriesByID[pluginID]
+	installed := session.InstalledPlugin{Descriptor: found.descriptor, NeedsHelper: found.needsHelper, HelperBundlePath: found.helperBundlePath}
 	switch {
 	case c.config.HostingError != nil:
 		return session.InstalledPlugin{}, c.config.HostingError
 	case found.needsHelper && !view.IsHelperPresent:
 		return session.InstalledPlugin{}, helper.ErrRequired
-	case found.needsHelper && found.isAvailable:
-		return session.InstalledPlugin{Descriptor: found.descriptor, Launcher: c.config.Helper, NeedsHelper: true}, nil
-	case found.isAvailable:
-		return session.InstalledPlugin{Descriptor: found.descriptor, Launcher: c.config.Launcher}, nil
+	case found.needsHelper && found.helperBundlePath != "":
+		installed.Launcher = c.config.Helper
+		return installed, nil
+	case isListed && !found.needsHelper:
+		installed.Launcher = c.config.Launcher
+		return installed, nil
 	case view.List.IsScanning:
 		return session.InstalledPlugin{}, api.Errorf(api.ErrorCodePluginNotFound, "The computer is still scanning its plugins. Try again in a moment.")
 	case found.needsHelper:

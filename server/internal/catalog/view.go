@@ -35,8 +35,8 @@ type View struct {
 type entry struct {
 	descriptor  plugin.Descriptor
 	needsHelper bool
-	// isAvailable is false for a gated plugin that no running helper has reported.
-	isAvailable bool
+	// helperBundlePath is empty unless the running helper has reported the plugin.
+	helperBundlePath string
 }
 
 // buildView gives precedence to the plugins that the server can open by itself.
@@ -57,7 +57,7 @@ func buildView(deviceID string, sources sources, hostingError error) View {
 			continue
 		}
 		view.addFailure(bundle)
-		view.addPlugins(bundle, entry{isAvailable: true})
+		view.addPlugins(bundle, entry{needsHelper: false})
 	}
 	view.addHelperBundles()
 	view.addDeniedBundles(deniedBundles)
@@ -67,13 +67,19 @@ func buildView(deviceID string, sources sources, hostingError error) View {
 
 func (v *View) addHelperBundles() {
 	serverBundles := scan.IndexByPath(v.sources.server.Bundles)
-	reportedBundles := scan.IndexByPath(v.sources.helper.Snapshot.Bundles)
 	for _, bundle := range v.sources.helperBundles {
 		if serverBundle, isVisible := serverBundles[bundle.Path]; !isVisible || serverBundle.IsDenied {
 			v.addFailure(bundle)
 		}
-		_, isReported := reportedBundles[bundle.Path]
-		v.addPlugins(bundle, entry{needsHelper: true, isAvailable: isReported})
+		v.addPlugins(bundle, entry{needsHelper: true})
+	}
+	for _, bundle := range v.sources.helper.Snapshot.Bundles {
+		for _, descriptor := range bundle.Plugins {
+			if listed, isListed := v.entriesByID[descriptor.ID]; isListed && !bundle.IsDenied {
+				listed.helperBundlePath = cmp.Or(listed.helperBundlePath, bundle.Path)
+				v.entriesByID[descriptor.ID] = listed
+			}
+		}
 	}
 }
 
