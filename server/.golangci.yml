@@ -9,6 +9,10 @@ linters:
   exclusions:
     presets:
       - std-error-handling
+    rules:
+      # Both functions close the response body themselves.
+      - linters: [bodyclose]
+        source: 'httpjson\.ReadResponse|websocket\.Dial'
 formatters:
   enable:
     - gofmt
