@@ -1,4 +1,4 @@
-import { createRingBuffer } from '../dsp/ringBuffer';
+import { createRingBuffer, readRingBuffer, writeRingBuffer } from '../dsp/ringBuffer';
 import { MAX_BLOCK_FRAME_COUNT } from '../plugin';
 
 const CROSSFADE_SECONDS = 0.05;
@@ -33,10 +33,7 @@ export class DelayLine {
 
     const { history } = this;
     const mask = history.length - 1;
-    const start = this.position - this.delayFrames;
-    for (let frame = 0; frame < frameCount; frame++) {
-      output[frame] = history[(start + frame) & mask];
-    }
+    readRingBuffer(history, (this.position - this.delayFrames) & mask, output, frameCount);
 
     const previousStart = this.position - this.previousDelayFrames;
     const weightStep = 1 / (CROSSFADE_SECONDS * this.sampleRate);
@@ -49,12 +46,8 @@ export class DelayLine {
   }
 
   writeBlock(input: Float32Array, frameCount: number): void {
-    const { history, position } = this;
-    const mask = history.length - 1;
-    for (let frame = 0; frame < frameCount; frame++) {
-      history[(position + frame) & mask] = input[frame];
-    }
-    this.position = (position + frameCount) & mask;
+    writeRingBuffer(this.history, this.position, input, frameCount);
+    this.position = (this.position + frameCount) % this.history.length;
   }
 
   private convertToFrames(delayMs: number): number {

@@ -1,6 +1,6 @@
 import type { StereoSamples } from '@lib/audio/stereoSamples';
 
-import { createRingBuffer } from '../dsp/ringBuffer';
+import { createRingBuffer, writeRingBuffer } from '../dsp/ringBuffer';
 import { Smoother } from '../dsp/smoother';
 import { MAX_BLOCK_FRAME_COUNT } from '../plugin';
 
@@ -24,11 +24,7 @@ export class Chorus {
   /** Both channels of `block` hold the input. `amount` is in 0..1. */
   processBlock({ left, right }: StereoSamples, frameCount: number, amount: number): void {
     const { history, position, wetGain } = this;
-    const mask = history.length - 1;
-    for (let frame = 0; frame < frameCount; frame++) {
-      history[(position + frame) & mask] = left[frame];
-    }
-
+    writeRingBuffer(history, position, left, frameCount);
     wetGain.advanceTo(amount / 2, frameCount);
     if (wetGain.start > 0 || wetGain.end > 0) {
       const startSweep = this.getSweepFrames();
@@ -37,7 +33,7 @@ export class Chorus {
       this.mixDelayedCopy(left, frameCount, startSweep, endSweep);
       this.mixDelayedCopy(right, frameCount, -startSweep, -endSweep);
     }
-    this.position = (position + frameCount) & mask;
+    this.position = (position + frameCount) % history.length;
   }
 
   private mixDelayedCopy(samples: Float32Array, frameCount: number, startSweep: number, endSweep: number): void {

@@ -10,7 +10,7 @@ const MAX_CUTOFF_CYCLES_PER_FRAME = 0.47;
 
 /**
  * The audio-rate part of a voice: two oscillators, a filter and an amplifier. They share one loop, because Hermes
- * interprets it, and passing a sample through a buffer costs as much as a dozen multiplications.
+ * interprets it, and passing a sample through a buffer costs as much as about ten multiplications.
  *
  * The filter is a resonant 24 dB per octave ladder of four trapezoidal one-pole stages with zero-delay feedback. It is
  * linear, so it adds no aliasing, and its output stays continuous when the cutoff moves.
