@@ -23,6 +23,9 @@ type Bundle struct {
 	Plugins  []plugin.Descriptor `json:"plugins"`
 	// Failure says why the bundle, or one of its plugins, is not usable.
 	Failure string `json:"failure"`
+
+	// fingerprintAfterScan is set if the bundle's files changed during its scan.
+	fingerprintAfterScan string
 }
 
 // Name returns the bundle's file name without the format's extension.

@@ -120,7 +120,9 @@ func (s *Scanner) updateResults(ctx context.Context, found []Bundle, scope Scope
 	results := s.listResults(found)
 	s.resultsByPath = IndexByPath(results)
 	s.publish(Snapshot{Bundles: results})
-	s.logSummary(results, time.Since(startedAt))
+	if ctx.Err() == nil {
+		s.logSummary(results, time.Since(startedAt))
+	}
 	return err
 }
 
@@ -130,7 +132,7 @@ func (s *Scanner) selectPending(found []Bundle, scope Scope) []Bundle {
 	for _, bundle := range found {
 		cached := s.resultsByPath[bundle.Path]
 		if cached.Fingerprint != bundle.Fingerprint || scope == ScopeAll || scope == ScopeFailed && cached.Failure != "" {
-			bundle.Plugins = cached.Plugins
+			bundle.Plugins, bundle.fingerprintAfterScan = cached.Plugins, cached.fingerprintAfterScan
 			pending = append(pending, bundle)
 		}
 	}
@@ -146,7 +148,21 @@ func (s *Scanner) scanBundle(ctx context.Context, bundle Bundle) (Bundle, error)
 	if bundle.Failure != "" {
 		s.config.Logger.Warn("bundle failed to scan", "path", bundle.Path, "reason", bundle.Failure)
 	}
-	return bundle, err
+	return recordChangeDuringScan(bundle), err
+}
+
+// recordChangeDuringScan leaves a bundle that changed during its scan to be scanned again, because an
+// installer may have been writing. If that scan changes it too, the plugin writes into its own bundle,
+// and the new files are accepted so that it is not scanned forever.
+func recordChangeDuringScan(bundle Bundle) Bundle {
+	isRepeatedScan := bundle.Fingerprint == bundle.fingerprintAfterScan
+	bundle.fingerprintAfterScan = ""
+	if current := inspectFiles(bundle.Path).getFingerprint(); isRepeatedScan {
+		bundle.Fingerprint = current
+	} else if current != bundle.Fingerprint {
+		bundle.fingerprintAfterScan = current
+	}
+	return bundle
 }
 
 func (s *Scanner) listResults(found []Bundle) []Bundle {

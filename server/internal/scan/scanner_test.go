@@ -2,6 +2,7 @@ package scan
 
 import (
 	"context"
+	"crypto/rand"
 	"errors"
 	"log/slog"
 	"os"
@@ -56,6 +57,8 @@ func (f *fixture) ScanBundle(_ context.Context, _ api.PluginFormat, bundlePath s
 	switch name {
 	case "failing.clap":
 		return worker.ScanResult{FailureReason: "crashed"}, nil
+	case "logging.vst3":
+		return worker.ScanResult{}, os.WriteFile(filepath.Join(bundlePath, rand.Text()), nil, 0o600)
 	case "unstarted.clap":
 		return worker.ScanResult{}, errors.New("the worker did not start")
 	default:
@@ -110,6 +113,14 @@ func TestScopeSelectsBundlesToRead(t *testing.T) {
 
 		assert.Equal(t, expectedNames, f.scanBundles(scope))
 	}
+}
+
+func TestPluginThatWritesIntoItsBundleIsScannedOnlyTwice(t *testing.T) {
+	f := newFixture(t, "logging.vst3/plugin.so")
+
+	assert.NotEmpty(t, f.scanBundles(ScopeChanged))
+	assert.NotEmpty(t, f.scanBundles(ScopeChanged))
+	assert.Empty(t, f.scanBundles(ScopeChanged))
 }
 
 func TestWorkerThatDoesNotStartIsNotCachedAsBundleFailure(t *testing.T) {

@@ -35,8 +35,8 @@ func (s *Scanner) Run(ctx context.Context) {
 			if s.affectsSearchPath(event.Name) {
 				debounce.Reset(debounceInterval)
 			}
-		case <-watcher.Errors:
-			// Events were lost.
+		case err := <-watcher.Errors:
+			s.config.Logger.Debug("file events were lost", "error", err)
 			debounce.Reset(debounceInterval)
 		case <-debounce.C:
 			// A file may have appeared between the search and the start of a new watch.
