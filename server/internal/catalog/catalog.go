@@ -4,6 +4,7 @@ package catalog
 
 import (
 	"context"
+	"errors"
 	"slices"
 	"sync"
 	"time"
@@ -117,12 +118,16 @@ func (c *Catalog) SaveCache(ctx context.Context) error {
 
 // FindPlugin implements session.Catalog. It waits for a running scan that may yet find the plugin.
 func (c *Catalog) FindPlugin(ctx context.Context, pluginID api.PluginID) (session.InstalledPlugin, error) {
+	if c.config.HostingError != nil {
+		return session.InstalledPlugin{}, c.config.HostingError
+	}
 	ctx, cancel := context.WithTimeout(ctx, scanWaitTimeout)
 	defer cancel()
 	for {
 		view, changed := c.WatchView()
 		installed, err := c.resolvePlugin(view, pluginID)
-		if err == nil || !view.List.IsScanning {
+		isErrorFinal := view.sources.isHelperKnown && (!view.List.IsScanning || errors.Is(err, helper.ErrRequired))
+		if err == nil || isErrorFinal {
 			return installed, err
 		}
 		select {
@@ -137,8 +142,6 @@ func (c *Catalog) resolvePlugin(view View, pluginID api.PluginID) (session.Insta
 	found, isListed := view.entriesByID[pluginID]
 	installed := session.InstalledPlugin{Descriptor: found.descriptor, NeedsHelper: found.needsHelper, HelperBundlePath: found.helperBundlePath}
 	switch {
-	case c.config.HostingError != nil:
-		return session.InstalledPlugin{}, c.config.HostingError
 	case found.needsHelper && !view.IsHelperPresent:
 		return session.InstalledPlugin{}, helper.ErrRequired
 	case found.needsHelper && found.helperBundlePath != "":
@@ -172,7 +175,7 @@ func (c *Catalog) setHelperStatus(status helper.Status) {
 				}
 			}
 		}
-		current.helper = status
+		current.helper, current.isHelperKnown = status, true
 		current.helperBundles = slices.DeleteFunc(bundles, func(bundle scan.Bundle) bool { return bundle.IsDenied })
 	})
 }

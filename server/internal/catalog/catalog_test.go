@@ -28,6 +28,7 @@ func newBundle(path string, pluginIDs ...string) scan.Bundle {
 
 func newCatalog(serverBundles ...scan.Bundle) *Catalog {
 	catalog := &Catalog{}
+	catalog.setHelperStatus(helper.Status{})
 	catalog.setServerSnapshot(scan.Snapshot{Bundles: serverBundles})
 	return catalog
 }
@@ -102,6 +103,18 @@ func TestFindPluginWaitsForRunningScan(t *testing.T) {
 		})
 
 		_, err := catalog.FindPlugin(t.Context(), "synth")
+
+		assert.NoError(t, err)
+	})
+}
+
+func TestFindPluginWaitsForFirstHelperStatusAfterRestart(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		gated, catalog := newBundle("/private/gated.clap", "gated"), &Catalog{}
+		catalog.updateSources(func(cached *sources) { cached.helperBundles = []scan.Bundle{gated} })
+		time.AfterFunc(time.Millisecond, func() { catalog.setHelperStatus(newHelperStatus(gated)) })
+
+		_, err := catalog.FindPlugin(t.Context(), "gated")
 
 		assert.NoError(t, err)
 	})

@@ -17,6 +17,8 @@ import (
 type sources struct {
 	server scan.Snapshot
 	helper helper.Status
+	// isHelperKnown is false until the first attempt to reach the helper has ended.
+	isHelperKnown bool
 	// helperBundles outlasts the helper, and its restarts.
 	helperBundles []scan.Bundle
 }

@@ -34,24 +34,38 @@ type Client struct {
 	Logger     *slog.Logger
 }
 
-// WatchStatus calls publish whenever the helper starts, stops or rescans, until ctx ends.
+// WatchStatus calls publish with the first status, and whenever the helper starts, stops or rescans,
+// until ctx ends.
 func (c Client) WatchStatus(ctx context.Context, publish func(Status)) {
 	loggedRefusal := ""
-	for {
-		if err := c.receiveSnapshots(ctx, publish); err != nil && err.Error() != loggedRefusal {
+	for isFirstAttempt := true; ctx.Err() == nil; isFirstAttempt = false {
+		wasPresent := false
+		err := c.receiveSnapshots(ctx, func(snapshot scan.Snapshot) {
+			publish(Status{IsPresent: true, Snapshot: snapshot})
+			if !wasPresent {
+				wasPresent = true
+				c.Logger.Info("helper connected")
+			}
+		})
+		if wasPresent || isFirstAttempt {
+			publish(Status{})
+		}
+		if wasPresent {
+			c.Logger.Info("helper disconnected")
+		}
+		if err != nil && err.Error() != loggedRefusal {
 			loggedRefusal = err.Error()
 			c.Logger.Warn("helper refused the connection", "reason", loggedRefusal)
 		}
 		select {
 		case <-ctx.Done():
-			return
 		case <-time.After(reconnectInterval):
 		}
 	}
 }
 
 // receiveSnapshots returns an error only for a refusal. A helper that is absent or exits is normal.
-func (c Client) receiveSnapshots(ctx context.Context, publish func(Status)) error {
+func (c Client) receiveSnapshots(ctx context.Context, handle func(scan.Snapshot)) error {
 	connection, err := c.sendRequest(ctx, actionWatch)
 	if errors.Is(err, fs.ErrPermission) {
 		return fmt.Errorf("%w: start plughop-helper with --allow-users", err)
@@ -62,26 +76,16 @@ func (c Client) receiveSnapshots(ctx context.Context, publish func(Status)) erro
 	defer connection.Close()
 	defer context.AfterFunc(ctx, func() { connection.Close() })()
 
-	decoder := json.NewDecoder(connection)
-	var first response
-	if decoder.Decode(&first) != nil {
-		return nil
-	}
-	if first.Error != "" {
-		return errors.New(first.Error)
-	}
-	publish(Status{IsPresent: true, Snapshot: first.Snapshot})
-	c.Logger.Info("helper connected")
-	for {
-		var next response
-		if decoder.Decode(&next) != nil {
-			break
+	for decoder := json.NewDecoder(connection); ; {
+		var received response
+		if decoder.Decode(&received) != nil {
+			return nil
 		}
-		publish(Status{IsPresent: true, Snapshot: next.Snapshot})
+		if received.Error != "" {
+			return errors.New(received.Error)
+		}
+		handle(received.Snapshot)
 	}
-	publish(Status{})
-	c.Logger.Info("helper disconnected")
-	return nil
 }
 
 // LaunchWorker makes the helper start a worker, which opens only the plugins of the helper's scan.
