@@ -28,11 +28,11 @@ type Installation struct {
 	// ProcessAttributes is nil to run as the test's user.
 	ProcessAttributes *syscall.SysProcAttr
 
-	t *testing.T
+	t testing.TB
 }
 
 // NewInstallation installs the named LV2 test plugins. It uses databasetest's shared database.
-func NewInstallation(t *testing.T, pluginNames ...string) *Installation {
+func NewInstallation(t testing.TB, pluginNames ...string) *Installation {
 	t.Helper()
 	testenv.BuildCommand(t, "plughop-worker")
 	// t.TempDir is too long for a Unix socket's path.

@@ -24,7 +24,7 @@ var hostMessageDecoder = control.NewHostMessageDecoder(schema.MustLoadDocument(a
 type Player struct {
 	Socket *securesocket.Socket
 
-	t          *testing.T
+	t          testing.TB
 	server     *Server
 	device     Device
 	connection *control.Connection
@@ -130,7 +130,7 @@ func waitForReply[Reply any](player *Player, id api.MessageID) (reply Reply, err
 	return decodeBody[Reply](player.t, envelope), nil
 }
 
-func decodeBody[Body any](t *testing.T, envelope control.Envelope) (body Body) {
+func decodeBody[Body any](t testing.TB, envelope control.Envelope) (body Body) {
 	t.Helper()
 	require.NoError(t, json.Unmarshal(envelope.Body, &body))
 	return body

@@ -33,7 +33,7 @@ type LogRecord struct {
 
 // Process is a running plughop or plughop-helper.
 type Process struct {
-	t       *testing.T
+	t       testing.TB
 	command *exec.Cmd
 	// records is closed when the process closes its stderr. Only then may log be read.
 	records chan LogRecord
@@ -42,7 +42,7 @@ type Process struct {
 
 // StartProcess starts command with a JSON log. After the test it stops the process, and prints the
 // log if the test failed.
-func StartProcess(t *testing.T, command *exec.Cmd) *Process {
+func StartProcess(t testing.TB, command *exec.Cmd) *Process {
 	t.Helper()
 	command.Args = append(command.Args, "--log-format=json")
 	stderr, err := command.StderrPipe()
@@ -90,7 +90,7 @@ func (p *Process) Stop(signal os.Signal) error {
 	return p.command.Wait()
 }
 
-func waitForMatch[Item any](t *testing.T, items <-chan Item, description string, isMatch func(Item) bool) Item {
+func waitForMatch[Item any](t testing.TB, items <-chan Item, description string, isMatch func(Item) bool) Item {
 	t.Helper()
 	timeout := time.After(Timeout)
 	for {
