@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/brutella/dnssd"
+	dnssdlog "github.com/brutella/dnssd/log"
 
 	"plughop/server/api"
 	"plughop/server/internal/interfaces"
@@ -33,6 +34,8 @@ type links map[string][]netip.Addr
 // Run announces until ctx ends, and then withdraws the service. dnssd joins its multicast groups
 // only when it starts, so it is restarted whenever the links change.
 func (a Announcer) Run(ctx context.Context) {
+	// It would print an error to stdout whenever a cable is unplugged.
+	dnssdlog.Info.Disable()
 	for ctx.Err() == nil {
 		list, _ := a.Interfaces.Watch()
 		current := selectLinks(list)
