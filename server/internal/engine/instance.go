@@ -72,6 +72,21 @@ func (i *Instance) RecordPluginValue(index int, value float64) {
 	state.appliedValue.store(value)
 }
 
+// TakeAutomatedValues returns the base values that events in render requests set since the previous call.
+func (i *Instance) TakeAutomatedValues() []plugin.ValueChange {
+	table := i.latestTable.Load()
+	if !table.hasAutomation.Swap(false) {
+		return nil
+	}
+	var changes []plugin.ValueChange
+	for index := range table.parameters {
+		if state := &table.parameters[index]; state.isAutomated.Swap(false) {
+			changes = append(changes, plugin.ValueChange{Index: index, Value: state.baseValue.load()})
+		}
+	}
+	return changes
+}
+
 // Close suspends the plugin permanently.
 func (i *Instance) Close() {
 	i.processorMutex.Lock()

@@ -41,6 +41,8 @@ type parameterTable struct {
 	parameters []parameterState
 	// pendingIndexes lists the parameters whose base value the plugin has not received.
 	pendingIndexes []int
+	// hasAutomation is set while any parameter has isAutomated.
+	hasAutomation atomic.Bool
 }
 
 type parameterState struct {
@@ -51,6 +53,8 @@ type parameterState struct {
 	// sequence is Event.Sequence of the last change.
 	sequence  uint64
 	isPending bool
+	// isAutomated marks a value from a render request that the main thread has not read.
+	isAutomated atomic.Bool
 }
 
 func newParameterTable(parameters []api.Parameter, sequence uint64) *parameterTable {
@@ -77,6 +81,10 @@ func (t *parameterTable) setValue(index int, value float64, sequence uint64) {
 	state.sequence = sequence
 	state.baseValue.store(ConstrainValue(&state.description, value))
 	t.markPending(index)
+	if sequence == unsequenced {
+		state.isAutomated.Store(true)
+		t.hasAutomation.Store(true)
+	}
 }
 
 func (t *parameterTable) markPending(index int) {

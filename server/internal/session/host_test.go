@@ -51,7 +51,7 @@ func TestMain(m *testing.M) {
 // testHost is a Manager with real workers, and with its catalog and states in memory.
 type testHost struct {
 	*session.Manager
-	t          *testing.T
+	t          testing.TB
 	executable worker.Executable
 
 	mutex   sync.Mutex
@@ -61,7 +61,7 @@ type testHost struct {
 	storageHook func() error
 }
 
-func startHost(t *testing.T, options ...func(*session.Config)) *testHost {
+func startHost(t testing.TB, options ...func(*session.Config)) *testHost {
 	host := &testHost{
 		t:           t,
 		executable:  worker.Executable{Path: testenv.BuildCommand(t, "plughop-worker")},
@@ -156,7 +156,7 @@ func (h *testHost) LoadState(_ context.Context, _ session.Player, hash api.Hex32
 	return state, nil
 }
 
-func receive[Value any](t *testing.T, channel <-chan Value) Value {
+func receive[Value any](t testing.TB, channel <-chan Value) Value {
 	t.Helper()
 	select {
 	case value := <-channel:
@@ -168,7 +168,7 @@ func receive[Value any](t *testing.T, channel <-chan Value) Value {
 }
 
 // waitUntil calls isMet on the test's goroutine, so isMet may fail the test.
-func waitUntil(t *testing.T, condition string, isMet func() bool) {
+func waitUntil(t testing.TB, condition string, isMet func() bool) {
 	t.Helper()
 	for deadline := time.Now().Add(waitTimeout); !isMet(); time.Sleep(pollInterval) {
 		require.True(t, time.Now().Before(deadline), "timed out waiting until %s", condition)

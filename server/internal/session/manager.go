@@ -9,6 +9,8 @@ import (
 	"sync"
 	"time"
 
+	"golang.org/x/sync/semaphore"
+
 	"plughop/server/api"
 	"plughop/server/internal/worker"
 	"plughop/server/internal/workerprotocol"
@@ -16,6 +18,10 @@ import (
 
 // defaultDetachTimeout covers the player's 30 s of reconnecting and the time that it needs to detect the loss.
 const defaultDetachTimeout = 40 * time.Second
+
+// maxWorkerCount includes workers that are still exiting, so a flood of opens and closes cannot fill the
+// machine with processes.
+const maxWorkerCount = api.MaxSessionCount + 8
 
 // Config holds the dependencies of a Manager. The zero values of the last three fields select defaults.
 type Config struct {
@@ -50,6 +56,8 @@ type Manager struct {
 	config Config
 	// sessionGroup counts the sessions whose workers have not ended.
 	sessionGroup sync.WaitGroup
+	// workerSlots holds one unit per worker that has not ended.
+	workerSlots *semaphore.Weighted
 
 	// mutex guards the fields below it. It is never held together with a session's mutex.
 	mutex      sync.Mutex
@@ -62,7 +70,7 @@ func NewManager(config Config) *Manager {
 	config.Logger = cmp.Or(config.Logger, slog.Default())
 	config.DetachTimeout = cmp.Or(config.DetachTimeout, defaultDetachTimeout)
 	config.HangTimeouts = cmp.Or(config.HangTimeouts, worker.DefaultHangTimeouts)
-	return &Manager{config: config, sessions: map[sessionKey]*session{}}
+	return &Manager{config: config, workerSlots: semaphore.NewWeighted(maxWorkerCount), sessions: map[sessionKey]*session{}}
 }
 
 // HandleRequest dispatches request and sends each reply or error through connection. Call it on the

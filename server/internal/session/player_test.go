@@ -28,7 +28,7 @@ var loadDocument = sync.OnceValues(func() (*openapi3.T, error) { return openapi3
 
 // testPlayer is one control connection with one session.
 type testPlayer struct {
-	t         *testing.T
+	t         testing.TB
 	host      *testHost
 	identity  session.Player
 	sessionID api.UUID
@@ -231,13 +231,13 @@ func (s *testSocket) Close() error {
 	return nil
 }
 
-func encodeJSON(t *testing.T, value any) []byte {
+func encodeJSON(t testing.TB, value any) []byte {
 	encoded, err := json.Marshal(value)
 	require.NoError(t, err)
 	return encoded
 }
 
-func decodeJSON[Value any](t *testing.T, encoded []byte) Value {
+func decodeJSON[Value any](t testing.TB, encoded []byte) Value {
 	var value Value
 	require.NoError(t, json.Unmarshal(encoded, &value))
 	return value

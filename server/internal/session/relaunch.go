@@ -42,7 +42,7 @@ func (s *session) moveToHelper(request api.EffectsRequest, states workerprotocol
 	}
 	for _, problem := range opened.chain.Problems {
 		if problem.Kind == api.RestoreProblemKindEffectFailed {
-			go opened.client.Close()
+			opened.stopWorker()
 			return api.ChainUpdate{}, api.Errorf(api.ErrorCodePluginFailed, "%s", problem.Message)
 		}
 	}

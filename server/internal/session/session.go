@@ -36,6 +36,7 @@ type session struct {
 	plugins        map[api.PluginID]InstalledPlugin
 	effects        []api.EffectSlot
 	isHelperWorker bool
+	stopWorker     func()
 
 	// mutex guards the fields below it. Only the session's goroutine writes client.
 	mutex       sync.Mutex

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"plughop/server/api"
+	"plughop/server/internal/plugin"
 	"plughop/server/internal/workerprotocol"
 )
 
@@ -126,7 +127,7 @@ func (s *session) prepareSounds(sounds []api.Sound, instances []api.EffectSlot) 
 				prepared.problems = append(prepared.problems, s.describeMissingState(sound, err))
 			}
 		}
-		if err := workerprotocol.ValidateStateSize(state); err != nil {
+		if err := plugin.CheckStateSize(len(state)); err != nil {
 			return preparedSounds{}, err
 		}
 		sound.StateBlob = nil

@@ -41,36 +41,58 @@ func decodeReply[Body any](reply workerprotocol.Message, err error) (Body, error
 // openedWorker is a worker that has loaded a chain and does not yet belong to the session.
 type openedWorker struct {
 	client          *worker.Client
+	stopWorker      func()
 	isHelperWorker  bool
 	chain           api.ChainUpdate
 	parameterCounts map[api.InstanceID]int
 }
 
-// openWorker starts a worker that ends with the session at the latest. The plugins of request are in
-// s.plugins. If any of them needs the helper, the helper starts the worker.
+// startWorker starts a worker that ends with the session, or earlier with stopWorker, which does not block.
+func (s *session) startWorker(launcher worker.Launcher) (client *worker.Client, stopWorker func(), err error) {
+	manager := s.manager
+	if err := manager.workerSlots.Acquire(s.ctx, 1); err != nil {
+		return nil, nil, err
+	}
+	// A canceled start would free the slot before its processes have ended.
+	if client, err = worker.StartClient(context.WithoutCancel(s.ctx), launcher, manager.config.HangTimeouts); err != nil {
+		manager.workerSlots.Release(1)
+		return nil, nil, err
+	}
+	ctx, cancel := context.WithCancel(s.ctx)
+	manager.sessionGroup.Go(func() {
+		<-ctx.Done()
+		client.Close()
+		manager.workerSlots.Release(1)
+	})
+	return client, cancel, nil
+}
+
+// openWorker loads request, whose plugins are in s.plugins, in a new worker. If any of them needs the
+// helper, the helper starts the worker.
 func (s *session) openWorker(request api.OpenRequest, states workerprotocol.States, sequence uint64) (openedWorker, error) {
 	launchedPlugin := s.plugins[request.PluginID]
 	if index := slices.IndexFunc(request.Effects, s.needsHelper); index >= 0 {
 		launchedPlugin = s.plugins[request.Effects[index].PluginID]
 	}
-	client, err := worker.StartClient(s.ctx, launchedPlugin.Launcher, s.manager.config.HangTimeouts)
+	client, stopWorker, err := s.startWorker(launchedPlugin.Launcher)
 	if err != nil {
 		return openedWorker{}, err
 	}
-	s.manager.sessionGroup.Add(1)
-	context.AfterFunc(s.ctx, func() {
-		defer s.manager.sessionGroup.Done()
-		client.Close()
-	})
 
 	command := workerprotocol.Command{Type: workerprotocol.TypeOpen, Sequence: sequence, Plugins: s.listDescriptors(launchedPlugin.NeedsHelper), States: states}
 	reply, err := callClient(client, command, request, ignoreNotification)
 	chain, err := decodeReply[api.ChainUpdate](reply, err)
 	if err != nil {
-		go client.Close()
+		stopWorker()
 		return openedWorker{}, err
 	}
-	return openedWorker{client: client, isHelperWorker: launchedPlugin.NeedsHelper, chain: chain, parameterCounts: reply.ParameterCounts}, nil
+	return openedWorker{
+		client:          client,
+		stopWorker:      stopWorker,
+		isHelperWorker:  launchedPlugin.NeedsHelper,
+		chain:           chain,
+		parameterCounts: reply.ParameterCounts,
+	}, nil
 }
 
 // adoptWorker makes opened the session's worker, and closes the previous one.
@@ -82,9 +104,9 @@ func (s *session) adoptWorker(opened openedWorker) {
 	defer s.mutex.Unlock()
 	if s.client != nil {
 		s.stopWindowStreamLocked()
-		go s.client.Close()
+		s.stopWorker()
 	}
-	s.client, s.parameterCounts = opened.client, opened.parameterCounts
+	s.client, s.stopWorker, s.parameterCounts = opened.client, opened.stopWorker, opened.parameterCounts
 	s.pluginName = s.plugins[s.target.PluginID].Descriptor.Name
 }
 

@@ -3,7 +3,6 @@ package window
 import (
 	"context"
 	"image"
-	"io"
 	"time"
 
 	"github.com/jezek/xgb"
@@ -12,26 +11,6 @@ import (
 
 	"plughop/server/api"
 )
-
-func (s *Stream) waitForWindow(ctx context.Context, timeout time.Duration) error {
-	ctx, cancel := context.WithTimeoutCause(ctx, timeout, ErrNoWindow)
-	defer cancel()
-	s.isLayoutStale = true
-	for {
-		if err := s.refreshLayout(); err != nil || !s.picture.bounds.Empty() {
-			return err
-		}
-		select {
-		case <-ctx.Done():
-			return context.Cause(ctx)
-		case event, isConnected := <-s.events:
-			if !isConnected {
-				return io.ErrUnexpectedEOF
-			}
-			s.handleEvent(event)
-		}
-	}
-}
 
 // run is the stream's goroutine. It reports no failure, because a display that fails takes its worker
 // with it, and the session reports that.
@@ -105,8 +84,7 @@ func (s *Stream) sendChanges(ctx context.Context) error {
 	if err := s.refreshLayout(); err != nil {
 		return err
 	}
-	// The X server reports an area again only after it was subtracted, so this precedes the capture.
-	damage.Subtract(s.connection, s.damage, 0, 0)
+	s.resetDamage()
 	captureTime, bounds := time.Now(), s.picture.bounds
 	tiles, byteCount, err := s.picture.collectTiles(targetFrameBytes)
 	if err != nil || ctx.Err() != nil {
@@ -120,6 +98,11 @@ func (s *Stream) sendChanges(ctx context.Context) error {
 	sequence := s.pacer.recordFrame(captureTime, byteCount, bounds.Min)
 	s.sendFrame(api.WindowFrame{Sequence: sequence, Width: bounds.Dx(), Height: bounds.Dy(), Tiles: tiles})
 	return nil
+}
+
+// resetDamage must precede a capture, because the X server reports an area only once between resets.
+func (s *Stream) resetDamage() {
+	damage.Subtract(s.connection, s.damage, 0, 0)
 }
 
 func (s *Stream) captureArea(area image.Rectangle) ([]byte, error) {

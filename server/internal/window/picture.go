@@ -145,17 +145,20 @@ func (c *cell) refreshPixels(capture captureFunc) (changed image.Rectangle, err 
 }
 
 func findChangedColumns(row, newRow []byte) (first, end int) {
-	isSameColor := func(column int) bool {
-		return [3]byte(row[column*bytesPerPixel:]) == [3]byte(newRow[column*bytesPerPixel:])
-	}
+	isUnchanged := func(column int) bool { return isSameColor(row[column*bytesPerPixel:], newRow[column*bytesPerPixel:]) }
 	end = len(row) / bytesPerPixel
-	for first < end && isSameColor(first) {
+	for first < end && isUnchanged(first) {
 		first++
 	}
-	for first < end && isSameColor(end-1) {
+	for first < end && isUnchanged(end-1) {
 		end--
 	}
 	return first, end
+}
+
+// isSameColor compares the first pixel of each slice, without its unused byte.
+func isSameColor(first, second []byte) bool {
+	return [3]byte(first) == [3]byte(second)
 }
 
 // addTile returns the area to send for changed. It grows until it covers each patch that it overlaps, and

@@ -11,6 +11,7 @@ var firstWindowPosition = image.Pt(320, 320)
 // choosePlacement centers a dialog on the other windows. It puts a normal window beside them, where the
 // frame grows least, because without title bars the user cannot move it off the window that it would hide.
 func choosePlacement(window topLevel, others []topLevel, screen image.Rectangle) image.Rectangle {
+	others = slices.DeleteFunc(slices.Clone(others), func(other topLevel) bool { return other.kind == popupWindow })
 	extent, frame := image.Rectangle{Max: window.bounds.Size()}, uniteBounds(others)
 	if len(others) == 0 {
 		return moveInside(extent.Add(firstWindowPosition), screen)

@@ -65,10 +65,11 @@ func startDisplay(t *testing.T) *testDisplay {
 	}
 }
 
-// startStream shows a red window of 300 x 200 pixels.
+// startStream shows a red window of 300 x 200 pixels, with noise in its top left corner.
 func startStream(t *testing.T) *testDisplay {
 	d := startDisplay(t)
 	d.mainWindow = d.createWindow(image.Rect(0, 0, 300, 200), red, false)
+	d.drawNoise()
 	var err error
 	d.stream, err = OpenStream(t.Context(), d.address, waitTimeout, func(frame api.WindowFrame) { d.frames <- frame })
 	require.NoError(t, err)
@@ -162,9 +163,22 @@ func TestOpenFailsIfNoWindowAppears(t *testing.T) {
 	assert.ErrorIs(t, err, ErrNoWindow)
 }
 
+func TestOpenWaitsUntilAMappedWindowIsPainted(t *testing.T) {
+	d, result := startDisplay(t), make(chan error, 1)
+	d.mainWindow = d.createWindow(image.Rect(0, 0, 300, 200), red, false)
+	go func() {
+		_, err := OpenStream(t.Context(), d.address, waitTimeout, nil)
+		result <- err
+	}()
+	assert.Never(t, func() bool { return len(result) > 0 }, quietDuration, quietDuration/5)
+
+	d.drawNoise()
+	assert.NoError(t, <-result)
+}
+
 func TestStillWindowSendsNothingAlthoughItRedraws(t *testing.T) {
 	d := startStream(t)
-	require.NoError(t, xproto.ClearAreaChecked(d.connection, false, d.mainWindow, 0, 0, 0, 0).Check())
+	require.NoError(t, xproto.ClearAreaChecked(d.connection, false, d.mainWindow, 150, 0, 150, 200).Check())
 	d.assertNoFrame()
 }
 

@@ -48,6 +48,8 @@ type Client struct {
 
 // StartClient launches a worker and waits until it runs. The caller must call Close.
 func StartClient(ctx context.Context, launcher Launcher, timeouts HangTimeouts) (*Client, error) {
+	ctx, cancel := context.WithTimeout(ctx, startTimeout)
+	defer cancel()
 	sockets, err := launcher.LaunchWorker(ctx)
 	if err != nil {
 		return nil, err

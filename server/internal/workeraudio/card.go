@@ -21,8 +21,6 @@ const (
 	cardTimeout = 3 * time.Second
 	// fadeOutTimeout bounds the wait for a device that stopped during the fade.
 	fadeOutTimeout = 250 * time.Millisecond
-	// drainDuration lets the device play the buffered fade before it is closed.
-	drainDuration = 250 * time.Millisecond
 )
 
 // cardOutput renders in the sound card's callback, and pushes each block to the player.
@@ -71,7 +69,7 @@ func (c *cardOutput) Close() {
 	case <-time.After(fadeOutTimeout):
 		c.loop.setCard(nil)
 	}
-	time.AfterFunc(drainDuration, c.device.Close)
+	time.AfterFunc(workercontrol.SoundCardDrainDuration, c.device.Close)
 }
 
 func (c *cardOutput) renderPeriod(frameCount int) plugin.StereoBuffer {

@@ -99,9 +99,9 @@ func (c *controller) loadPlugin(id api.InstanceID, descriptor plugin.Descriptor)
 		return nil, toPluginError(err, descriptor.Name+" failed to load")
 	}
 	parameters := activated.ListParameters()
-	if len(parameters) > api.MaxParameterCount {
+	if err := plugin.CheckParameterCount(len(parameters)); err != nil {
 		activated.Close()
-		return nil, api.Errorf(api.ErrorCodeLimitExceeded, "%s has %d parameters, more than the limit of %d", descriptor.Name, len(parameters), api.MaxParameterCount)
+		return nil, err
 	}
 	parameters = sanitizeParameters(parameters)
 	return &loadedPlugin{

@@ -17,6 +17,9 @@ import (
 // pollInterval is the rate at which plugins expect their timers and windows to be served.
 const pollInterval = time.Second / 60
 
+// SoundCardDrainDuration is how long a device needs after SoundCard.Close to play the buffered fade.
+const SoundCardDrainDuration = 200 * time.Millisecond
+
 // AudioLoop is the running audio thread.
 type AudioLoop interface {
 	OpenSoundCard() (SoundCard, error)
@@ -90,6 +93,7 @@ func Run(config Config) {
 
 func (c *controller) handleCommand(command workerprotocol.Command) {
 	c.sequence = command.Sequence
+	c.recordAutomatedValues()
 	reply := workerprotocol.Message{Type: command.Type, IsReply: true}
 	body, err := c.executeCommand(command)
 	if err != nil {
@@ -162,6 +166,7 @@ func (c *controller) pollSession() {
 	if c.audioLoop == nil {
 		return
 	}
+	c.recordAutomatedValues()
 	for _, loaded := range c.plugins {
 		c.pollPlugin(loaded)
 	}
@@ -221,7 +226,10 @@ func (c *controller) closeWindow() {
 }
 
 func (c *controller) closeSession() {
-	c.closeSoundCard()
+	if c.soundCard != nil {
+		c.closeSoundCard()
+		time.Sleep(SoundCardDrainDuration)
+	}
 	c.closeWindow()
 	for _, removed := range c.removedEffects {
 		removed.plugin.close()

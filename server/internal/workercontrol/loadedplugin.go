@@ -45,6 +45,15 @@ func (p *loadedPlugin) describe() api.Instance {
 	}
 }
 
+// recordPlayerValue takes a value that the player knows, so only its text needs to be sent.
+func (p *loadedPlugin) recordPlayerValue(index int, value float64) {
+	parameter := &p.parameters[index]
+	parameter.Value = engine.ConstrainValue(parameter, value)
+	if parameter.Display != nil {
+		p.staleDisplayIndexes[index] = struct{}{}
+	}
+}
+
 // refreshDisplay updates the text of the parameter at index, and returns its value and text.
 func (p *loadedPlugin) refreshDisplay(index int) api.ParameterChange {
 	parameter := &p.parameters[index]

@@ -4,7 +4,6 @@ import (
 	"math"
 
 	"plughop/server/api"
-	"plughop/server/internal/engine"
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/workerprotocol"
 )
@@ -23,17 +22,23 @@ func (c *controller) findParameter(id api.InstanceID, index int) (*loadedPlugin,
 // recordPlayerValues updates the base values. The audio thread has received the same changes as events.
 func (c *controller) recordPlayerValues(body api.ParamBody, _ workerprotocol.Command) (any, error) {
 	for _, change := range body.Changes {
-		loaded, parameter, err := c.findParameter(change.InstanceID, change.Index)
+		loaded, _, err := c.findParameter(change.InstanceID, change.Index)
 		if err != nil {
 			// The server validated the change, so an earlier command has removed its parameter since.
 			continue
 		}
-		parameter.Value = engine.ConstrainValue(parameter, change.Value)
-		if parameter.Display != nil {
-			loaded.staleDisplayIndexes[change.Index] = struct{}{}
-		}
+		loaded.recordPlayerValue(change.Index, change.Value)
 	}
 	return api.EmptyBody{}, nil
+}
+
+// recordAutomatedValues updates the base values from a DAW's events, which no command repeats.
+func (c *controller) recordAutomatedValues() {
+	for _, loaded := range c.plugins {
+		for _, change := range loaded.instance.TakeAutomatedValues() {
+			loaded.recordPlayerValue(change.Index, change.Value)
+		}
+	}
 }
 
 func (c *controller) replaceKnobs(body api.KnobsBody, _ workerprotocol.Command) (any, error) {

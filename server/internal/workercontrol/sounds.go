@@ -6,6 +6,7 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/engine"
+	"plughop/server/internal/plugin"
 	"plughop/server/internal/workerprotocol"
 )
 
@@ -64,7 +65,7 @@ func exportSound(loaded *loadedPlugin) (api.Sound, []byte, error) {
 	}
 	state, err := loaded.plugin.SaveState()
 	if err == nil {
-		err = workerprotocol.ValidateStateSize(state)
+		err = plugin.CheckStateSize(len(state))
 	}
 	return api.Sound{InstanceID: loaded.id, PluginID: loaded.descriptor.ID, Values: values, PresetIndex: loaded.presetIndex}, state, err
 }

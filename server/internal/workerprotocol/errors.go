@@ -14,11 +14,3 @@ func ValidateParameterIndex(id api.InstanceID, index, parameterCount int) error 
 	}
 	return nil
 }
-
-// ValidateStateSize returns an error if state exceeds api.MaxStateBytes.
-func ValidateStateSize(state []byte) error {
-	if len(state) > api.MaxStateBytes {
-		return api.Errorf(api.ErrorCodeLimitExceeded, "plugin state of %d bytes exceeds the limit of %d MiB", len(state), api.MaxStateBytes>>20)
-	}
-	return nil
-}
