@@ -32,5 +32,6 @@ module.exports = {
     },
     { ...nodeProject, displayName: 'integration', testMatch: ['<rootDir>/e2e/integration/**/*.test.ts'] },
     { ...nodeProject, displayName: 'network', testMatch: ['<rootDir>/e2e/network/**/*.test.ts'] },
+    { ...nodeProject, displayName: 'daw', testMatch: ['<rootDir>/e2e/daw/**/*.test.ts'] },
   ],
 };
