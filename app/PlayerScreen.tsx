@@ -15,6 +15,7 @@ import { SessionProgress } from '@lib/components/player/SessionProgress';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
 import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
+import type { PlayerSession, SessionStatus } from '@lib/player/playerSession';
 import { ThemeProvider } from '@lib/providers/ThemeProvider';
 import { useSessionStore } from '@lib/stores/session';
 
@@ -36,27 +37,30 @@ export function PlayerScreen(): ReactNode {
     session && (
       <ThemeProvider pluginId={session.plugin.id}>
         <Activity mode={isFocused ? 'visible' : 'hidden'}>
-          <Player key={session.id} pluginId={session.plugin.id} />
+          <Player key={session.id} session={session} />
         </Activity>
       </ThemeProvider>
     )
   );
 }
 
-function Player({ pluginId }: { pluginId: string }): ReactElement {
+/** Not an effect of the state: a sheet that renders in the same commit is unsubscribed while effects run. */
+function hideSheetsIfEnded({ state }: SessionStatus): void {
+  if (state === 'failed' || state === 'closed') {
+    SheetManager.hideAll();
+  }
+}
+
+function Player({ session }: { session: PlayerSession }): ReactElement {
   const { colors } = useTheme();
   const Layout = LAYOUTS[useFormFactor()];
   const isPlayable = useActiveSession(({ status }) => status.state === 'open' || status.state === 'reconnecting');
 
-  useEffect(() => {
-    if (!isPlayable) {
-      SheetManager.hideAll();
-    }
-  }, [isPlayable]);
+  useEffect(() => session.on('status', hideSheetsIfEnded), [session]);
 
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
-      <PlayerBackdrop pluginId={pluginId} />
+      <PlayerBackdrop pluginId={session.plugin.id} />
       <View style={styles.fill}>
         {isPlayable ? <Layout /> : <SessionProgress />}
         {isPlayable && <SessionAlert />}

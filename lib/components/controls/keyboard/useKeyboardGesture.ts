@@ -35,10 +35,13 @@ export function useKeyboardGesture(keys: KeyShape[], size: Size, { onNoteOn, onN
     [onNoteOn, onNoteOff, pressedNotes],
   );
 
-  // A keyboard that unmounts under a finger, as on rotation, receives no cancel event.
+  // A keyboard that is hidden or unmounted under a finger, as on rotation, receives no cancel event.
   useEffect(
-    () => () => emitEvents([...pressedNotes].map((note) => ({ note, velocity: 0 }))),
-    [emitEvents, pressedNotes],
+    () => () => {
+      emitEvents([...pressedNotes].map((note) => ({ note, velocity: 0 })));
+      pointerNotes.set({});
+    },
+    [emitEvents, pressedNotes, pointerNotes],
   );
 
   return useMemo(() => {
