@@ -16,12 +16,14 @@ import { startPhoneHost } from '../harness/phoneHost';
 import { TestServer } from '../harness/testServer';
 import { captureNote, encodeWavFile } from '../smoke/noteCapture';
 import { applyAssignment, type ParameterAssignment, parseAssignment } from '../smoke/parameterAssignment';
+import { captureWindow } from '../smoke/windowCapture';
 import { LOCKSTEP_BUFFER_SIZE, LockstepAudioOutput } from '../standins/node/lockstepAudioOutput';
 import { measurePeak, measurePitch } from '../testing/audioAnalysis';
 
 interface SmokeOptions {
   pluginName: string;
-  outputFile: string;
+  outputFile?: string;
+  screenshotFile?: string;
   midiNote: number;
   hostKind: 'desktop' | 'phone';
   pluginFormat?: PluginFormat;
@@ -67,6 +69,13 @@ function waitForFault(session: PlayerSession): Promise<never> {
   });
 }
 
+async function writeOutputFile(path: string, contents: Uint8Array): Promise<void> {
+  // npm runs scripts in the project's root, and passes the caller's directory as INIT_CWD.
+  const absolutePath = resolve(process.env.INIT_CWD ?? '.', path);
+  await mkdir(dirname(absolutePath), { recursive: true });
+  await writeFile(absolutePath, contents);
+}
+
 async function runSmokeTest(options: SmokeOptions, addCleanup: AddCleanup): Promise<void> {
   const player = await PairedPlayer.pair(await startHost(options.hostKind, addCleanup), { interfaces: 'lo' });
   addCleanup(() => player.close());
@@ -74,23 +83,26 @@ async function runSmokeTest(options: SmokeOptions, addCleanup: AddCleanup): Prom
   const session = await openSound(player, output, options);
   const samples = await Promise.race([captureNote(session, output, options.midiNote), waitForFault(session)]);
 
-  // npm runs scripts in the project's root, and passes the caller's directory as INIT_CWD.
-  const outputFile = resolve(process.env.INIT_CWD ?? '.', options.outputFile);
-  await mkdir(dirname(outputFile), { recursive: true });
-  await writeFile(outputFile, encodeWavFile(samples, output.sampleRate));
+  if (options.outputFile !== undefined) {
+    await writeOutputFile(options.outputFile, encodeWavFile(samples, output.sampleRate));
+  }
+  if (options.screenshotFile !== undefined) {
+    await writeOutputFile(options.screenshotFile, await Promise.race([captureWindow(session), waitForFault(session)]));
+  }
 
   const peak = Math.max(measurePeak(samples.left), measurePeak(samples.right));
   if (peak === 0) {
     console.warn(`warning: MIDI note ${options.midiNote} made no sound`);
   }
   const pluginIds = session.getStatus().instances.map(({ pluginId }) => pluginId);
-  console.log(JSON.stringify({ outputFile, pluginIds, peak, pitchHz: measurePitch(samples.left, output.sampleRate) }));
+  console.log(JSON.stringify({ pluginIds, peak, pitchHz: measurePitch(samples.left, output.sampleRate) }));
 }
 
 new Command('test:smoke')
   .description("Starts a host, pairs with it, holds a note for 2 s through the app's player, and saves what it heard.")
   .requiredOption('--plugin-name <name>', 'the instrument')
-  .requiredOption('--output-file <path>', 'the 24-bit WAV file to write')
+  .option('--output-file <path>', 'the 24-bit WAV file to write')
+  .option('--screenshot-file <path>', "the PNG file to write the instrument's window to")
   .option('--midi-note <note>', 'the note to hold', createIntegerParser(0, MAX_DATA_VALUE), 69)
   .addOption(new Option('--host-kind <kind>', 'the host').choices(['desktop', 'phone']).default('desktop'))
   .addOption(new Option('--plugin-format <format>', 'used wherever a plugin has it').choices(['lv2', 'vst3', 'clap']))

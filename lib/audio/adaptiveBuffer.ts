@@ -5,9 +5,9 @@ const INTERVAL_SECONDS = 0.25;
 /** A stall is forgotten after this time. */
 const HISTORY_SECONDS = 25;
 /** The share of the measured quanta that the buffer may be too small for. */
-const LATE_FRACTION = 0.0005;
+const LATE_FRACTION = 0.001;
 /** The history holds only a few of a link's worst delays, so the next one may be somewhat longer. */
-const HEADROOM_FACTOR = 1.12;
+const HEADROOM_FACTOR = 1.25;
 /** A ping is a median, and does not include rendering. */
 const PING_FACTOR = 1.2;
 /** Added to the ping until the link has been measured. */
@@ -97,7 +97,7 @@ export class AdaptiveBuffer {
     const oldestFrame = currentFrame - historySeconds * this.sampleRate;
     this.intervals = [...this.intervals, this.interval].filter(({ startFrame }) => startFrame >= oldestFrame);
 
-    const target = Math.min(Math.round(HEADROOM_FACTOR * findDelayTail(this.intervals)), this.maxQuantumCount);
+    const target = Math.min(Math.floor(HEADROOM_FACTOR * findDelayTail(this.intervals)), this.maxQuantumCount);
     if (target >= this.leadQuantumCount) {
       this.leadQuantumCount = target;
       this.isSettled = !isHolding;

@@ -71,7 +71,7 @@ export abstract class CapturingAudioOutput implements AudioOutput {
 
   readonly getStatus = (): AudioOutputStatus => STATUS;
 
-  readonly subscribe = (): (() => void) => () => undefined;
+  readonly subscribe: AudioOutput['subscribe'] = () => () => undefined;
 
   resume(): void {
     // This output is never interrupted.

@@ -1,0 +1,82 @@
+import { AdaptiveBuffer } from './adaptiveBuffer';
+
+const SAMPLE_RATE = 48_000;
+
+let buffer: AdaptiveBuffer;
+let currentFrame: number;
+
+beforeEach(() => {
+  buffer = new AdaptiveBuffer(SAMPLE_RATE);
+  currentFrame = 0;
+  buffer.reset(currentFrame);
+  receivePromptly(10);
+});
+
+function receivePromptly(seconds: number, isSilent = false) {
+  for (const endFrame = currentFrame + seconds * SAMPLE_RATE; currentFrame < endFrame; currentFrame += 512) {
+    buffer.addMeasurement(currentFrame, 0, 512, isSilent);
+  }
+}
+
+/** The delayed blocks arrive as a burst, at eight times real time. */
+function receiveAfterStall(stallFrameCount: number) {
+  currentFrame += stallFrameCount;
+  for (let neededFrameCount = stallFrameCount; neededFrameCount > 0; neededFrameCount -= 128) {
+    buffer.addMeasurement((currentFrame += 16), neededFrameCount, 128, false);
+  }
+}
+
+function receiveRecurringStalls(stallFrameCount: number) {
+  for (let count = 0; count < 3; count++) {
+    receiveAfterStall(stallFrameCount);
+    receivePromptly(1);
+  }
+}
+
+it('settles at one quantum on a prompt link', () => {
+  expect(buffer.getLeadFrameCount()).toBe(128);
+});
+
+it('does not grow after one stall', () => {
+  receiveAfterStall(2 * SAMPLE_RATE);
+  receivePromptly(1);
+  expect(buffer.getLeadFrameCount()).toBe(128);
+});
+
+it('grows to cover stalls that recur', () => {
+  receiveRecurringStalls(2048);
+  expect(buffer.getLeadFrameCount()).toBeGreaterThanOrEqual(2048);
+  expect(buffer.getLeadFrameCount()).toBeLessThanOrEqual(2560);
+});
+
+it('grows no further than half a second', () => {
+  receiveRecurringStalls(SAMPLE_RATE);
+  expect(buffer.getLeadFrameCount() / SAMPLE_RATE).toBeCloseTo(0.5, 2);
+});
+
+it('returns to one quantum after the stalls end', () => {
+  receiveRecurringStalls(2048);
+  receivePromptly(29);
+  expect(buffer.getLeadFrameCount()).toBe(128);
+});
+
+it('shrinks faster in silence', () => {
+  const [soundingLead, silentLead] = [false, true].map((isSilent) => {
+    buffer.reset(currentFrame);
+    receivePromptly(6, isSilent);
+    return buffer.getLeadFrameCount();
+  });
+  expect(silentLead).toBeLessThan(soundingLead);
+});
+
+it('keeps a fixed size through stalls', () => {
+  buffer.setFixedFrameCount(512);
+  receiveRecurringStalls(2048);
+  expect(buffer.getLeadFrameCount()).toBe(512);
+});
+
+it('raises a fixed size that the ping alone would exceed', () => {
+  buffer.setFixedFrameCount(256);
+  buffer.setPing(100);
+  expect(buffer.getLeadFrameCount()).toBeGreaterThan(0.1 * SAMPLE_RATE);
+});
