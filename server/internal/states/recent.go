@@ -22,41 +22,70 @@ type recentStates struct {
 }
 
 type recentState struct {
-	deviceID string
-	hash     api.Hex32
-	content  []byte
+	// slot is where the state was last saved. For one that came from the database, only its deviceID is set.
+	slot    slotKey
+	hash    api.Hex32
+	content []byte
 }
 
 func newRecentStates(maxBytes int) *recentStates {
 	return &recentStates{maxBytes: maxBytes}
 }
 
-func (r *recentStates) putState(deviceID string, hash api.Hex32, content []byte) {
+// addSavedStates makes the states that it supersedes the first to be evicted, so that a session that
+// saves often does not displace the last state of an idle one.
+func (r *recentStates) addSavedStates(slot slotKey, states generation) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	if _, exists := r.markUsed(deviceID, hash); exists {
-		return
+	var superseded, others []recentState
+	for _, entry := range r.entries {
+		if entry.slot == slot {
+			superseded = append(superseded, entry)
+		} else {
+			others = append(others, entry)
+		}
 	}
-	r.entries = append(r.entries, recentState{deviceID: deviceID, hash: hash, content: content})
-	r.byteCount += len(content)
-	for r.byteCount > r.maxBytes || len(r.entries) > maxRecentCount {
-		r.byteCount -= len(r.entries[0].content)
-		r.entries = slices.Delete(r.entries, 0, 1)
+	r.entries = append(superseded, others...)
+	for hash, content := range states {
+		r.putEntry(recentState{slot: slot, hash: hash, content: content})
 	}
+}
+
+func (r *recentStates) addLoadedState(deviceID string, hash api.Hex32, content []byte) {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	r.putEntry(recentState{slot: slotKey{deviceID: deviceID}, hash: hash, content: content})
 }
 
 func (r *recentStates) findState(deviceID string, hash api.Hex32) ([]byte, bool) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	return r.markUsed(deviceID, hash)
+	index := r.findIndex(deviceID, hash)
+	if index < 0 {
+		return nil, false
+	}
+	entry := r.entries[index]
+	r.putEntry(entry)
+	return entry.content, true
 }
 
-func (r *recentStates) markUsed(deviceID string, hash api.Hex32) ([]byte, bool) {
-	for index, entry := range r.entries {
-		if entry.hash == hash && entry.deviceID == deviceID {
-			r.entries = append(slices.Delete(r.entries, index, index+1), entry)
-			return entry.content, true
-		}
+// putEntry makes entry the most recently used one, and evicts what no longer fits.
+func (r *recentStates) putEntry(entry recentState) {
+	if index := r.findIndex(entry.slot.deviceID, entry.hash); index >= 0 {
+		r.removeEntry(index)
 	}
-	return nil, false
+	r.entries = append(r.entries, entry)
+	r.byteCount += len(entry.content)
+	for r.byteCount > r.maxBytes || len(r.entries) > maxRecentCount {
+		r.removeEntry(0)
+	}
+}
+
+func (r *recentStates) removeEntry(index int) {
+	r.byteCount -= len(r.entries[index].content)
+	r.entries = slices.Delete(r.entries, index, index+1)
+}
+
+func (r *recentStates) findIndex(deviceID string, hash api.Hex32) int {
+	return slices.IndexFunc(r.entries, func(entry recentState) bool { return entry.hash == hash && entry.slot.deviceID == deviceID })
 }

@@ -69,12 +69,13 @@ func (s *Store) SaveStates(ctx context.Context, slot session.StateSlot, states [
 		hash := fmt.Sprintf("%x", sha256.Sum256(state))
 		hashes = append(hashes, hash)
 		added[hash] = state
-		s.recent.putState(slot.Player.DeviceID, hash, state)
 	}
-	update, err := s.queueUpdate(slotKey{deviceID: slot.Player.DeviceID, pluginID: slot.PluginID, name: slot.Name}, added)
+	key := slotKey{deviceID: slot.Player.DeviceID, pluginID: slot.PluginID, name: slot.Name}
+	update, err := s.queueUpdate(key, added)
 	if err != nil {
 		return nil, err
 	}
+	s.recent.addSavedStates(key, added)
 	select {
 	case <-update.attempted:
 	case <-time.After(saveWaitTimeout):
@@ -129,7 +130,7 @@ func (s *Store) LoadState(ctx context.Context, player session.Player, hash api.H
 		s.logger.Warn("cannot load a plugin state", "error", err)
 		return nil, database.ErrUnavailable
 	}
-	s.recent.putState(player.DeviceID, hash, state)
+	s.recent.addLoadedState(player.DeviceID, hash, state)
 	return state, nil
 }
 

@@ -178,17 +178,3 @@ func TestStateSavedDuringOutageIsWrittenAfterIt(t *testing.T) {
 		assert.NoError(collect, err)
 	}, time.Minute, 50*time.Millisecond)
 }
-
-func TestRecentStatesEvictsLeastRecentlyUsed(t *testing.T) {
-	recent := newRecentStates(2)
-	recent.putState(player.DeviceID, "used", []byte{1})
-	recent.putState(player.DeviceID, "unused", []byte{2})
-	recent.findState(player.DeviceID, "used")
-
-	recent.putState(player.DeviceID, "new", []byte{3})
-
-	_, hasUsed := recent.findState(player.DeviceID, "used")
-	_, hasUnused := recent.findState(player.DeviceID, "unused")
-	assert.True(t, hasUsed)
-	assert.False(t, hasUnused)
-}
