@@ -19,16 +19,20 @@ function receivePromptly(seconds: number, isSilent = false) {
 }
 
 /** The delayed blocks arrive as a burst, at eight times real time. */
-function receiveAfterStall(stallFrameCount: number) {
-  currentFrame += stallFrameCount;
+function receiveAfterStall(stallFrameCount: number, { isThreadStall = false, isSilent = false } = {}) {
+  for (const endFrame = currentFrame + stallFrameCount; currentFrame < endFrame; currentFrame += 128) {
+    if (!isThreadStall) {
+      buffer.addWakeUp(currentFrame);
+    }
+  }
   for (let neededFrameCount = stallFrameCount; neededFrameCount > 0; neededFrameCount -= 128) {
-    buffer.addMeasurement((currentFrame += 16), neededFrameCount, 128, false);
+    buffer.addMeasurement((currentFrame += 16), neededFrameCount, 128, isSilent);
   }
 }
 
-function receiveRecurringStalls(stallFrameCount: number) {
+function receiveRecurringStalls(...stall: Parameters<typeof receiveAfterStall>) {
   for (let count = 0; count < 3; count++) {
-    receiveAfterStall(stallFrameCount);
+    receiveAfterStall(...stall);
     receivePromptly(1);
   }
 }
@@ -58,6 +62,30 @@ it('returns to one quantum after the stalls end', () => {
   receiveRecurringStalls(2048);
   receivePromptly(29);
   expect(buffer.getLeadFrameCount()).toBe(128);
+});
+
+it('does not grow when its own thread stalls in silence', () => {
+  receiveRecurringStalls(8192, { isThreadStall: true, isSilent: true });
+  expect(buffer.getLeadFrameCount()).toBe(128);
+});
+
+it('grows when the link stalls in silence', () => {
+  receiveRecurringStalls(2048, { isSilent: true });
+  expect(buffer.getLeadFrameCount()).toBeGreaterThanOrEqual(2048);
+});
+
+it('covers audible stalls of its own thread for a few seconds only', () => {
+  receiveRecurringStalls(2048, { isThreadStall: true });
+  expect(buffer.getLeadFrameCount()).toBeGreaterThanOrEqual(2048);
+  receivePromptly(6, true);
+  expect(buffer.getLeadFrameCount()).toBe(128);
+});
+
+it('does not take an output with a large buffer for a stalling thread', () => {
+  for (let count = 0; count < 200; count++) {
+    buffer.addMeasurement((currentFrame += 4096), 4096, 4096, true);
+  }
+  expect(buffer.getLeadFrameCount()).toBeGreaterThanOrEqual(4096);
 });
 
 it('shrinks faster in silence', () => {

@@ -1,9 +1,12 @@
 import { QUANTUM_FRAME_COUNT } from './stereoSamples';
+import { ThreadStallDetector } from './threadStallDetector';
 
 /** Measurements are grouped into intervals this long, so that one stall falls into one interval. */
 const INTERVAL_SECONDS = 0.25;
-/** A stall is forgotten after this time. */
+/** A stall of the link is forgotten after this time. */
 const HISTORY_SECONDS = 25;
+/** A stall of this device's own thread, as from a change of screen, predicts little, and is forgotten sooner. */
+const THREAD_STALL_HISTORY_SECONDS = 6;
 /** The share of the measured quanta that the buffer may be too small for. */
 const LATE_FRACTION = 0.001;
 /** The history holds only a few of a link's worst delays, so the next one may be somewhat longer. */
@@ -27,6 +30,7 @@ interface Interval {
   /** The number of quanta by the lead, in quanta, that each needed. The last element is never 0. */
   histogram: number[];
   isSilent: boolean;
+  hasThreadStall: boolean;
 }
 
 /** Chooses the lead: the number of frames by which audio is requested ahead of the output's clock. */
@@ -38,10 +42,12 @@ export class AdaptiveBuffer {
   private minQuantumCount = 1;
   private isSettled = false;
   private fixedQuantumCount: number | undefined;
+  private threadStalls: ThreadStallDetector;
   private readonly maxQuantumCount: number;
 
   constructor(private readonly sampleRate: number) {
     this.maxQuantumCount = this.countQuanta(MAX_LEAD_SECONDS);
+    this.threadStalls = new ThreadStallDetector(sampleRate, 0);
   }
 
   /** Always a multiple of QUANTUM_FRAME_COUNT. */
@@ -65,8 +71,14 @@ export class AdaptiveBuffer {
     this.intervals = [];
     this.interval = createInterval(currentFrame);
     this.startFrame = currentFrame;
+    this.threadStalls = new ThreadStallDetector(this.sampleRate, currentFrame);
     this.isSettled = false;
     this.leadQuantumCount = this.minQuantumCount + this.countQuanta(STARTUP_MARGIN_SECONDS);
+  }
+
+  /** Call it on each of the output's wake-ups. */
+  addWakeUp(currentFrame: number): void {
+    this.threadStalls.addWakeUp(currentFrame);
   }
 
   /** Records a block that arrived at `currentFrame`, and whose first frame needed a lead of `neededFrameCount`. */
@@ -78,6 +90,15 @@ export class AdaptiveBuffer {
       this.finishInterval(currentFrame);
     }
 
+    this.addWakeUp(currentFrame);
+    const isDelayedByThread = currentFrame - neededFrameCount <= this.threadStalls.stallEndFrame;
+    if (isDelayedByThread && isSilent) {
+      // Nobody heard this delay, and it says nothing about the link.
+      return;
+    }
+    this.interval.hasThreadStall ||= isDelayedByThread;
+    this.interval.isSilent &&= isSilent;
+
     const { histogram } = this.interval;
     for (let offset = 0; offset < frameCount; offset += QUANTUM_FRAME_COUNT) {
       const neededQuantumCount = Math.ceil((neededFrameCount - offset) / QUANTUM_FRAME_COUNT);
@@ -87,15 +108,16 @@ export class AdaptiveBuffer {
       }
       histogram[index]++;
     }
-    this.interval.isSilent &&= isSilent;
   }
 
   private finishInterval(currentFrame: number): void {
     const elapsedSeconds = (currentFrame - this.startFrame) / this.sampleRate;
     const isHolding = elapsedSeconds < STARTUP_SECONDS + HOLD_SECONDS;
     const historySeconds = isHolding ? Infinity : Math.min(HISTORY_SECONDS, elapsedSeconds - STARTUP_SECONDS);
-    const oldestFrame = currentFrame - historySeconds * this.sampleRate;
-    this.intervals = [...this.intervals, this.interval].filter(({ startFrame }) => startFrame >= oldestFrame);
+    this.intervals = [...this.intervals, this.interval].filter(({ startFrame, hasThreadStall }) => {
+      const ageSeconds = (currentFrame - startFrame) / this.sampleRate;
+      return ageSeconds <= historySeconds && !(hasThreadStall && ageSeconds > THREAD_STALL_HISTORY_SECONDS);
+    });
 
     const target = Math.min(Math.floor(HEADROOM_FACTOR * findDelayTail(this.intervals)), this.maxQuantumCount);
     if (target >= this.leadQuantumCount) {
@@ -115,7 +137,7 @@ export class AdaptiveBuffer {
 }
 
 function createInterval(startFrame: number): Interval {
-  return { startFrame, histogram: [], isSilent: true };
+  return { startFrame, histogram: [], isSilent: true, hasThreadStall: false };
 }
 
 /** Returns the lead in quanta that all but LATE_FRACTION of the quanta needed, leaving out the worst interval. */

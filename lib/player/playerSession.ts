@@ -51,7 +51,14 @@ export interface SessionStatus {
 
 /** Something that the user should be told while the session goes on. */
 export interface SessionNotice {
-  kind: 'plugin_restarted' | 'host_restarted' | 'state_missing' | 'effect_failed' | 'output_failed' | 'host_error';
+  kind:
+    | 'plugin_restarted'
+    | 'host_restarted'
+    | 'state_missing'
+    | 'effect_failed'
+    | 'output_failed'
+    | 'overloaded'
+    | 'host_error';
   message: string;
 }
 

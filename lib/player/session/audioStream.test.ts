@@ -11,7 +11,13 @@ const SAMPLE_RATE = 48_000;
 /** A stream whose host answers within each quantum unless `host.isStalled`, with the samples of `host.getSample`. */
 async function createStream(isShared = false) {
   const output = new LockstepAudioOutput(SAMPLE_RATE);
-  const listener = { onBlock: jest.fn(), onStall: jest.fn(), onSocketClose: jest.fn(), onMalformedBlock: jest.fn() };
+  const listener = {
+    onBlock: jest.fn(),
+    onStall: jest.fn(),
+    onOverload: jest.fn(),
+    onSocketClose: jest.fn(),
+    onMalformedBlock: jest.fn(),
+  };
   const outputStream = await output.openStream(() => stream.handleClockAdvance());
   const stream: AudioStream = new AudioStream(outputStream, isShared, listener);
   const host = { isStalled: false, requests: [] as RenderRequest[], getSample: (_frame: number) => 0.5 };
@@ -111,6 +117,25 @@ it('reports a stall only after a gap that Wi-Fi does not explain', async () => {
   expect(listener.onStall).not.toHaveBeenCalled();
   playThroughStall(0.1);
   expect(listener.onStall).toHaveBeenCalledTimes(1);
+});
+
+it('reports once that a host renders more slowly than real time', async () => {
+  const { host, listener, sendBlock, playThroughStall } = await createStream();
+  for (let step = 0, renderedFrameCount = 0; step < 80; step++) {
+    playThroughStall(0.1);
+    while (renderedFrameCount < step * 0.08 * SAMPLE_RATE) {
+      renderedFrameCount += host.requests[0].frameCount;
+      sendBlock(host.requests.shift()!);
+    }
+  }
+  expect(listener.onOverload).toHaveBeenCalledTimes(1);
+});
+
+it('does not take a long stall for an overload', async () => {
+  const { listener, playSeconds, playThroughStall } = await createStream();
+  playThroughStall(5);
+  playSeconds(0.1);
+  expect(listener.onOverload).not.toHaveBeenCalled();
 });
 
 it('stamps an event with a frame that has not been requested', async () => {

@@ -18,6 +18,8 @@ import type { BufferSize } from '../playerSession';
 
 /** No block for this long after the buffer ran empty is a stall. Shorter gaps are ordinary on Wi-Fi. */
 const STALL_SECONDS = 0.15;
+/** More late audio in a row than the backlog of a stall can explain. */
+const OVERLOAD_SECONDS = 4;
 const MUTE_FADE_SECONDS = 0.01;
 /** -80 dBFS. */
 const SILENCE_PEAK = 0.0001;
@@ -27,6 +29,8 @@ export interface AudioStreamListener {
   onBlock(block: AudioBlock, samples: StereoSamples): void;
   /** Repeats while no block arrives. */
   onStall(): void;
+  /** Blocks arrive, but none in time, so the host or the link is slower than real time. Called once per episode. */
+  onOverload(): void;
   onSocketClose(): void;
   onMalformedBlock(problem: string): void;
 }
@@ -43,6 +47,7 @@ export class AudioStream {
   private gain = 1;
   private writtenEndFrame = 0;
   private lastActivityFrame = 0;
+  private consecutiveLateFrameCount = 0;
 
   /** `isShared` is true for a DAW channel, which pushes its audio in every route. */
   constructor(
@@ -116,6 +121,7 @@ export class AudioStream {
     }
     const currentFrame = this.output.getCurrentFrame();
     this.sendDueRequests(currentFrame);
+    this.buffer.addWakeUp(currentFrame);
     const stallFrameCount = this.buffer.getLeadFrameCount() + STALL_SECONDS * this.output.sampleRate;
     if (currentFrame - this.lastActivityFrame > stallFrameCount) {
       this.lastActivityFrame = currentFrame;
@@ -179,6 +185,16 @@ export class AudioStream {
     if (neededFrameCount !== undefined) {
       this.writeSamples(block.startFrame, samples);
       this.buffer.addMeasurement(currentFrame, neededFrameCount, samples.left.length, isSilent);
+      this.detectOverload(block.startFrame < currentFrame, samples.left.length);
+    }
+  }
+
+  private detectOverload(isLate: boolean, frameCount: number): void {
+    const overloadFrameCount = OVERLOAD_SECONDS * this.output.sampleRate;
+    const wasOverloaded = this.consecutiveLateFrameCount > overloadFrameCount;
+    this.consecutiveLateFrameCount = isLate ? this.consecutiveLateFrameCount + frameCount : 0;
+    if (!wasOverloaded && this.consecutiveLateFrameCount > overloadFrameCount) {
+      this.listener.onOverload();
     }
   }
 

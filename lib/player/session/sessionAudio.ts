@@ -41,6 +41,11 @@ export class SessionAudio {
         store.events.emit('audio', samples, Math.min(1, Math.max(block.peakLeft, block.peakRight) || 0));
       },
       onStall: () => peer.reportStall(),
+      onOverload: () =>
+        store.emitNotice(
+          'overloaded',
+          'The sound arrives too slowly to play. Try fewer effects or a better connection.',
+        ),
       onSocketClose,
       onMalformedBlock,
     });

@@ -11,10 +11,7 @@ import type { PlayerSession } from '../playerSession';
 import { MAX_RESTART_COUNT } from './sessionLink';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
-afterEach(() => {
-  closeTestPeerSessions();
-  jest.useRealTimers();
-});
+afterEach(closeTestPeerSessions);
 
 function collectStates(session: PlayerSession) {
   const states = [session.getStatus().state];

@@ -14,10 +14,7 @@ const LFO: Modulation = {
 };
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
-afterEach(() => {
-  closeTestPeerSessions();
-  jest.useRealTimers();
-});
+afterEach(closeTestPeerSessions);
 
 it('modulates again after the plugin was restarted', async () => {
   const { session, peer, output, findAddress, captureAudio } = await openTestPeerSession();

@@ -3,10 +3,7 @@ import { closeTestPeerSessions, openTestPeerSession } from '@/dev/testing/testPe
 import { COALESCE_INTERVAL_MS } from './parameterSender';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
-afterEach(() => {
-  closeTestPeerSessions();
-  jest.useRealTimers();
-});
+afterEach(closeTestPeerSessions);
 
 it('sends the first value of a burst at once and then only the newest', async () => {
   const { session, peer, findAddress } = await openTestPeerSession();
