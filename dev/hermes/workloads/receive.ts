@@ -39,6 +39,7 @@ export const createReceiveWorkload: WorkloadFactory = async () => {
   const stream = new AudioStream(output, false, {
     onBlock: (block) => meter.addBlock(block, performance.now()),
     onStall: failWorkload,
+    onOverload: failWorkload,
     onSocketClose: failWorkload,
     onMalformedBlock: failWorkload,
   });
