@@ -14,6 +14,7 @@ import { PlayerBackdrop } from '@lib/components/player/PlayerBackdrop';
 import { SessionProgress } from '@lib/components/player/SessionProgress';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
 import { useFormFactor } from '@lib/hooks/useFormFactor';
+import { isSessionActive } from '@lib/hooks/useHasActiveSession';
 import { useTheme } from '@lib/hooks/useTheme';
 import type { PlayerSession, SessionStatus } from '@lib/player/playerSession';
 import { ThemeProvider } from '@lib/providers/ThemeProvider';
@@ -46,7 +47,7 @@ export function PlayerScreen(): ReactNode {
 
 /** Not an effect of the state: a sheet that renders in the same commit is unsubscribed while effects run. */
 function hideSheetsIfEnded({ state }: SessionStatus): void {
-  if (state === 'failed' || state === 'closed') {
+  if (!isSessionActive(state)) {
     SheetManager.hideAll();
   }
 }

@@ -16,6 +16,8 @@ interface PlayerView {
   areWheelsShown: boolean | undefined;
   /** Whether the XY pad and Window panes of a phone show the keyboard. */
   isOptionalKeyboardShown: boolean;
+  /** Whether the Window pane of a tablet also takes the space of the knobs. */
+  isWindowEnlarged: boolean;
 }
 
 const C3_NOTE = 48;
@@ -26,6 +28,7 @@ const INITIAL_VIEW: PlayerView = {
   firstNote: C3_NOTE,
   areWheelsShown: undefined,
   isOptionalKeyboardShown: false,
+  isWindowEnlarged: false,
 };
 
 /** What the Player shows. It outlives a rotation, which replaces the Player's components, but not the session. */

@@ -42,7 +42,7 @@ export function ControlChip({ icon, isOn, height = CONTROL_CHIP_HEIGHT, ...props
 const styles = StyleSheet.create({
   chip: {
     alignSelf: 'stretch',
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     borderRadius: RADII.chip,
     alignItems: 'center',
     justifyContent: 'center',

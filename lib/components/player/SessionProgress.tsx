@@ -50,7 +50,7 @@ function EndedMessage(): ReactElement {
     <PaneMessage
       icon={hasFailed ? IconAlertTriangle : IconPlugConnectedX}
       tone={hasFailed ? 'danger' : 'warning'}
-      title={hasFailed ? `Couldn’t play ${plugin.name}` : 'Session closed'}
+      title={hasFailed ? 'Couldn’t play this plugin' : 'Session closed'}
       message={status.error?.message}
     >
       <Button label={hasFailed ? 'Try again' : 'Open again'} onPress={() => requestSession(peer, plugin)} />

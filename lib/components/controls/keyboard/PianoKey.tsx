@@ -32,6 +32,7 @@ export function PianoKey({ shape, keyboardWidth, soundingNotes, onActivate }: Pi
       aria-label={formatNoteName(note)}
       accessibilityActions={ACTIVATE_ACTIONS}
       onAccessibilityAction={() => onActivate(note)}
+      onAccessibilityTap={() => onActivate(note)}
       style={[
         styles.key,
         isBlack

@@ -84,7 +84,7 @@ function OctaveStepper(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: 6 },
+  toolbar: { flexDirection: 'row', gap: 5 },
   middle: { flex: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   stepperSurface: { position: 'absolute', left: 0, right: 0, height: CONTROL_CHIP_HEIGHT, borderRadius: RADII.chip },

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayoutSize } from '@lib/components/controls/useLayoutSize';
 import { SegmentedControl } from '@lib/components/SegmentedControl';
 import { MAX_KNOB_COUNT } from '@lib/constants/protocol';
-import { updatePlayerView } from '@lib/stores/playerView';
+import { updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
 
 import { PlayerHeader } from '../header/PlayerHeader';
 import { RecordButton } from '../header/RecordButton';
@@ -19,13 +19,14 @@ import { TempoButton } from '../play/TempoButton';
 import { PresetStepper } from '../PresetStepper';
 import { SessionLevelMeter } from '../SessionLevelMeter';
 import { PANES, useVisiblePane } from './panes';
-import { PaneStack } from './PaneStack';
+import { PaneStack, RetainedPane } from './PaneStack';
 
 /** A narrower header has no room for the tempo and the output beside the preset. */
 const MIN_FULL_HEADER_WIDTH = 1080;
 const MAX_KNOB_SIZE = 118;
 const KEYBOARD_HEIGHT_FRACTION = 0.27;
 const MAX_KEYBOARD_HEIGHT = 260;
+const SHORT_KEYBOARD_HEIGHT = 84;
 
 /** Play is always on screen, so it is not among the choices. */
 const SIDE_PANES = PANES.filter(({ value }) => value !== 'play');
@@ -34,6 +35,8 @@ export function TabletLayout(): ReactElement {
   const { width, height } = useWindowDimensions();
   const isUpright = height > width;
   const hasFullHeader = !isUpright && width >= MIN_FULL_HEADER_WIDTH;
+  const isWindowEnlarged = usePlayerViewStore((view) => view.pane === 'window' && view.isWindowEnlarged);
+  const keyboardHeight = Math.min(height * KEYBOARD_HEIGHT_FRACTION, MAX_KEYBOARD_HEIGHT);
   const soundControls = (
     <>
       <PresetStepper style={styles.preset} />
@@ -57,17 +60,17 @@ export function TabletLayout(): ReactElement {
       </PlayerHeader>
       {isUpright && <View style={styles.soundRow}>{soundControls}</View>}
       <View style={isUpright ? styles.rows : styles.columns}>
-        <View style={!isUpright && styles.fill}>
+        <RetainedPane isVisible={!isWindowEnlarged} style={!isUpright && styles.fill}>
           <FittedKnobGrid rowCount={isUpright ? 1 : 2} />
           <SnapshotBar />
           <MorphRow />
-        </View>
+        </RetainedPane>
         <SidePane />
       </View>
       <View style={styles.keyboard}>
         <KeyboardToolbar />
-        <View style={{ height: Math.min(height * KEYBOARD_HEIGHT_FRACTION, MAX_KEYBOARD_HEIGHT) }}>
-          <SessionKeyboard />
+        <View style={{ height: isWindowEnlarged ? SHORT_KEYBOARD_HEIGHT : keyboardHeight }}>
+          <SessionKeyboard isShort={isWindowEnlarged} />
         </View>
       </View>
     </View>

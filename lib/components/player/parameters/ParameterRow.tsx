@@ -22,6 +22,8 @@ import { AssignKnobButton } from './AssignKnobButton';
 
 /** Every row has this height, so that the list measures nothing while it scrolls. */
 export const PARAMETER_ROW_HEIGHT = 76;
+/** Half of the gap between two columns of rows. */
+export const PARAMETER_ROW_MARGIN = 14;
 
 interface EditorProps {
   address: ParameterAddress;
@@ -118,7 +120,14 @@ function ChoiceEditor({ address, parameter }: EditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { height: PARAMETER_ROW_HEIGHT, borderBottomWidth: 1, flexDirection: 'row', alignItems: 'center', gap: 16 },
+  row: {
+    height: PARAMETER_ROW_HEIGHT,
+    marginHorizontal: PARAMETER_ROW_MARGIN,
+    borderBottomWidth: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+  },
   editor: { flex: 1 },
   sliderEditor: { height: PARAMETER_ROW_HEIGHT - 1 },
   heading: { height: MIN_TOUCH_SIZE, paddingTop: 4, flexDirection: 'row', alignItems: 'center', gap: 12 },

@@ -19,7 +19,7 @@ import { NoMatches } from '../NoMatches';
 import { PaneMessage } from '../PaneMessage';
 import { PresetStepper } from '../PresetStepper';
 import { useAreAllKnobsInUse } from './AssignKnobButton';
-import { PARAMETER_ROW_HEIGHT, ParameterRow } from './ParameterRow';
+import { PARAMETER_ROW_HEIGHT, PARAMETER_ROW_MARGIN, ParameterRow } from './ParameterRow';
 
 export const ParametersPane = memo(function ParametersPane(): ReactElement {
   const instance = useSelectedInstance();
@@ -81,7 +81,6 @@ const ParameterList = memo(function ParameterList({ instanceId, parameters }: Pa
     <LegendList
       data={parameters}
       numColumns={columnCount}
-      columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
       recycleItems
       keyExtractor={(parameter) => String(parameter.index)}
       getItemType={(parameter) => parameter.kind}
@@ -92,14 +91,14 @@ const ParameterList = memo(function ParameterList({ instanceId, parameters }: Pa
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      style={styles.fill}
+      style={styles.list}
     />
   );
 });
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  columns: { columnGap: 28 },
+  list: { flex: 1, marginHorizontal: -PARAMETER_ROW_MARGIN },
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   toolbarItem: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   search: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -1,4 +1,5 @@
 import IconAppWindow from '@tabler/icons-react-native/IconAppWindow';
+import IconArrowsMaximize from '@tabler/icons-react-native/IconArrowsMaximize';
 import IconKeyboard from '@tabler/icons-react-native/IconKeyboard';
 import IconMouse from '@tabler/icons-react-native/IconMouse';
 import { memo, type ReactElement, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
@@ -13,7 +14,7 @@ import { useActiveSession, useSelectedInstance, useSessionControls } from '@lib/
 import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
 import { WindowStream } from '@lib/player/window/windowStream';
-import { updatePlayerView } from '@lib/stores/playerView';
+import { updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
 import { applyOpacity } from '@lib/theme/color';
 import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
@@ -30,7 +31,9 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
   const { colors } = useTheme();
   const instance = useSelectedInstance();
   const hasEffects = useActiveSession((active) => active.status.effects.length > 0);
-  const isLandscape = useFormFactor() === 'phoneLandscape';
+  const isWindowEnlarged = usePlayerViewStore((view) => view.isWindowEnlarged);
+  const formFactor = useFormFactor();
+  const isLandscape = formFactor === 'phoneLandscape';
   const [isScrollMode, setIsScrollMode] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
   const { hasWindow } = instance;
@@ -60,6 +63,15 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
           {...toolProps}
         />
         <KeyboardSwitch height={MIN_TOUCH_SIZE} />
+        {formFactor === 'tablet' && (
+          <ControlChip
+            label="Enlarge window"
+            icon={IconArrowsMaximize}
+            height={MIN_TOUCH_SIZE}
+            isOn={isWindowEnlarged}
+            onPress={() => updatePlayerView({ isWindowEnlarged: !isWindowEnlarged })}
+          />
+        )}
       </View>
       <View style={styles.pane}>
         {hasWindow && isTyping && <WindowTextInput />}

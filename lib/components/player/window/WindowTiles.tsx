@@ -25,7 +25,8 @@ const Tile = memo(function Tile({ tile: { id, x, y, width, height, imageUri }, o
       contentFit="fill"
       loading="eager"
       accessibilityIgnoresInvertColors
-      style={{ position: 'absolute', left: x, top: y, width, height }}
+      // A clip is antialiased when the picture is scaled, which would show as a seam between tiles.
+      style={{ position: 'absolute', left: x, top: y, width, height, overflow: 'visible' }}
       onDisplay={() => onDrawn(id)}
       onError={() => onDrawn(id)}
     />
