@@ -8,6 +8,8 @@ import { killWorker } from '../harness/namespaceDevices';
 import { NamespaceNetwork } from '../harness/namespaces';
 import { measureDiscoveryMs, NamespaceSession } from '../harness/namespaceSession';
 
+/** A session gives up on a plugin that crashes more than three times in a minute. */
+const MIN_RUN_DURATION_MS = 21_000;
 /** One outage ends before the device counts as lost, and one after. */
 const SHORT_OUTAGE_MS = 2000;
 const LONG_OUTAGE_MS = 10_000;
@@ -87,9 +89,12 @@ void runWithCleanup(async (addCleanup) => {
     timesMs: [] as number[],
   }));
   for (let runIndex = 0; runIndex < runCount; runIndex++) {
+    const minimumDuration = sleep(MIN_RUN_DURATION_MS);
     for (const { measureMs, timesMs } of results) {
       timesMs.push(Math.round(await measureMs(runIndex / runCount)));
     }
+    console.error(`Run ${runIndex + 1} of ${runCount}: ${results.map(({ timesMs }) => timesMs.at(-1)).join(', ')} ms`);
+    await minimumDuration;
   }
 
   for (const { title, targetMs, timesMs } of results) {

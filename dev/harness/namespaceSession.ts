@@ -60,7 +60,7 @@ export class NamespaceSession {
     const result = { silenceMs: 0, level: 0 };
     let lastSoundTime = performance.now();
     let steadyStartTime = Infinity;
-    let reportSteadySound = (): void => undefined;
+    let finishWait = (): void => undefined;
     const noteTimer = setInterval(() => this.session.sendMidi(NOTE_ON), NOTE_INTERVAL_MS).unref();
     const unsubscribe = this.audioOutput.subscribeToQuanta(({ startFrame, samples }) => {
       const dueTime = this.audioOutput.clock.getDueTimeMs(startFrame);
@@ -72,13 +72,19 @@ export class NamespaceSession {
       // A fade is not constant.
       if (peak > 0 && dueTime >= steadyStartTime && samples.left.every((sample) => sample === peak)) {
         result.level = peak;
-        reportSteadySound();
+      }
+      if (result.level > 0 || this.session.getStatus().error) {
+        finishWait();
       }
     });
     try {
       await runAction();
       steadyStartTime = performance.now() + STEADY_SOUND_MS;
-      await new Promise<void>((resolve) => (reportSteadySound = resolve));
+      await new Promise<void>((resolve) => (finishWait = resolve));
+      const { state, error } = this.session.getStatus();
+      if (error) {
+        throw new Error(`the session is ${state}: ${error.message}`);
+      }
       return result;
     } finally {
       clearInterval(noteTimer);

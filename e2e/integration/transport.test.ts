@@ -1,66 +1,43 @@
-/** HTTP, pairing and the encrypted sockets of both hosts. Another player's note must sound throughout. */
+/** Bad input to the pairing and the encrypted sockets of both hosts. Another player's note must sound throughout. */
 
-import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 
+import { type PairableHost, PairedPlayer } from '@/dev/harness/pairedPlayer';
+import { startPhoneHost } from '@/dev/harness/phoneHost';
 import { TestServer } from '@/dev/harness/testServer';
 import { nodeCrypto } from '@/dev/standins/node/crypto';
-import { startNodeEndpoint } from '@/dev/standins/node/endpoint';
 import { LockstepAudioOutput } from '@/dev/standins/node/lockstepAudioOutput';
-import { createNodePeerDirectory, pairByAddress } from '@/dev/standins/node/peerDirectory';
 import { measureRms } from '@/dev/testing/audioAnalysis';
 import { type RawControlSocket, RawPlayer } from '@/dev/testing/network/rawPlayer';
 import { SocketRecorder } from '@/dev/testing/network/socketRecorder';
-import { waitForValue } from '@/dev/testing/network/waitForValue';
 import { defineTestPlugin, describeWithRequirements, WORKER } from '@/dev/testing/requirements';
-import { Host } from '@lib/host/host';
-import type { PeerDirectory } from '@lib/network/peerDirectory';
+import { captureSettledAudio } from '@/dev/testing/sessionListener';
 import { NoiseHandshake } from '@lib/network/security/noise';
 import { secureWebSocket } from '@lib/network/security/secureHandshake';
-import { openPlayerSession } from '@lib/player/openPlayerSession';
-import type { PlayerSession } from '@lib/player/playerSession';
 
 const PROBE_BUNDLE = defineTestPlugin('lv2/probe.lv2');
 const ATTACK_SECONDS = 0.5;
 
-interface RunningHost {
-  port: number;
-  getCode(): Promise<string>;
-  close(): Promise<void>;
+type RunningHost = PairableHost & { dispose(): Promise<void> };
+
+function startDesktopHost(): Promise<RunningHost> {
+  return TestServer.start({ bundlePaths: [PROBE_BUNDLE.path] });
 }
 
-async function startDesktopHost(): Promise<RunningHost> {
-  const server = await TestServer.start({ bundlePaths: [PROBE_BUNDLE.path] });
-  return { port: server.port, getCode: () => server.takePairingCode(), close: () => server.dispose() };
-}
-
-async function startPhoneHost(): Promise<RunningHost> {
-  const identity = { id: randomUUID(), name: 'Tablet', kind: 'tablet' } as const;
-  const host = new Host({ deviceId: identity.id });
-  const { port, waitForPairingCode, close } = await startNodeEndpoint({ host, identity, interfaces: 'lo' });
-  return { port, getCode: waitForPairingCode, close: () => close().then(() => host.close()) };
-}
-
-function defineTransportTests(startHost: () => Promise<RunningHost>): void {
+function defineTransportTests(startHost: () => Promise<RunningHost>, pluginName: string): void {
   const audioOutput = new LockstepAudioOutput();
   let host: RunningHost;
-  let directory: PeerDirectory;
-  let session: PlayerSession;
+  let otherPlayer: PairedPlayer;
   let player: RawPlayer;
   let control: RawControlSocket;
 
   beforeAll(async () => {
     host = await startHost();
-    directory = await createNodePeerDirectory({ interfaces: 'lo' });
-    const peer = await pairByAddress(directory, `127.0.0.1:${host.port}`, host.getCode);
-    const plugin = await waitForValue(peer, () =>
-      peer.getPluginList()?.plugins.find(({ kind }) => kind === 'instrument'),
-    );
-    session = openPlayerSession({ id: randomUUID(), peer, plugin, audioOutput, bufferSize: 512 });
-    await session.waitUntilOpen();
+    otherPlayer = await PairedPlayer.pair(host, { interfaces: 'lo' });
+    const session = await otherPlayer.openSession(pluginName, { audioOutput, bufferSize: 512 });
     session.sendMidi([0x90, 69, 100]);
-    await audioOutput.captureSeconds(ATTACK_SECONDS);
-    player = await RawPlayer.pair(host.port, host.getCode);
+    await captureSettledAudio(session, audioOutput, ATTACK_SECONDS);
+    player = await RawPlayer.pair(host.port, () => host.takePairingCode());
   });
 
   beforeEach(async () => {
@@ -74,29 +51,12 @@ function defineTransportTests(startHost: () => Promise<RunningHost>): void {
   });
 
   afterAll(async () => {
-    session?.close();
-    directory?.close();
-    await host?.close();
-  });
-
-  it.each([
-    ['an Origin header', { headers: { Origin: 'http://localhost' } }, 403, 'forbidden'],
-    ['a Sec-Fetch-Site header', { headers: { 'Sec-Fetch-Site': 'cross-site' } }, 403, 'forbidden'],
-    ['a public name in its Host header', { headers: { Host: 'rebound.example' } }, 403, 'forbidden'],
-    ['an unknown path', { url: '/v1/unknown' }, 404, 'not_found'],
-    ['no key id', { url: '/v1/control' }, 400, 'invalid_message'],
-    ['an incomplete body', { url: '/v1/pairings', method: 'POST', data: { name: 'a' } }, 400, 'invalid_message'],
-    ['a large body', { url: '/v1/pairings', method: 'POST', data: { name: 'a'.repeat(5000) } }, 413, 'limit_exceeded'],
-  ])('refuses a request with %s', async (_, request, status, code) => {
-    const baseURL = `http://127.0.0.1:${host.port}`;
-
-    const response = await axios({ baseURL, url: '/v1/device', proxy: false, validateStatus: null, ...request });
-
-    expect([response.status, response.data.code]).toEqual([status, code]);
+    otherPlayer?.close();
+    await host?.dispose();
   });
 
   it('refuses a wrong code, and counts the attempt', async () => {
-    const getWrongCode = async () => ((await host.getCode()) === '000000' ? '000001' : '000000');
+    const getWrongCode = async () => ((await host.takePairingCode()) === '000000' ? '000001' : '000000');
 
     await expect(RawPlayer.pair(host.port, getWrongCode)).rejects.toMatchObject({
       code: 'wrong_code',
@@ -159,5 +119,7 @@ function defineTransportTests(startHost: () => Promise<RunningHost>): void {
   });
 }
 
-describe('the in-app endpoint', () => defineTransportTests(startPhoneHost));
-describeWithRequirements('the Go server', [WORKER, PROBE_BUNDLE], () => defineTransportTests(startDesktopHost));
+describe('the in-app endpoint', () => defineTransportTests(startPhoneHost, 'Plughop Synth'));
+describeWithRequirements('the Go server', [WORKER, PROBE_BUNDLE], () =>
+  defineTransportTests(startDesktopHost, 'Test Probe'),
+);

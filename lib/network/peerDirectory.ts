@@ -4,7 +4,7 @@ import type { DeviceIdentity } from '@lib/api';
 import type { LocalNetworkAccess } from '@lib/platform/discovery';
 
 import type { PreferredLink } from './link';
-import type { Device, Peer } from './peer';
+import type { Peer } from './peer';
 
 export interface PairedDevice extends DeviceIdentity {
   /** The latest pairing, in ISO 8601. */

@@ -5,6 +5,9 @@ import type { TcpServer, TcpSocket } from '@lib/platform/tcp';
 import { getErrorMessage, ignoreError } from '@lib/util/errors';
 import { TaskQueue } from '@lib/util/taskQueue';
 
+/** A phone closes a listening socket asynchronously, and does not report when the port is free. */
+const PORT_RELEASE_DELAY_MS = 200;
+
 export interface AnnouncedListenerOptions {
   platform: Pick<NetworkPlatform, 'tcp' | 'discovery'>;
   localDevice: LocalDevice;
@@ -45,11 +48,8 @@ export class AnnouncedListener {
   }
 
   private async startListening(): Promise<void> {
-    const { platform, localDevice, onConnection } = this.options;
-    // Another app may hold the port. The announcement carries whichever port is in use.
-    this.server = await platform.tcp
-      .listen(this.preferredPort, onConnection)
-      .catch(() => platform.tcp.listen(0, onConnection));
+    const { platform, localDevice } = this.options;
+    this.server = await this.openServer();
     // Paired players remember the port, so it stays the same across restarts.
     this.preferredPort = this.server.port;
     this.reportChange();
@@ -60,6 +60,17 @@ export class AnnouncedListener {
       port: this.server.port,
       txt: { id, version: String(PROTOCOL_VERSION) },
     });
+  }
+
+  private async openServer(): Promise<TcpServer> {
+    const { platform, onConnection } = this.options;
+    try {
+      return await platform.tcp.listen(this.preferredPort, onConnection);
+    } catch {
+      await new Promise((resolve) => setTimeout(resolve, PORT_RELEASE_DELAY_MS));
+    }
+    // Another app may hold the port. The announcement carries whichever port is in use.
+    return platform.tcp.listen(this.preferredPort, onConnection).catch(() => platform.tcp.listen(0, onConnection));
   }
 
   private async releaseResources(): Promise<void> {

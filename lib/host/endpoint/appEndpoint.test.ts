@@ -32,6 +32,7 @@ it('uses a free port if the default one is taken, and keeps it after the backgro
   const device = network.addDevice();
   await device.platform.tcp.listen(DEFAULT_PORT, jest.fn());
   const tablet = await startApp(device, 'Tablet');
+  await jest.advanceTimersByTimeAsync(1000);
   const { port } = tablet.endpoint.getState();
 
   await tablet.resume();
@@ -40,10 +41,20 @@ it('uses a free port if the default one is taken, and keeps it after the backgro
   expect(tablet.endpoint.getState().addresses).toMatchObject([{ address: device.getAddress(), port }]);
 });
 
+it('keeps its port if the system releases it late', async () => {
+  const tablet = await startApp(network.addDevice(), 'Tablet');
+  jest.spyOn(tablet.device.platform.tcp, 'listen').mockRejectedValueOnce(new Error('address in use'));
+
+  await runUntilSettled(tablet.resume());
+
+  expect(tablet.endpoint.getState().port).toBe(DEFAULT_PORT);
+});
+
 it('reports why it is not listening, and recovers when the app returns', async () => {
   const device = network.addDevice();
   const listen = jest.spyOn(device.platform.tcp, 'listen').mockRejectedValue(new Error('no sockets'));
   const tablet = await startApp(device, 'Tablet');
+  await jest.advanceTimersByTimeAsync(1000);
   expect(tablet.endpoint.getState()).toMatchObject({ port: undefined, error: 'no sockets' });
 
   listen.mockRestore();

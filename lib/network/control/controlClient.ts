@@ -1,6 +1,6 @@
 import { createNanoEvents, type Unsubscribe } from 'nanoevents';
 
-import type { HostMessage } from '@lib/api';
+import type { HostMessage, PlayerMessage } from '@lib/api';
 
 import type { Link } from '../link';
 import { CloseStatus, type MessageSocket, type SocketClosure } from '../messageSocket';
@@ -17,6 +17,8 @@ import { decodeHostMessage, type MalformedMessage, sendControlMessage } from './
 import { SocketGroup } from './socketGroup';
 
 const DEFAULT_REQUEST_TIMEOUT_MS = 15_000;
+/** Longer than the interval of the regular pings, and shorter than the host's idle timeout. */
+const KEEP_ALIVE_INTERVAL_MS = 4000;
 
 interface PendingRequest {
   type: RequestType;
@@ -37,10 +39,11 @@ export class ControlClient implements PeerConnection {
   readonly link: Link;
   private readonly events = createNanoEvents<{ message(message: HostMessage): void; close(): void }>();
   private readonly pendingRequests = new Map<number, PendingRequest>();
-  private readonly audioSockets = new SocketGroup();
+  private readonly audioSockets = new SocketGroup(() => this.sendKeepAliveIfDue());
   private readonly deferredEvents: (() => void)[] = [];
   private isSettlingRequest = false;
   private nextMessageId = 1;
+  private lastSendTime = performance.now();
   private closeError: PeerError | undefined;
 
   constructor(private readonly options: ControlClientOptions) {
@@ -70,13 +73,13 @@ export class ControlClient implements PeerConnection {
       }, timeoutMs);
       this.pendingRequests.set(id, { type: message.type, onLoading, timer, resolve, reject });
     });
-    sendControlMessage(this.options.socket, { ...message, id });
+    this.sendMessage({ ...message, id });
     // handleMessage resolves only with the body of a message that has the request's type.
     return reply as Promise<ReplyBody<Request['type']>>;
   }
 
   send(message: PlayerNotification): void {
-    sendControlMessage(this.options.socket, { ...message, id: this.nextMessageId++ });
+    this.sendMessage({ ...message, id: this.nextMessageId++ });
   }
 
   subscribe(listener: (message: HostMessage) => void): Unsubscribe {
@@ -98,6 +101,18 @@ export class ControlClient implements PeerConnection {
 
   close(): void {
     this.options.socket.close();
+  }
+
+  private sendMessage(message: PlayerMessage): void {
+    this.lastSendTime = performance.now();
+    sendControlMessage(this.options.socket, message);
+  }
+
+  /** Android stops a background app's timers, and with them the regular pings, while its audio goes on. */
+  private sendKeepAliveIfDue(): void {
+    if (performance.now() - this.lastSendTime >= KEEP_ALIVE_INTERVAL_MS) {
+      this.sendMessage({ type: 'ping', id: this.nextMessageId++, body: {} });
+    }
   }
 
   private handleMessage(message: HostMessage | MalformedMessage): void {

@@ -67,10 +67,10 @@ export class ConnectionManager {
   private async dialRoute(route: Route): Promise<void> {
     const generation = this.generation;
     const result = await dialHost(this.context, route, this.hostId).catch((error: unknown) => {
-      route.hasRefusedKeys = isPeerError(error, 'not_paired');
+      route.refusalTime = isPeerError(error, 'not_paired') ? performance.now() : undefined;
       throw error;
     });
-    route.hasRefusedKeys = false;
+    route.refusalTime = undefined;
     // The active connection may have recovered, or another dial may have won, in the meantime.
     if (generation === this.generation && !result.client.isClosed && this.isImprovement(route)) {
       this.activateConnection(result);

@@ -153,6 +153,24 @@ describe('reconnection', () => {
     expect(reportedLinks.at(-1)).toBe('wifi');
   });
 
+  it.each([
+    ['replaces the connection if audio is still stalled', true, ['wifi']],
+    ['keeps the connection if audio has recovered too', false, []],
+  ])('%s after a late ping', async (_, isAudioStalled, expectedLinks) => {
+    network.wifi.roundTripMs = 3000;
+    peer.reportStall();
+    await jest.advanceTimersByTimeAsync(1490);
+    network.wifi.roundTripMs = 10;
+    await jest.advanceTimersByTimeAsync(250);
+
+    if (isAudioStalled) {
+      peer.reportStall();
+    }
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(reportedLinks).toEqual(expectedLinks);
+  });
+
   it('follows a host that restarts', async () => {
     network.wifi.hasMulticast = false;
     await tablet.close();
@@ -188,6 +206,16 @@ describe('keys', () => {
     expect(peer.getDevice()).toMatchObject({ status: 'found', isPaired: false });
     expect(phone.directory.getState().pairedDevices).toHaveLength(1);
     expect((await pairApps(phone, tablet)).getDevice()).toMatchObject({ status: 'connected', isPaired: true });
+  });
+
+  it('are tried again after a refusal that was temporary', async () => {
+    jest.spyOn(tablet.device.platform.secretStorage, 'getSecret').mockResolvedValueOnce(null);
+    peer.getConnection()?.close();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(peer.getDevice().isPaired).toBe(false);
+
+    await jest.advanceTimersByTimeAsync(12_000);
+    expect(peer.getDevice()).toMatchObject({ status: 'connected', isPaired: true });
   });
 
   it('still open the first host after pairing with another that has the same id', async () => {

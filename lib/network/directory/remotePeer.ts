@@ -22,9 +22,6 @@ import type { ProbeResult, Route } from './route';
 import { RouteTable } from './routeTable';
 
 const MAX_MISSED_PING_COUNT = 3;
-/** A regular ping may be slow because a phone dozes. After a stall was reported, the link is known to be busy. */
-const REGULAR_STALL_TIMEOUT_MS = 1000;
-const REPORTED_STALL_TIMEOUT_MS = 150;
 /** Keeps the overlapping probes of a recovery within the phones' limit of concurrent requests per host. */
 const RECOVERY_PROBE_TIMEOUT_MS = 1000;
 
@@ -119,16 +116,14 @@ export class RemotePeer implements Peer {
     const route = await this.findReachableRoute();
     checkProtocolVersion(this.device);
     return requestPairing(this.context, route.api, this.device, () => {
-      this.routes.listRoutes().forEach((knownRoute) => (knownRoute.hasRefusedKeys = false));
+      this.routes.listRoutes().forEach((knownRoute) => (knownRoute.refusalTime = undefined));
       this.updateDevice();
       this.connectThrough(route).catch(ignoreError);
     });
   }
 
   reportStall(): void {
-    if (this.isConnectionHealthy()) {
-      void this.connections.active?.monitor.sendPing(REPORTED_STALL_TIMEOUT_MS);
-    }
+    this.connections.active?.monitor.handleStallReport();
   }
 
   runPingCycle(): void {
@@ -137,7 +132,7 @@ export class RemotePeer implements Peer {
       this.connections.disconnect();
     }
     this.updateDevice();
-    void this.connections.active?.monitor.sendPing(REGULAR_STALL_TIMEOUT_MS);
+    void this.connections.active?.monitor.sendPing();
     this.probeCandidateRoutes();
   }
 
@@ -157,7 +152,7 @@ export class RemotePeer implements Peer {
     if (!this.connections.active) {
       this.handleAnswer(route, info);
     }
-    if (this.context.keyStore.hasKey(info.id) && !route.hasRefusedKeys) {
+    if (this.context.keyStore.hasKey(info.id) && !route.hasRecentRefusal) {
       this.connectThrough(route).catch(ignoreError);
     }
     return route;
@@ -184,7 +179,8 @@ export class RemotePeer implements Peer {
 
   private isPaired(): boolean {
     const routes = this.routes.listReachableRoutes();
-    const isRefused = !this.connections.active && routes.length > 0 && routes.every((route) => route.hasRefusedKeys);
+    const isRefused =
+      !this.connections.active && routes.length > 0 && routes.every((route) => route.refusalTime !== undefined);
     return this.context.keyStore.hasKey(this.description.id) && !isRefused;
   }
 
@@ -216,7 +212,7 @@ export class RemotePeer implements Peer {
     const { active } = this.connections;
     if (active) {
       this.handleAnswer(active.route);
-      void active.monitor.sendPing(REGULAR_STALL_TIMEOUT_MS);
+      void active.monitor.sendPing();
     } else {
       this.updateDevice();
       this.recoveryTimer.start();

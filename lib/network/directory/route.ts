@@ -12,6 +12,8 @@ import type { PeerContext } from './peerContext';
 export const LATENCY_WINDOW_SIZE = 5;
 /** How long an address stays in use after its last answer. It exceeds the time for which a session reconnects. */
 const ROUTE_RETENTION_MS = 60_000;
+/** Refused keys are tried again after this time, because a handshake that timed out looks like a refusal. */
+const REFUSAL_RETRY_MS = 10_000;
 
 /** The answer to `GET /v1/device`. */
 export interface ProbeResult {
@@ -37,8 +39,8 @@ export class Route {
   isTyped = false;
   /** The device's latest address list lacks this address. */
   isUnlisted = false;
-  /** Kept per address, because whoever answers there has not proved that it is the paired device. */
-  hasRefusedKeys = false;
+  /** When every key was refused. It is kept per address, because a refusal is not authenticated. */
+  refusalTime: number | undefined;
   /** In `performance.now()` milliseconds. */
   lastAnswerTime = -Infinity;
 
@@ -58,6 +60,10 @@ export class Route {
   /** A lower rank is better. */
   get rank(): number {
     return rankLink(this.link, this.context.preferredLink);
+  }
+
+  get hasRecentRefusal(): boolean {
+    return this.refusalTime !== undefined && performance.now() - this.refusalTime < REFUSAL_RETRY_MS;
   }
 
   get hasRecentAnswer(): boolean {
@@ -88,7 +94,7 @@ export class Route {
       // Probes overlap, so a later one may have been answered already.
       if (this.lastAnswerTime <= startTime) {
         this.isReachable = false;
-        this.hasRefusedKeys = false;
+        this.refusalTime = undefined;
       }
       throw error;
     }
