@@ -1,7 +1,6 @@
 package main
 
 import (
-	"cmp"
 	"fmt"
 	"log/slog"
 	"net"
@@ -41,7 +40,7 @@ func newServeCommand(options *cli.Options) *cobra.Command {
 		Short: "Offer this computer's plugins to your other devices",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			config, err := newHostConfig(options, values)
+			config, err := newHostConfig(options, values, command.Flags().Changed("name"))
 			if err != nil {
 				return err
 			}
@@ -51,7 +50,7 @@ func newServeCommand(options *cli.Options) *cobra.Command {
 	}
 	flags := command.Flags()
 	flags.Uint16Var(&values.port, "port", api.DefaultPort, "TCP port; 0 picks a free one")
-	flags.StringVar(&values.name, "name", getDefaultName(), "name that other devices show for this computer")
+	flags.StringVar(&values.name, "name", "", "name that other devices show for this computer from now on (default: its previous name, or the host name)")
 	flags.StringVar(&values.interfaceNames, "interfaces", os.Getenv("PLUGHOP_INTERFACES"),
 		"comma-separated network interfaces to use besides loopback; empty for all but VPN tunnels (PLUGHOP_INTERFACES)")
 	flags.StringVar(&values.cableInterfaceNames, "cable-interfaces", "",
@@ -60,9 +59,9 @@ func newServeCommand(options *cli.Options) *cobra.Command {
 	return command
 }
 
-func newHostConfig(options *cli.Options, values serveFlags) (host.Config, error) {
+func newHostConfig(options *cli.Options, values serveFlags, hasName bool) (host.Config, error) {
 	name := strings.TrimSpace(values.name)
-	if length := utf8.RuneCountInString(name); length == 0 || length > maxNameLength {
+	if length := utf8.RuneCountInString(name); hasName && length == 0 || length > maxNameLength {
 		return host.Config{}, fmt.Errorf("--name has %d characters; expected 1 to %d", length, maxNameLength)
 	}
 	logger := options.NewLogger(slog.LevelInfo)
@@ -81,12 +80,6 @@ func newHostConfig(options *cli.Options, values serveFlags) (host.Config, error)
 		}
 	}
 	return config, nil
-}
-
-func getDefaultName() string {
-	hostName, _ := os.Hostname()
-	firstLabel, _, _ := strings.Cut(hostName, ".")
-	return cmp.Or(firstLabel, "Computer")
 }
 
 func splitNames(list string) []string {

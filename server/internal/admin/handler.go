@@ -2,6 +2,7 @@ package admin
 
 import (
 	"net/http"
+	"net/netip"
 
 	"plughop/server/api"
 	"plughop/server/api/local"
@@ -14,7 +15,6 @@ import (
 
 // HandlerConfig holds the parts of a running server.
 type HandlerConfig struct {
-	Identity api.DeviceIdentity
 	Service  Service
 	Endpoint *endpoint.Endpoint
 	Pairing  *pairing.Host
@@ -31,15 +31,16 @@ func NewHandler(config HandlerConfig) http.Handler {
 type routes HandlerConfig
 
 func (r routes) GetServerStatus(writer http.ResponseWriter, _ *http.Request) {
+	device := r.Endpoint.DescribeDevice(netip.Addr{})
 	status := local.ServerStatus{
-		DeviceID:      r.Identity.ID,
-		Name:          r.Identity.Name,
+		DeviceID:      device.ID,
+		Name:          device.Name,
 		Port:          r.Endpoint.Port(),
-		HelperPresent: r.Service.Catalog.GetView().IsHelperPresent,
+		HelperPresent: device.HelperPresent,
 		Addresses:     []string{},
 		PairingCodes:  []local.PairingCode{},
 	}
-	for _, address := range r.Endpoint.ListAddresses() {
+	for _, address := range device.Addresses {
 		status.Addresses = append(status.Addresses, address.Address)
 	}
 	for _, prompt := range r.Pairing.ListPrompts() {

@@ -3,7 +3,6 @@ package devices
 
 import (
 	"context"
-	"crypto/cipher"
 	"crypto/rand"
 	"fmt"
 	"maps"
@@ -11,18 +10,19 @@ import (
 	"sync"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"golang.org/x/crypto/chacha20poly1305"
 
 	"plughop/server/api"
 	"plughop/server/internal/database"
 	"plughop/server/internal/datadirectory"
 	"plughop/server/internal/pairing"
+	"plughop/server/internal/sealing"
 )
 
-// queryTimeout turns a database that does not answer into an error before the player's request times out.
-const queryTimeout = 3 * time.Second
+// secretBytes is the length of Noise's pre-shared key.
+const secretBytes = 32
 
 // Pairing is one key and the player that holds it. A player that paired twice has two.
 type Pairing struct {
@@ -38,7 +38,9 @@ type Pairing struct {
 type Store struct {
 	pool   *pgxpool.Pool
 	hostID string
-	sealer cipher.AEAD
+	sealer sealing.Sealer
+	// ownPairing lets this server play its own plugins. It is neither stored nor listed.
+	ownPairing Pairing
 
 	// mutex guards pairingsByKeyID. It is never held during a query.
 	mutex           sync.Mutex
@@ -47,11 +49,16 @@ type Store struct {
 
 // LoadStore reads the pairings of identity.
 func LoadStore(ctx context.Context, pool *pgxpool.Pool, identity datadirectory.Identity) (*Store, error) {
-	sealer, err := chacha20poly1305.NewX(identity.SealingKey)
+	sealer, err := sealing.NewSealer(identity.SealingKey)
 	if err != nil {
 		return nil, err
 	}
 	store := &Store{pool: pool, hostID: identity.DeviceID, sealer: sealer, pairingsByKeyID: map[string]Pairing{}}
+	store.ownPairing = Pairing{
+		Key:    pairing.Key{ID: uuid.NewString(), Secret: make([]byte, secretBytes)},
+		Player: api.DeviceIdentity{ID: identity.DeviceID, Kind: api.DeviceKindDesktop},
+	}
+	rand.Read(store.ownPairing.Key.Secret)
 
 	rows, _ := pool.Query(ctx, `
 		SELECT key_id, sealed_secret, player_id, player_name, player_kind, paired_at, last_seen_at
@@ -60,7 +67,7 @@ func LoadStore(ctx context.Context, pool *pgxpool.Pool, identity datadirectory.I
 	var sealedSecret []byte
 	columns := []any{&row.Key.ID, &sealedSecret, &row.Player.ID, &row.Player.Name, &row.Player.Kind, &row.PairedAt, &row.LastSeenAt}
 	_, err = pgx.ForEachRow(rows, columns, func() error {
-		row.Key.Secret = store.unsealSecret(row, sealedSecret)
+		row.Key.Secret = sealer.UnsealSecret(sealedSecret, getRowLabel(row))
 		store.pairingsByKeyID[row.Key.ID] = row
 		return nil
 	})
@@ -74,10 +81,10 @@ func LoadStore(ctx context.Context, pool *pgxpool.Pool, identity datadirectory.I
 func (s *Store) AddPairing(ctx context.Context, player api.DeviceIdentity, key pairing.Key) error {
 	now := time.Now()
 	added := Pairing{Key: key, Player: player, PairedAt: now, LastSeenAt: now}
-	err := s.executeStatement(ctx, `
+	err := database.ExecuteStatement(ctx, s.pool, `
 		INSERT INTO pairings (key_id, host_id, player_id, player_name, player_kind, sealed_secret, paired_at, last_seen_at)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $7)`,
-		key.ID, s.hostID, player.ID, player.Name, player.Kind, s.sealSecret(added), now)
+		key.ID, s.hostID, player.ID, player.Name, player.Kind, s.sealer.SealSecret(key.Secret, getRowLabel(added)), now)
 	if err != nil {
 		return err
 	}
@@ -87,8 +94,16 @@ func (s *Store) AddPairing(ctx context.Context, player api.DeviceIdentity, key p
 	return nil
 }
 
+// GetOwnKey returns the key with which this server connects to its own endpoint, until it exits.
+func (s *Store) GetOwnKey() pairing.Key {
+	return s.ownPairing.Key
+}
+
 // FindPairing fails with not_paired unless keyID has a usable secret.
 func (s *Store) FindPairing(keyID string) (Pairing, error) {
+	if keyID == s.ownPairing.Key.ID {
+		return s.ownPairing, nil
+	}
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	found := s.pairingsByKeyID[keyID]
@@ -116,7 +131,7 @@ func (s *Store) RecordConnection(ctx context.Context, keyID, playerName string) 
 		s.pairingsByKeyID[keyID] = updated
 	}
 	s.mutex.Unlock()
-	return s.executeStatement(ctx, `UPDATE pairings SET player_name = $2, last_seen_at = $3 WHERE key_id = $1`, keyID, playerName, now)
+	return database.ExecuteStatement(ctx, s.pool, `UPDATE pairings SET player_name = $2, last_seen_at = $3 WHERE key_id = $1`, keyID, playerName, now)
 }
 
 // DeleteDevice deletes every key of deviceID and returns their ids.
@@ -130,7 +145,7 @@ func (s *Store) DeleteDevice(ctx context.Context, deviceID string) ([]string, er
 	if len(keyIDs) == 0 {
 		return nil, api.Errorf(api.ErrorCodeNotFound, "device %s is not paired", deviceID)
 	}
-	if err := s.executeStatement(ctx, `DELETE FROM pairings WHERE key_id = ANY($1)`, keyIDs); err != nil {
+	if err := database.ExecuteStatement(ctx, s.pool, `DELETE FROM pairings WHERE key_id = ANY($1)`, keyIDs); err != nil {
 		return nil, err
 	}
 	s.mutex.Lock()
@@ -141,37 +156,6 @@ func (s *Store) DeleteDevice(ctx context.Context, deviceID string) ([]string, er
 	return keyIDs, nil
 }
 
-func (s *Store) executeStatement(ctx context.Context, statement string, arguments ...any) error {
-	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
-	defer cancel()
-	if _, err := s.pool.Exec(ctx, statement, arguments...); err != nil {
-		// Only the first error reaches a peer. The second names the database's address and role.
-		return fmt.Errorf("%w (%w)", database.ErrUnavailable, err)
-	}
-	return nil
-}
-
-// sealSecret returns the nonce followed by the ciphertext.
-func (s *Store) sealSecret(row Pairing) []byte {
-	nonce := make([]byte, s.sealer.NonceSize())
-	rand.Read(nonce)
-	return s.sealer.Seal(nonce, nonce, row.Key.Secret, getAssociatedData(row))
-}
-
-// unsealSecret returns nil if the key file or the row has changed since sealSecret.
-func (s *Store) unsealSecret(row Pairing, sealedSecret []byte) []byte {
-	nonceSize := s.sealer.NonceSize()
-	if len(sealedSecret) < nonceSize {
-		return nil
-	}
-	secret, err := s.sealer.Open(nil, sealedSecret[:nonceSize], sealedSecret[nonceSize:], getAssociatedData(row))
-	if err != nil {
-		return nil
-	}
-	return secret
-}
-
-// getAssociatedData binds a sealed secret to its row, so that it cannot be moved to another player.
-func getAssociatedData(row Pairing) []byte {
-	return []byte(row.Key.ID + "/" + row.Player.ID)
+func getRowLabel(row Pairing) string {
+	return row.Key.ID + "/" + row.Player.ID
 }

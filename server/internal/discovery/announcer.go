@@ -1,4 +1,4 @@
-// Package discovery announces the host with DNS-SD.
+// Package discovery announces the host and finds other hosts, with DNS-SD.
 package discovery
 
 import (

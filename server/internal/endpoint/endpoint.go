@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"maps"
 	"net/http"
+	"net/netip"
 	"slices"
 	"sync"
 	"time"
@@ -37,7 +38,8 @@ const (
 
 // Config holds the dependencies of an Endpoint.
 type Config struct {
-	Identity api.DeviceIdentity
+	// WatchIdentity returns the identity and a channel that closes when its name may have changed.
+	WatchIdentity func() (api.DeviceIdentity, <-chan struct{})
 	// Port is 0 to pick a free one.
 	Port       int
 	Interfaces interfaces.Watcher
@@ -45,7 +47,9 @@ type Config struct {
 	Pairing    *pairing.Host
 	Devices    *devices.Store
 	Sessions   *session.Manager
-	Logger     *slog.Logger
+	// ReportPlayerAddress receives the address at which a connected player's own endpoint should be. It must not block.
+	ReportPlayerAddress func(netip.AddrPort)
+	Logger              *slog.Logger
 }
 
 // Endpoint is what players connect to. It is safe for concurrent use.

@@ -29,6 +29,7 @@ type playerConnection struct {
 	pairing       devices.Pairing
 	handshakeHash []byte
 	localAddress  netip.Addr
+	sourceAddress netip.Addr
 
 	// name comes from the player's latest `hello`.
 	name atomic.Pointer[string]
@@ -60,7 +61,7 @@ func (p *playerConnection) serveMessages(firstMessage []byte) {
 	defer p.tasks.Wait()
 	defer p.endpoint.removePlayer(p)
 
-	initialInfo := p.endpoint.describeDevice(p.localAddress)
+	initialInfo := p.endpoint.DescribeDevice(p.localAddress)
 	if err := p.handleFirstMessage(firstMessage); err != nil {
 		p.connection.Close(websocket.StatusPolicyViolation, "the first message must be a valid hello: "+err.Error())
 		return
@@ -124,13 +125,25 @@ func (p *playerConnection) handleHello(envelope control.Envelope) error {
 		return api.Errorf(api.ErrorCodeForbidden, "body.id is %s, but the key belongs to device %s", info.ID, p.pairing.Player.ID)
 	}
 	name := printable.SanitizeText(info.Name)
-	hostInfo := p.endpoint.describeDevice(p.localAddress)
+	hostInfo := p.endpoint.DescribeDevice(p.localAddress)
 	if p.name.Swap(&name) == nil {
 		p.endpoint.config.Logger.Info("player connected", "playerName", name, "interfaceKind", hostInfo.InterfaceKind)
 	}
 	p.recordConnection(name)
+	p.reportAddress(info)
 	p.connection.Send(envelope.NewReply(hostInfo))
 	return nil
+}
+
+// reportAddress uses the socket's source address, because a phone cannot list the address of its tether.
+func (p *playerConnection) reportAddress(info api.DeviceInfo) {
+	port := api.DefaultPort
+	if len(info.Addresses) > 0 {
+		port = info.Addresses[0].Port
+	}
+	if !p.sourceAddress.IsLoopback() {
+		p.endpoint.config.ReportPlayerAddress(netip.AddrPortFrom(p.sourceAddress, uint16(port)))
+	}
 }
 
 // recordConnection works in the background, because no message may wait for the database.
@@ -149,15 +162,17 @@ func (p *playerConnection) recordConnection(name string) {
 // sendDeviceChanges sends an unsolicited `hello` whenever the host's description changes.
 func (p *playerConnection) sendDeviceChanges(ctx context.Context, sentInfo api.DeviceInfo) {
 	for {
+		_, identityChanged := p.endpoint.config.WatchIdentity()
 		_, catalogChanged := p.endpoint.config.Catalog.WatchView()
 		_, addressesChanged := p.endpoint.listeners.addresses.Watch()
-		if info := p.endpoint.describeDevice(p.localAddress); !reflect.DeepEqual(info, sentInfo) {
+		if info := p.endpoint.DescribeDevice(p.localAddress); !reflect.DeepEqual(info, sentInfo) {
 			p.connection.Send(control.Message{Type: control.TypeHello, Body: info})
 			sentInfo = info
 		}
 		select {
 		case <-ctx.Done():
 			return
+		case <-identityChanged:
 		case <-catalogChanged:
 		case <-addressesChanged:
 		}

@@ -21,7 +21,7 @@ type routes struct {
 }
 
 func (r routes) GetDeviceInfo(writer http.ResponseWriter, request *http.Request) {
-	httpjson.WriteResult(writer, r.describeDevice(getLocalAddress(request)), nil)
+	httpjson.WriteResult(writer, r.DescribeDevice(getLocalAddress(request)), nil)
 }
 
 func (r routes) ListPlugins(writer http.ResponseWriter, request *http.Request) {
@@ -65,6 +65,7 @@ func (r routes) OpenControlSocket(writer http.ResponseWriter, request *http.Requ
 		pairing:       pairing,
 		handshakeHash: socket.HandshakeHash(),
 		localAddress:  getLocalAddress(request),
+		sourceAddress: getSourceAddress(request),
 	}
 	player.serveMessages(firstMessage)
 }
@@ -106,12 +107,14 @@ func (r routes) findSessionPlayer(keyID, sessionID api.UUID) (*playerConnection,
 }
 
 func (r routes) getCredentials(pairing devices.Pairing) securesocket.Credentials {
-	return securesocket.Credentials{PlayerID: pairing.Player.ID, HostID: r.config.Identity.ID, PresharedKey: pairing.Key.Secret}
+	identity, _ := r.config.WatchIdentity()
+	return securesocket.Credentials{PlayerID: pairing.Player.ID, HostID: identity.ID, PresharedKey: pairing.Key.Secret}
 }
 
-// describeDevice returns the host as seen by a player that connected to localAddress.
-func (e *Endpoint) describeDevice(localAddress netip.Addr) api.DeviceInfo {
+// DescribeDevice returns the host as seen by a player that connected to localAddress.
+func (e *Endpoint) DescribeDevice(localAddress netip.Addr) api.DeviceInfo {
 	list, _ := e.config.Interfaces.Watch()
+	identity, _ := e.config.WatchIdentity()
 	view := e.config.Catalog.GetView()
 	addresses := e.ListAddresses()
 	// To a player on another device, a loopback address would mean that device.
@@ -119,9 +122,9 @@ func (e *Endpoint) describeDevice(localAddress netip.Addr) api.DeviceInfo {
 		addresses = append(addresses[:0], e.listeners.addresses.Get()...)
 	}
 	return api.DeviceInfo{
-		ID:              e.config.Identity.ID,
-		Name:            e.config.Identity.Name,
-		Kind:            e.config.Identity.Kind,
+		ID:              identity.ID,
+		Name:            identity.Name,
+		Kind:            identity.Kind,
 		ProtocolVersion: api.ProtocolVersion,
 		HelperPresent:   view.IsHelperPresent,
 		CatalogRevision: view.List.Revision,

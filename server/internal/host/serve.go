@@ -2,11 +2,13 @@
 package host
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
 	"net"
 	"net/http"
+	"net/netip"
 	"sync"
 	"time"
 
@@ -17,7 +19,9 @@ import (
 	"plughop/server/internal/interfaces"
 	"plughop/server/internal/localsocket"
 	"plughop/server/internal/pairing"
+	"plughop/server/internal/remote"
 	"plughop/server/internal/session"
+	"plughop/server/internal/settings"
 )
 
 // sessionShutdownTimeout exceeds the deadline at which a worker that hangs on close is killed.
@@ -26,6 +30,7 @@ const sessionShutdownTimeout = 10 * time.Second
 // Config holds the settings of `plughop serve`.
 type Config struct {
 	StorageConfig
+	// Name replaces the stored device name, unless it is empty.
 	Name       string
 	Port       int
 	Interfaces interfaces.Selection
@@ -49,7 +54,7 @@ func Serve(ctx context.Context, config Config) error {
 	if err != nil {
 		return err
 	}
-	server, err := newServer(config, storage)
+	server, err := newServer(ctx, config, storage)
 	if err == nil {
 		err = server.run(ctx, adminListener)
 	}
@@ -57,16 +62,20 @@ func Serve(ctx context.Context, config Config) error {
 }
 
 type server struct {
-	config   Config
-	storage  *Storage
-	identity api.DeviceIdentity
-	monitor  *interfaces.Monitor
-	pairing  *pairing.Host
-	sessions *session.Manager
-	endpoint *endpoint.Endpoint
+	config    Config
+	storage   *Storage
+	monitor   *interfaces.Monitor
+	pairing   *pairing.Host
+	sessions  *session.Manager
+	endpoint  *endpoint.Endpoint
+	directory *remote.Directory
 }
 
-func newServer(config Config, storage *Storage) (*server, error) {
+func newServer(ctx context.Context, config Config, storage *Storage) (*server, error) {
+	err := storage.settings.UpdateValues(ctx, func(values *settings.Values) { values.Name = cmp.Or(config.Name, values.Name) })
+	if err != nil {
+		return nil, err
+	}
 	monitor, err := interfaces.NewMonitor(config.Interfaces)
 	if err != nil {
 		return nil, err
@@ -74,22 +83,37 @@ func newServer(config Config, storage *Storage) (*server, error) {
 	s := &server{
 		config:   config,
 		storage:  storage,
-		identity: api.DeviceIdentity{ID: storage.deviceID, Name: config.Name, Kind: api.DeviceKindDesktop},
 		monitor:  monitor,
 		sessions: session.NewManager(session.Config{Catalog: storage.catalog, States: storage.states, Logger: config.Logger}),
 	}
 	s.pairing = pairing.NewHost(pairing.HostConfig{HostID: storage.deviceID, ShowCode: config.ShowPairingCode, StoreKey: s.storeKey})
+	s.directory = s.newDirectory()
 	s.endpoint, err = endpoint.Listen(endpoint.Config{
-		Identity:   s.identity,
-		Port:       config.Port,
-		Interfaces: monitor,
-		Catalog:    storage.catalog,
-		Pairing:    s.pairing,
-		Devices:    storage.devices,
-		Sessions:   s.sessions,
-		Logger:     config.Logger,
+		WatchIdentity:       storage.settings.WatchIdentity,
+		Port:                config.Port,
+		Interfaces:          monitor,
+		Catalog:             storage.catalog,
+		Pairing:             s.pairing,
+		Devices:             storage.devices,
+		Sessions:            s.sessions,
+		ReportPlayerAddress: s.directory.ProbeAddress,
+		Logger:              config.Logger,
 	})
 	return s, err
+}
+
+// newDirectory uses s.endpoint only once the Directory is acquired.
+func (s *server) newDirectory() *remote.Directory {
+	return remote.NewDirectory(remote.Config{
+		Store:          s.storage.remoteDevices,
+		Interfaces:     s.monitor,
+		Browse:         discovery.Browser{Interfaces: s.monitor, Logger: s.config.Logger}.Run,
+		DescribeDevice: func(localAddress netip.Addr) api.DeviceInfo { return s.endpoint.DescribeDevice(localAddress) },
+		OwnKey:         s.storage.devices.GetOwnKey(),
+		GetOwnPort:     func() int { return s.endpoint.Port() },
+		PrefersWifi:    func() bool { return s.storage.settings.GetValues().PrefersWifi },
+		Logger:         s.config.Logger,
+	})
 }
 
 func (s *server) storeKey(ctx context.Context, player api.DeviceIdentity, key pairing.Key) error {
@@ -103,10 +127,11 @@ func (s *server) storeKey(ctx context.Context, player api.DeviceIdentity, key pa
 
 func (s *server) run(ctx context.Context, adminListener net.Listener) error {
 	logger := s.config.Logger
-	logger.Info("listening", "name", s.identity.Name, "port", s.endpoint.Port(),
-		"addresses", endpoint.FormatAddresses(s.endpoint.ListAddresses()), "deviceId", s.identity.ID)
+	identity, _ := s.storage.settings.WatchIdentity()
+	logger.Info("listening", "name", identity.Name, "port", s.endpoint.Port(),
+		"addresses", endpoint.FormatAddresses(s.endpoint.ListAddresses()), "deviceId", identity.ID)
 
-	announcer := discovery.Announcer{DeviceID: s.identity.ID, Port: s.endpoint.Port(), Interfaces: s.monitor, Logger: logger}
+	announcer := discovery.Announcer{DeviceID: identity.ID, Port: s.endpoint.Port(), Interfaces: s.monitor, Logger: logger}
 	var tasks sync.WaitGroup
 	defer tasks.Wait()
 	tasks.Go(func() { s.monitor.Run(ctx) })
@@ -117,6 +142,7 @@ func (s *server) run(ctx context.Context, adminListener net.Listener) error {
 	s.endpoint.Run(ctx)
 
 	logger.Info("shutting down")
+	s.directory.Close()
 	shutdownContext, cancel := context.WithTimeout(context.Background(), sessionShutdownTimeout)
 	defer cancel()
 	// The sessions queue their `close` messages first.
@@ -126,7 +152,6 @@ func (s *server) run(ctx context.Context, adminListener net.Listener) error {
 
 func (s *server) serveAdministration(ctx context.Context, listener net.Listener) {
 	adminServer := &http.Server{Handler: admin.NewHandler(admin.HandlerConfig{
-		Identity: s.identity,
 		Service:  s.storage.NewAdminService(s.endpoint),
 		Endpoint: s.endpoint,
 		Pairing:  s.pairing,

@@ -15,7 +15,9 @@ import (
 	"plughop/server/internal/datadirectory"
 	"plughop/server/internal/devices"
 	"plughop/server/internal/helper"
+	"plughop/server/internal/remote"
 	"plughop/server/internal/scan"
+	"plughop/server/internal/settings"
 	"plughop/server/internal/states"
 	"plughop/server/internal/worker"
 )
@@ -40,6 +42,9 @@ type Storage struct {
 	devices  *devices.Store
 	catalog  *catalog.Catalog
 	states   *states.Store
+	settings *settings.Store
+	// remoteDevices holds the devices that this server plays.
+	remoteDevices *remote.Store
 }
 
 // OpenStorage loads the identity, the pairings and the cached catalog. The caller must call Close.
@@ -54,6 +59,12 @@ func OpenStorage(ctx context.Context, config StorageConfig) (*Storage, error) {
 	}
 	storage := &Storage{deviceID: identity.DeviceID, pool: pool, states: states.NewStore(pool, identity.DeviceID, config.Logger)}
 	storage.devices, err = devices.LoadStore(ctx, pool, identity)
+	if err == nil {
+		storage.remoteDevices, err = remote.LoadStore(ctx, pool, identity)
+	}
+	if err == nil {
+		storage.settings, err = settings.LoadStore(ctx, pool, identity.DeviceID)
+	}
 	if err == nil {
 		storage.catalog, err = storage.loadCatalog(ctx, config)
 	}

@@ -31,8 +31,11 @@ const (
 
 // Prompt is a code that the host shows to its owner.
 type Prompt struct {
+	PairingID  string
 	Code       string
+	PlayerID   string
 	PlayerName string
+	PlayerKind api.DeviceKind
 	ExpiresAt  time.Time
 }
 
@@ -108,10 +111,17 @@ func (h *Host) findOrCreatePending(player api.DeviceIdentity, source netip.Addr)
 	if err != nil {
 		return nil, err
 	}
-	code := fmt.Sprintf("%06d", number)
+	code, pairingID := fmt.Sprintf("%06d", number), uuid.NewString()
 	pending := &pendingPairing{
-		inputs: exchangeInputs{code: code, pairingID: uuid.NewString(), player: player, hostID: h.config.HostID},
-		prompt: Prompt{Code: code, PlayerName: printable.SanitizeText(player.Name), ExpiresAt: time.Now().Add(codeLifetime)},
+		inputs: exchangeInputs{code: code, pairingID: pairingID, player: player, hostID: h.config.HostID},
+		prompt: Prompt{
+			PairingID:  pairingID,
+			Code:       code,
+			PlayerID:   player.ID,
+			PlayerName: printable.SanitizeText(player.Name),
+			PlayerKind: player.Kind,
+			ExpiresAt:  time.Now().Add(codeLifetime),
+		},
 		source: source,
 	}
 	h.pendingByID[pending.inputs.pairingID] = pending
@@ -198,6 +208,13 @@ func (h *Host) ListPrompts() []Prompt {
 	}
 	slices.SortFunc(prompts, func(a, b Prompt) int { return a.ExpiresAt.Compare(b.ExpiresAt) })
 	return prompts
+}
+
+// DismissPairing invalidates the code of pairingID, if it is still valid.
+func (h *Host) DismissPairing(pairingID string) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	delete(h.pendingByID, pairingID)
 }
 
 func (h *Host) deleteExpired() {

@@ -3,6 +3,7 @@ package pairing
 import (
 	"context"
 	"crypto/rand"
+	"time"
 
 	"plughop/server/api"
 	"plughop/server/internal/cpace"
@@ -11,6 +12,8 @@ import (
 
 // Player is the player's side of one pairing.
 type Player struct {
+	ExpiresAt time.Time
+
 	client *api.Client
 	inputs exchangeInputs
 }
@@ -21,7 +24,11 @@ func RequestCode(ctx context.Context, client *api.Client, player api.DeviceIdent
 	if err != nil {
 		return nil, err
 	}
-	return &Player{client: client, inputs: exchangeInputs{pairingID: offer.PairingID, player: player, hostID: hostID}}, nil
+	return &Player{
+		ExpiresAt: time.Now().Add(time.Duration(offer.ExpiresInSeconds) * time.Second),
+		client:    client,
+		inputs:    exchangeInputs{pairingID: offer.PairingID, player: player, hostID: hostID},
+	}, nil
 }
 
 // SubmitCode makes one attempt. It returns a key only if the host proved that it knows code too.

@@ -1,0 +1,1 @@
+DROP TABLE remote_keys, remote_devices;

@@ -1,0 +1,1 @@
+DROP TABLE window_records, host_settings;
