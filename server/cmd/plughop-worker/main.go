@@ -46,6 +46,7 @@ func main() {
 }
 
 func run(arguments []string) error {
+	workersupervisor.RestoreTimerSlack()
 	// Programs that plugins start must not inherit the sockets.
 	for descriptor := workerprotocol.SupervisorDescriptor; descriptor <= workerprotocol.EventsDescriptor; descriptor++ {
 		syscall.CloseOnExec(descriptor)
@@ -100,6 +101,8 @@ func startAudioLoop(renderer *engine.Engine) (workercontrol.AudioLoop, error) {
 		return nil, err
 	}
 	go func() {
+		runtime.LockOSThread()
+		workersupervisor.RestoreTimerSlack()
 		// After a disconnect, the main thread closes the plugins and ends the process.
 		err := loop.Run()
 		if !errors.Is(err, io.EOF) && !errors.Is(err, syscall.EPIPE) && !errors.Is(err, syscall.ECONNRESET) {

@@ -98,5 +98,6 @@ func startChild(arguments, environment []string, lastDescriptor int) (*exec.Cmd,
 		defer file.Close()
 		child.ExtraFiles = append(child.ExtraFiles, file)
 	}
+	setTimerSlack(inheritedTimerSlack)
 	return child, child.Start()
 }
