@@ -10,7 +10,7 @@ import (
 // appearanceCheckInterval limits how often a window that is being built is captured.
 const appearanceCheckInterval = 40 * time.Millisecond
 
-// waitForWindow waits until a window is painted, which can be seconds after it was mapped. At the timeout
+// waitForWindow waits until a window is painted, because a toolkit maps it while it is blank. At the timeout
 // it accepts a window of one color.
 func (s *Stream) waitForWindow(ctx context.Context, timeout time.Duration) error {
 	deadline, checkDue := time.After(timeout), time.After(0)
