@@ -1,3 +1,5 @@
+import { clearInterval, setInterval } from 'node:timers';
+
 import type { Link } from '@lib/network/link';
 import type { PlayerSession } from '@lib/player/playerSession';
 
