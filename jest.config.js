@@ -32,6 +32,7 @@ module.exports = {
     },
     { ...nodeProject, displayName: 'integration', testMatch: ['<rootDir>/e2e/integration/**/*.test.ts'] },
     { ...nodeProject, displayName: 'network', testMatch: ['<rootDir>/e2e/network/**/*.test.ts'] },
+    { ...nodeProject, displayName: 'plugins', testMatch: ['<rootDir>/e2e/plugins/**/*.test.ts'] },
     { ...nodeProject, displayName: 'daw', testMatch: ['<rootDir>/e2e/daw/**/*.test.ts'] },
   ],
 };

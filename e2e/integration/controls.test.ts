@@ -1,33 +1,14 @@
-import { PairedPlayer } from '@/dev/harness/pairedPlayer';
-import { TestServer } from '@/dev/harness/testServer';
 import { measureSpectralCentroid } from '@/dev/testing/audioAnalysis';
-import { openControlsDriver, SAMPLE_RATE } from '@/dev/testing/controlsDriver';
+import { SAMPLE_RATE } from '@/dev/testing/controlsDriver';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
 import { CALF_BUNDLE, defineTestPlugin, describeWithRequirements, WORKER } from '@/dev/testing/requirements';
+import { setUpServerControls } from '@/dev/testing/serverControls';
 import { setParameterFromText } from '@lib/player/controls/typedEntry';
 
 const BUNDLES = [CALF_BUNDLE, defineTestPlugin('lv2/probe.lv2'), defineTestPlugin('lv2/state.lv2')];
 
 describeWithRequirements('session controls on the real server', [WORKER, ...BUNDLES], () => {
-  const drivers = [];
-  let server;
-  let player;
-
-  beforeAll(async () => {
-    server = await TestServer.start({ bundlePaths: BUNDLES.map(({ path }) => path) });
-    player = await PairedPlayer.pair(server);
-  });
-  afterEach(() => Promise.all(drivers.splice(0).map(({ controls }) => controls.close())));
-  afterAll(async () => {
-    player?.close();
-    await server?.dispose();
-  });
-
-  async function openPlugin(name, options) {
-    const driver = await openControlsDriver(player.peer, player.findPlugin(name), options);
-    drivers.push(driver);
-    return driver;
-  }
+  const { openPlugin } = setUpServerControls(BUNDLES);
 
   async function measureBrightness({ captureSeconds }) {
     await captureSeconds(0.5);
