@@ -24,7 +24,7 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['lib/api/', 'build/', 'dist/', 'android/', 'ios/', 'server/', '**/.expo/'] },
+  { ignores: ['lib/api/', 'desktop/api/', 'build/', 'dist/', 'android/', 'ios/', 'server/', '**/.expo/'] },
   expoConfig,
   prettierConfig,
   {

@@ -3,8 +3,8 @@ info:
   title: Plughop local API
   version: '1'
   description: >-
-    Administration of a desktop's server by its owner. It is served only on the Unix socket
-    sockets/admin.sock in the data directory.
+    Administration of a desktop's server by its owner. It is served on the Unix socket
+    sockets/admin.sock in the data directory, and to the desktop window as desktop.yaml describes.
 
 paths:
   /local/v1/status:
@@ -71,6 +71,65 @@ paths:
         '200': { $ref: '#/components/responses/HostedSessions' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /local/v1/pairing-codes/{pairingId}:
+    delete:
+      operationId: dismissPairingCode
+      summary: Invalidates a code.
+      parameters:
+        - { name: pairingId, in: path, required: true, schema: { type: string } }
+      responses:
+        '204': { description: The code is invalid. }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /local/v1/settings:
+    patch:
+      operationId: updateSettings
+      summary: Changes the settings that the body holds.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ServerSettings' }
+      responses:
+        '200':
+          description: Every setting.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ServerSettings' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /local/v1/sound-outputs:
+    get:
+      operationId: listSoundOutputs
+      summary: Lists the computer's sound outputs.
+      responses:
+        '200':
+          description: Their names.
+          content:
+            application/json:
+              schema: { type: array, items: { type: string } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /local/v1/window-address:
+    post:
+      operationId: createWindowAddress
+      summary: Returns an address that opens the desktop window once, or not_found if the program has no window.
+      responses:
+        '200':
+          description: The address.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WindowAddress' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /local/v1/shutdown:
+    post:
+      operationId: shutDownServer
+      summary: Closes every session and ends the server.
+      responses:
+        '204': { description: The shutdown has started. }
+        default: { $ref: '#/components/responses/Failure' }
+
 components:
   responses:
     Failure:
@@ -101,6 +160,18 @@ components:
 
   schemas:
     Timestamp: { type: string, format: date-time, description: In UTC. }
+    PlayerKind: { type: string, enum: [desktop, tablet, phone] }
+    ServerSettings:
+      type: object
+      properties:
+        name: { type: string, maxLength: 100, description: Empty for the computer's host name. }
+        prefersWifi: { type: boolean, description: Play other devices through Wi-Fi although there is a cable. }
+        soundOutputName: { type: string, maxLength: 256, description: For the route `there`. Empty for the default. }
+    WindowAddress:
+      type: object
+      required: [url]
+      properties:
+        url: { type: string }
     ServerStatus:
       type: object
       required: [deviceId, name, port, addresses, helperPresent, pairingCodes]
@@ -116,10 +187,13 @@ components:
         pairingCodes: { type: array, items: { $ref: '#/components/schemas/PairingCode' } }
     PairingCode:
       type: object
-      required: [code, playerName, expiresAt]
+      required: [pairingId, code, playerId, playerName, playerKind, expiresAt]
       properties:
+        pairingId: { type: string }
         code: { type: string }
+        playerId: { type: string }
         playerName: { type: string }
+        playerKind: { $ref: '#/components/schemas/PlayerKind' }
         expiresAt: { $ref: '#/components/schemas/Timestamp' }
     PairedDevice:
       type: object
@@ -127,7 +201,7 @@ components:
       properties:
         id: { type: string }
         name: { type: string }
-        kind: { type: string, enum: [desktop, tablet, phone] }
+        kind: { $ref: '#/components/schemas/PlayerKind' }
         pairedAt: { $ref: '#/components/schemas/Timestamp' }
         lastSeenAt: { $ref: '#/components/schemas/Timestamp' }
         isConnected: { type: boolean }
@@ -155,7 +229,7 @@ components:
         needsHelper: { type: boolean, description: The server may not read the bundle. }
     HostedSession:
       type: object
-      required: [id, playerId, playerName, pluginId, pluginName, startedAt, isAttached, workerProcessId]
+      required: [id, playerId, playerName, pluginId, pluginName, startedAt, isAttached, isOwn, workerProcessId]
       properties:
         id: { type: string }
         playerId: { type: string }
@@ -164,4 +238,5 @@ components:
         pluginName: { type: string }
         startedAt: { $ref: '#/components/schemas/Timestamp' }
         isAttached: { type: boolean, description: False while the session waits for its player to reconnect. }
+        isOwn: { type: boolean, description: This computer's window or DAW opened it. }
         workerProcessId: { type: integer, description: 0 until the worker runs. }

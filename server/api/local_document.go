@@ -1,8 +1,18 @@
 package api
 
-import _ "embed"
+import "embed"
 
 // LocalDocument is the OpenAPI document of the administration socket. Package local holds its types.
 //
 //go:embed local.yaml
 var LocalDocument []byte
+
+// DesktopDocument is the OpenAPI document of the desktop window. Package desktopapi holds its types.
+//
+//go:embed desktop.yaml
+var DesktopDocument []byte
+
+// ReferencedDocuments holds the files that DesktopDocument refers to.
+//
+//go:embed openapi.yaml local.yaml
+var ReferencedDocuments embed.FS

@@ -18,6 +18,7 @@ import (
 	"plughop/server/api"
 	"plughop/server/internal/engine"
 	"plughop/server/internal/plugin/formats"
+	"plughop/server/internal/soundcard"
 	"plughop/server/internal/workeraudio"
 	"plughop/server/internal/workercontrol"
 	"plughop/server/internal/workerprotocol"
@@ -60,6 +61,8 @@ func run(arguments []string) error {
 		return scanBundle(api.PluginFormat(arguments[1]), arguments[2])
 	case len(arguments) == 1 && arguments[0] == workerprotocol.ModeSession:
 		return serveSession()
+	case len(arguments) == 1 && arguments[0] == workerprotocol.ModeListSoundOutputs:
+		return printSoundOutputs()
 	default:
 		return errors.New("this program is started by plughop; run `plughop serve` instead")
 	}
@@ -75,6 +78,14 @@ func scanBundle(format api.PluginFormat, bundlePath string) error {
 		result.FailureReason = err.Error()
 	}
 	return gob.NewEncoder(os.NewFile(workerprotocol.ControlDescriptor, "control")).Encode(result)
+}
+
+func printSoundOutputs() error {
+	names, err := soundcard.ListOutputNames()
+	if err != nil {
+		return err
+	}
+	return json.NewEncoder(os.Stdout).Encode(names)
 }
 
 func serveSession() error {

@@ -26,7 +26,8 @@ Environment:
 	}
 	options := &cli.Options{}
 	options.AddFlags(root)
-	root.AddCommand(newServeCommand(options), newScanPluginsCommand(options), newListDevicesCommand(options), newUnpairDeviceCommand(options))
+	root.AddCommand(newServeCommand(options), newOpenUICommand(options),
+		newScanPluginsCommand(options), newListDevicesCommand(options), newUnpairDeviceCommand(options))
 	cli.RunCommand(root)
 }
 

@@ -11,6 +11,7 @@ import (
 	"unicode/utf8"
 
 	"github.com/spf13/cobra"
+	"github.com/spf13/pflag"
 
 	"plughop/server/api"
 	"plughop/server/internal/cli"
@@ -48,7 +49,11 @@ func newServeCommand(options *cli.Options) *cobra.Command {
 			return host.Serve(command.Context(), config)
 		},
 	}
-	flags := command.Flags()
+	values.addFlags(command.Flags())
+	return command
+}
+
+func (values *serveFlags) addFlags(flags *pflag.FlagSet) {
 	flags.Uint16Var(&values.port, "port", api.DefaultPort, "TCP port; 0 picks a free one")
 	flags.StringVar(&values.name, "name", "", "name that other devices show for this computer from now on (default: its previous name, or the host name)")
 	flags.StringVar(&values.interfaceNames, "interfaces", os.Getenv("PLUGHOP_INTERFACES"),
@@ -56,7 +61,6 @@ func newServeCommand(options *cli.Options) *cobra.Command {
 	flags.StringVar(&values.cableInterfaceNames, "cable-interfaces", "",
 		"comma-separated network interfaces that count as a cable, besides USB tethering")
 	flags.StringVar(&values.helperSocketPath, "helper-socket", "", "socket of plughop-helper (default helper.sock in the data directory)")
-	return command
 }
 
 func newHostConfig(options *cli.Options, values serveFlags, hasName bool) (host.Config, error) {

@@ -2,52 +2,27 @@ package admin
 
 import (
 	"net/http"
-	"net/netip"
 
 	"plughop/server/api"
 	"plughop/server/api/local"
-	"plughop/server/internal/endpoint"
 	"plughop/server/internal/httpjson"
-	"plughop/server/internal/pairing"
 	"plughop/server/internal/schema"
-	"plughop/server/internal/session"
+	"plughop/server/internal/worker"
 )
 
-// HandlerConfig holds the parts of a running server.
-type HandlerConfig struct {
-	Service  Service
-	Endpoint *endpoint.Endpoint
-	Pairing  *pairing.Host
-	Sessions *session.Manager
-}
-
 // NewHandler returns the API's routes. They trust every caller, so serve them only to the owner.
-func NewHandler(config HandlerConfig) http.Handler {
-	handler := local.HandlerWithOptions(routes(config), local.StdHTTPServerOptions{ErrorHandlerFunc: httpjson.RejectParameter})
+func NewHandler(server Server) http.Handler {
+	handler := local.HandlerWithOptions(routes{server}, local.StdHTTPServerOptions{ErrorHandlerFunc: httpjson.RejectParameter})
 	return httpjson.ValidateRequests(schema.MustLoadDocument(api.LocalDocument), handler)
 }
 
 // routes implements local.ServerInterface.
-type routes HandlerConfig
+type routes struct {
+	Server
+}
 
 func (r routes) GetServerStatus(writer http.ResponseWriter, _ *http.Request) {
-	device := r.Endpoint.DescribeDevice(netip.Addr{})
-	status := local.ServerStatus{
-		DeviceID:      device.ID,
-		Name:          device.Name,
-		Port:          r.Endpoint.Port(),
-		HelperPresent: device.HelperPresent,
-		Addresses:     []string{},
-		PairingCodes:  []local.PairingCode{},
-	}
-	for _, address := range device.Addresses {
-		status.Addresses = append(status.Addresses, address.Address)
-	}
-	for _, prompt := range r.Pairing.ListPrompts() {
-		code := local.PairingCode{Code: prompt.Code, PlayerName: prompt.PlayerName, ExpiresAt: prompt.ExpiresAt.UTC()}
-		status.PairingCodes = append(status.PairingCodes, code)
-	}
-	httpjson.WriteResult(writer, status, nil)
+	httpjson.WriteResult(writer, r.GetStatus(), nil)
 }
 
 func (r routes) ListPairedDevices(writer http.ResponseWriter, request *http.Request) {
@@ -74,26 +49,39 @@ func (r routes) ScanPlugins(writer http.ResponseWriter, request *http.Request, p
 }
 
 func (r routes) ListHostedSessions(writer http.ResponseWriter, _ *http.Request) {
-	sessions := []local.HostedSession{}
-	for _, info := range r.Sessions.ListSessions() {
-		sessions = append(sessions, local.HostedSession{
-			ID:              info.ID,
-			PlayerID:        info.Player.DeviceID,
-			PlayerName:      info.Player.Name,
-			PluginID:        info.PluginID,
-			PluginName:      info.PluginName,
-			StartedAt:       info.StartedAt.UTC(),
-			IsAttached:      info.IsAttached,
-			WorkerProcessID: info.WorkerProcessID,
-		})
-	}
-	httpjson.WriteResult(writer, sessions, nil)
+	httpjson.WriteResult(writer, r.ListSessions(), nil)
 }
 
-func (r routes) StopHostedSession(writer http.ResponseWriter, request *http.Request, sessionID string) {
-	if err := r.Sessions.StopSession(sessionID); err != nil {
-		httpjson.WriteError(writer, err)
-		return
-	}
-	r.ListHostedSessions(writer, request)
+func (r routes) StopHostedSession(writer http.ResponseWriter, _ *http.Request, sessionID string) {
+	err := r.Sessions.StopSession(sessionID)
+	httpjson.WriteResult(writer, r.ListSessions(), err)
+}
+
+func (r routes) DismissPairingCode(writer http.ResponseWriter, _ *http.Request, pairingID string) {
+	r.Pairing.DismissPairing(pairingID)
+	writer.WriteHeader(http.StatusNoContent)
+}
+
+func (r routes) UpdateSettings(writer http.ResponseWriter, request *http.Request) {
+	httpjson.HandleBody(writer, request, func(changes local.ServerSettings) (local.ServerSettings, error) {
+		err := r.applySettings(request.Context(), changes)
+		return r.GetSettings(), err
+	})
+}
+
+func (r routes) ListSoundOutputs(writer http.ResponseWriter, request *http.Request) {
+	names, err := worker.ListSoundOutputs(request.Context())
+	httpjson.WriteResult(writer, names, err)
+}
+
+func (r routes) CreateWindowAddress(writer http.ResponseWriter, _ *http.Request) {
+	url, err := r.CreateWindowURL()
+	httpjson.WriteResult(writer, local.WindowAddress{URL: url}, err)
+}
+
+func (r routes) ShutDownServer(writer http.ResponseWriter, _ *http.Request) {
+	writer.WriteHeader(http.StatusNoContent)
+	// The shutdown closes this connection. The flush fails only if the client has disconnected.
+	_ = http.NewResponseController(writer).Flush()
+	r.StartShutdown()
 }

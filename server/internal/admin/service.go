@@ -54,7 +54,7 @@ func (s Service) ListPairedDevices(context.Context) ([]local.PairedDevice, error
 		paired = append(paired, local.PairedDevice{
 			ID:          pairing.Player.ID,
 			Name:        pairing.Player.Name,
-			Kind:        local.PairedDeviceKind(pairing.Player.Kind),
+			Kind:        local.PlayerKind(pairing.Player.Kind),
 			PairedAt:    pairing.PairedAt.UTC(),
 			LastSeenAt:  pairing.LastSeenAt.UTC(),
 			IsConnected: isConnected,

@@ -41,6 +41,16 @@ func (d Directory) HelperSocketPath() string {
 	return filepath.Join(string(d), "helper.sock")
 }
 
+// RecordingsPath returns the directory of the desktop window's WAV files.
+func (d Directory) RecordingsPath() string {
+	return filepath.Join(string(d), "recordings")
+}
+
+// LogPath returns the log file of a server that `plughop open-ui` started.
+func (d Directory) LogPath() string {
+	return filepath.Join(string(d), "server.log")
+}
+
 // LoadIdentity reads the identity, and creates it on first use.
 func (d Directory) LoadIdentity() (Identity, error) {
 	if err := os.MkdirAll(string(d), 0o700); err != nil {

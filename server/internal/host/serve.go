@@ -14,6 +14,7 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/admin"
+	"plughop/server/internal/desktop"
 	"plughop/server/internal/discovery"
 	"plughop/server/internal/endpoint"
 	"plughop/server/internal/interfaces"
@@ -22,6 +23,7 @@ import (
 	"plughop/server/internal/remote"
 	"plughop/server/internal/session"
 	"plughop/server/internal/settings"
+	"plughop/server/internal/windowdata"
 )
 
 // sessionShutdownTimeout exceeds the deadline at which a worker that hangs on close is killed.
@@ -69,6 +71,7 @@ type server struct {
 	sessions  *session.Manager
 	endpoint  *endpoint.Endpoint
 	directory *remote.Directory
+	desktop   *desktop.Server
 }
 
 func newServer(ctx context.Context, config Config, storage *Storage) (*server, error) {
@@ -81,10 +84,15 @@ func newServer(ctx context.Context, config Config, storage *Storage) (*server, e
 		return nil, err
 	}
 	s := &server{
-		config:   config,
-		storage:  storage,
-		monitor:  monitor,
-		sessions: session.NewManager(session.Config{Catalog: storage.catalog, States: storage.states, Logger: config.Logger}),
+		config:  config,
+		storage: storage,
+		monitor: monitor,
+		sessions: session.NewManager(session.Config{
+			Catalog:            storage.catalog,
+			States:             storage.states,
+			Logger:             config.Logger,
+			GetSoundOutputName: func() string { return storage.settings.GetValues().SoundOutputName },
+		}),
 	}
 	s.pairing = pairing.NewHost(pairing.HostConfig{HostID: storage.deviceID, ShowCode: config.ShowPairingCode, StoreKey: s.storeKey})
 	s.directory = s.newDirectory()
@@ -126,6 +134,11 @@ func (s *server) storeKey(ctx context.Context, player api.DeviceIdentity, key pa
 }
 
 func (s *server) run(ctx context.Context, adminListener net.Listener) error {
+	ctx, startShutdown := context.WithCancel(ctx)
+	defer startShutdown()
+	adminServer := s.newAdminServer(startShutdown)
+	s.desktop = s.newDesktopServer(adminServer)
+
 	logger := s.config.Logger
 	identity, _ := s.storage.settings.WatchIdentity()
 	logger.Info("listening", "name", identity.Name, "port", s.endpoint.Port(),
@@ -138,10 +151,11 @@ func (s *server) run(ctx context.Context, adminListener net.Listener) error {
 	tasks.Go(func() { announcer.Run(ctx) })
 	tasks.Go(func() { s.storage.catalog.Run(ctx) })
 	tasks.Go(func() { s.storage.states.Run(ctx) })
-	tasks.Go(func() { s.serveAdministration(ctx, adminListener) })
+	tasks.Go(func() { s.serveAdministration(ctx, adminListener, admin.NewHandler(adminServer)) })
 	s.endpoint.Run(ctx)
 
 	logger.Info("shutting down")
+	s.desktop.Close()
 	s.directory.Close()
 	shutdownContext, cancel := context.WithTimeout(context.Background(), sessionShutdownTimeout)
 	defer cancel()
@@ -150,13 +164,31 @@ func (s *server) run(ctx context.Context, adminListener net.Listener) error {
 	return s.sessions.Shutdown(shutdownContext)
 }
 
-func (s *server) serveAdministration(ctx context.Context, listener net.Listener) {
-	adminServer := &http.Server{Handler: admin.NewHandler(admin.HandlerConfig{
-		Service:  s.storage.NewAdminService(s.endpoint),
-		Endpoint: s.endpoint,
-		Pairing:  s.pairing,
-		Sessions: s.sessions,
-	})}
+func (s *server) newAdminServer(startShutdown func()) admin.Server {
+	return admin.Server{
+		Service:         s.storage.NewAdminService(s.endpoint),
+		Endpoint:        s.endpoint,
+		Pairing:         s.pairing,
+		Sessions:        s.sessions,
+		Settings:        s.storage.settings,
+		Directory:       s.directory,
+		CreateWindowURL: func() (string, error) { return s.desktop.CreateWindowURL(nil) },
+		StartShutdown:   startShutdown,
+	}
+}
+
+func (s *server) newDesktopServer(adminServer admin.Server) *desktop.Server {
+	return desktop.NewServer(desktop.Config{
+		OpenFiles:  desktop.OpenWindowFiles,
+		Admin:      adminServer,
+		Records:    windowdata.Records{Pool: s.storage.pool, HostID: s.storage.deviceID},
+		Recordings: windowdata.Recordings(s.config.DataDirectory.RecordingsPath()),
+		Logger:     s.config.Logger,
+	})
+}
+
+func (s *server) serveAdministration(ctx context.Context, listener net.Listener, handler http.Handler) {
+	adminServer := &http.Server{Handler: handler}
 	context.AfterFunc(ctx, func() { adminServer.Close() })
 	if err := adminServer.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 		s.config.Logger.Error("administration socket failed", "error", err)

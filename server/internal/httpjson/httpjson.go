@@ -28,13 +28,16 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeStorageUnavailable: http.StatusServiceUnavailable,
 }
 
-// WriteResult writes err if it is set, and body otherwise.
+// WriteResult writes err if it is set, and body otherwise. A nil body is the status 204.
 func WriteResult(writer http.ResponseWriter, body any, err error) {
-	if err != nil {
+	switch {
+	case err != nil:
 		WriteError(writer, err)
-		return
+	case body == nil:
+		writer.WriteHeader(http.StatusNoContent)
+	default:
+		writeBody(writer, http.StatusOK, body)
 	}
-	writeBody(writer, http.StatusOK, body)
 }
 
 // WriteError writes err as an api.ErrorBody, with the HTTP status of its code.

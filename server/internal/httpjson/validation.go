@@ -18,8 +18,13 @@ import (
 
 // ValidateRequests passes next only the requests that match document and api.MaxRequestBodyBytes.
 func ValidateRequests(document *openapi3.T, next http.Handler) http.Handler {
+	return ValidateLargeRequests(document, api.MaxRequestBodyBytes, next)
+}
+
+// ValidateLargeRequests is ValidateRequests with another limit.
+func ValidateLargeRequests(document *openapi3.T, maxBodyBytes int64, next http.Handler) http.Handler {
 	validate := middleware.OapiRequestValidatorWithOptions(document, &middleware.Options{ErrorHandlerWithOpts: rejectRequest})
-	return http.MaxBytesHandler(validate(next), api.MaxRequestBodyBytes)
+	return http.MaxBytesHandler(validate(next), maxBodyBytes)
 }
 
 func rejectRequest(_ context.Context, err error, writer http.ResponseWriter, request *http.Request, options middleware.ErrorHandlerOpts) {

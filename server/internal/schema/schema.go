@@ -6,10 +6,13 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"net/url"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
+
+	"plughop/server/api"
 )
 
 // maxQuotedLength keeps an error message short when the rejected value is large.
@@ -23,7 +26,12 @@ var skipBase64Check = openapi3.WithStringFormatValidators(map[string]openapi3.St
 
 // MustLoadDocument parses an OpenAPI document that is embedded in the program.
 func MustLoadDocument(source []byte) *openapi3.T {
-	document, err := openapi3.NewLoader().LoadFromData(source)
+	loader := openapi3.NewLoader()
+	loader.IsExternalRefsAllowed = true
+	loader.ReadFromURIFunc = func(_ *openapi3.Loader, location *url.URL) ([]byte, error) {
+		return api.ReferencedDocuments.ReadFile(location.Path)
+	}
+	document, err := loader.LoadFromData(source)
 	if err != nil {
 		panic(fmt.Errorf("parse the embedded OpenAPI document: %w", err))
 	}

@@ -23,7 +23,7 @@ const defaultDetachTimeout = 40 * time.Second
 // machine with processes.
 const maxWorkerCount = api.MaxSessionCount + 8
 
-// Config holds the dependencies of a Manager. The zero values of the last three fields select defaults.
+// Config holds the dependencies of a Manager. The zero values of the last four fields select defaults.
 type Config struct {
 	Catalog Catalog
 	States  StateStore
@@ -31,6 +31,8 @@ type Config struct {
 	// DetachTimeout is how long a session outlives its control connection.
 	DetachTimeout time.Duration
 	HangTimeouts  worker.HangTimeouts
+	// GetSoundOutputName selects the playback device each time a session switches to the route `there`.
+	GetSoundOutputName func() string
 }
 
 // Info describes a session to the host's owner.
@@ -70,6 +72,9 @@ func NewManager(config Config) *Manager {
 	config.Logger = cmp.Or(config.Logger, slog.Default())
 	config.DetachTimeout = cmp.Or(config.DetachTimeout, defaultDetachTimeout)
 	config.HangTimeouts = cmp.Or(config.HangTimeouts, worker.DefaultHangTimeouts)
+	if config.GetSoundOutputName == nil {
+		config.GetSoundOutputName = func() string { return "" }
+	}
 	return &Manager{config: config, workerSlots: semaphore.NewWeighted(maxWorkerCount), sessions: map[sessionKey]*session{}}
 }
 

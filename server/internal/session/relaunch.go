@@ -71,16 +71,16 @@ func (s *session) repeatSettings(client *worker.Client, sequence uint64) {
 	s.mutex.Unlock()
 	for _, settingType := range settingTypes {
 		if request, found := settings[settingType]; found {
-			if err := sendSetting(client, request, sequence); err != nil {
+			if err := s.sendSetting(client, request, sequence); err != nil {
 				s.notifyPlayer(workerprotocol.TypeError, api.Errorf(api.ErrorCodePluginFailed, "The %s setting was lost: %v", settingType, err))
 			}
 		}
 	}
 }
 
-func sendSetting(client *worker.Client, request Request, sequence uint64) error {
+func (s *session) sendSetting(client *worker.Client, request Request, sequence uint64) error {
 	if request.Type == workerprotocol.TypeKnobs || request.Type == workerprotocol.TypeOutput {
-		_, err := client.Call(workerprotocol.Command{Type: request.Type, Sequence: sequence, Body: request.Body}, ignoreNotification)
+		_, err := client.Call(s.newCommand(request, sequence), ignoreNotification)
 		return err
 	}
 	packet, err := buildPacket(request, sequence, nil)

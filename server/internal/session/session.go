@@ -137,13 +137,17 @@ func (s *session) executeTask(next task) error {
 
 // executeInWorker handles a request that needs nothing from the server.
 func (s *session) executeInWorker(next task) error {
-	reply, err := s.callWorker(workerprotocol.Command{Type: next.request.Type, Sequence: next.sequence}, next.request.Body)
+	reply, err := s.callWorker(s.newCommand(next.request, next.sequence), next.request.Body)
 	if err != nil {
 		return err
 	}
 	s.recordSetting(next.request)
 	sendReply(next.connection, next.request, reply.Body)
 	return nil
+}
+
+func (s *session) newCommand(request Request, sequence uint64) workerprotocol.Command {
+	return workerprotocol.Command{Type: request.Type, Sequence: sequence, Body: request.Body, SoundOutputName: s.manager.config.GetSoundOutputName()}
 }
 
 func (s *session) finish(cause error) {

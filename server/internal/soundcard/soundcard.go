@@ -1,10 +1,14 @@
 //go:build linux && cgo
 
-// Package soundcard plays audio on the host's default sound output.
+// Package soundcard plays audio on one of the host's sound outputs.
 package soundcard
 
 import (
+	"cmp"
+	"errors"
 	"fmt"
+	"runtime"
+	"slices"
 	"unsafe"
 
 	"github.com/gen2brain/malgo"
@@ -30,30 +34,78 @@ type Output struct {
 	device  *malgo.Device
 }
 
-// Open starts the default playback device, which calls render once per period.
-func Open(sampleRate int, render RenderFunc) (*Output, error) {
+func connectToSoundSystem() (*Output, error) {
 	context, err := malgo.InitContext(backends, malgo.ContextConfig{}, nil)
 	if err != nil {
 		return nil, fmt.Errorf("connect to a sound system: %w", err)
 	}
-	output := &Output{context: context}
+	return &Output{context: context}, nil
+}
 
+// ListOutputNames returns the names that Open accepts.
+func ListOutputNames() ([]string, error) {
+	output, err := connectToSoundSystem()
+	if err != nil {
+		return nil, err
+	}
+	defer output.Close()
+	devices, err := output.context.Devices(malgo.Playback)
+	names := []string{}
+	for _, device := range devices {
+		if !slices.Contains(names, device.Name()) {
+			names = append(names, device.Name())
+		}
+	}
+	return names, err
+}
+
+// Open starts the playback device outputName, or the default one if that is empty. The device calls
+// render once per period.
+func Open(outputName string, sampleRate int, render RenderFunc) (*Output, error) {
+	output, err := connectToSoundSystem()
+	if err != nil {
+		return nil, err
+	}
+	if err := output.startDevice(outputName, sampleRate, render); err != nil {
+		output.Close()
+		return nil, fmt.Errorf("open the playback device %q: %w", cmp.Or(outputName, "default"), err)
+	}
+	return output, nil
+}
+
+func (o *Output) startDevice(outputName string, sampleRate int, render RenderFunc) (err error) {
 	config := malgo.DefaultDeviceConfig(malgo.Playback)
 	config.SampleRate = uint32(sampleRate)
 	config.PeriodSizeInFrames = uint32(sampleRate / periodsPerSecond)
 	config.Playback.Format = malgo.FormatF32
 	config.Playback.Channels = channelCount
-	output.device, err = malgo.InitDevice(context.Context, config, malgo.DeviceCallbacks{
+	if outputName != "" {
+		deviceID, err := o.findDeviceID(outputName)
+		if err != nil {
+			return err
+		}
+		var pinner runtime.Pinner
+		defer pinner.Unpin()
+		pinner.Pin(deviceID)
+		config.Playback.DeviceID = unsafe.Pointer(deviceID)
+	}
+	o.device, err = malgo.InitDevice(o.context.Context, config, malgo.DeviceCallbacks{
 		Data: func(destination, _ []byte, frameCount uint32) { interleaveFrames(destination, render(int(frameCount))) },
 	})
-	if err == nil {
-		err = output.device.Start()
-	}
 	if err != nil {
-		output.Close()
-		return nil, fmt.Errorf("open the default playback device: %w", err)
+		return err
 	}
-	return output, nil
+	return o.device.Start()
+}
+
+func (o *Output) findDeviceID(outputName string) (*malgo.DeviceID, error) {
+	devices, err := o.context.Devices(malgo.Playback)
+	for _, device := range devices {
+		if device.Name() == outputName {
+			return new(device.ID), nil
+		}
+	}
+	return nil, cmp.Or(err, errors.New("it is not connected"))
 }
 
 // Close stops the device and waits for a running RenderFunc.

@@ -39,12 +39,12 @@ type cardOutput struct {
 }
 
 // OpenSoundCard makes the host's sound output the clock, and fades it in. Main thread only.
-func (l *Loop) OpenSoundCard() (workercontrol.SoundCard, error) {
+func (l *Loop) OpenSoundCard(outputName string) (workercontrol.SoundCard, error) {
 	sampleRate := l.engine.SampleRate()
 	card := &cardOutput{loop: l, gain: engine.NewRamp(sampleRate, 0), fadedOut: make(chan struct{})}
 	card.gain.SetTarget(1)
 	var err error
-	if card.device, err = soundcard.Open(sampleRate, card.renderPeriod); err != nil {
+	if card.device, err = soundcard.Open(outputName, sampleRate, card.renderPeriod); err != nil {
 		return nil, err
 	}
 	card.idleStopwatch.Start()

@@ -22,7 +22,7 @@ const SoundCardDrainDuration = 200 * time.Millisecond
 
 // AudioLoop is the running audio thread.
 type AudioLoop interface {
-	OpenSoundCard() (SoundCard, error)
+	OpenSoundCard(outputName string) (SoundCard, error)
 	// MeasureRender is safe for concurrent use.
 	MeasureRender() (realTimeDuration, offlineDuration time.Duration)
 }
@@ -181,11 +181,11 @@ func (c *controller) pollSession() {
 	}
 }
 
-func (c *controller) routeOutput(request api.OutputBody, _ workerprotocol.Command) (any, error) {
+func (c *controller) routeOutput(request api.OutputBody, command workerprotocol.Command) (any, error) {
 	if request.Route != api.OutputRouteThere {
 		c.closeSoundCard()
 	} else if c.soundCard == nil {
-		soundCard, err := c.audioLoop.OpenSoundCard()
+		soundCard, err := c.audioLoop.OpenSoundCard(command.SoundOutputName)
 		if err != nil {
 			return nil, api.Errorf(api.ErrorCodeOutputUnavailable, "The host has no sound output (%v)", err)
 		}

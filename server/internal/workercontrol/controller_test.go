@@ -54,7 +54,7 @@ func (p *fakePlugin) PollChanges() plugin.Changes {
 // failingAudioLoop opens a sound card that has already failed.
 type failingAudioLoop struct{}
 
-func (l failingAudioLoop) OpenSoundCard() (SoundCard, error)           { return l, nil }
+func (l failingAudioLoop) OpenSoundCard(string) (SoundCard, error)     { return l, nil }
 func (failingAudioLoop) MeasureRender() (time.Duration, time.Duration) { return 0, 0 }
 func (failingAudioLoop) HasFailed() bool                               { return true }
 func (failingAudioLoop) Close()                                        {}

@@ -55,6 +55,8 @@ type Command struct {
 	Plugins map[api.PluginID]plugin.Descriptor
 	// States holds the states of the sounds in Body.
 	States States
+	// SoundOutputName is the playback device of the route `there`, or empty for the default.
+	SoundOutputName string
 }
 
 // Message is a reply, a notification for the player, or a heartbeat.

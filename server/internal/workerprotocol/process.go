@@ -28,6 +28,8 @@ const (
 	ModeScan = "scan"
 	// ModeSession reads SessionOptions from standard input and serves one session.
 	ModeSession = "session"
+	// ModeListSoundOutputs writes the names of the playback devices to standard output, as a JSON array.
+	ModeListSoundOutputs = "list-sound-outputs"
 )
 
 // The inherited descriptors. A scan has only the first two.
