@@ -6,6 +6,7 @@ package clap
 import "C"
 
 import (
+	"cmp"
 	"fmt"
 	"math"
 	"slices"
@@ -111,7 +112,9 @@ func (p *instance) readValues() {
 
 // flushValues delivers the queued values of a suspended plugin.
 func (p *instance) flushValues() {
-	p.ProcessBlock(plugin.NewSilentBlock(1))
+	block := plugin.NewSilentBlock(1)
+	block.Transport = cmp.Or(p.lastTransport, block.Transport)
+	p.ProcessBlock(block)
 }
 
 // ConvertToText implements paramtext.Converter.

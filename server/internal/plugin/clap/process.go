@@ -16,13 +16,14 @@ import (
 
 // audioState belongs to the audio thread, and to the main thread while the plugin is suspended.
 type audioState struct {
-	isActive     bool
-	isProcessing bool
-	channels     *native.ChannelMap
-	process      *C.ClapProcess
-	events       eventList
-	noteDialects C.uint32_t
-	notes        noteTranslator
+	isActive      bool
+	isProcessing  bool
+	channels      *native.ChannelMap
+	process       *C.ClapProcess
+	events        eventList
+	noteDialects  C.uint32_t
+	notes         noteTranslator
+	lastTransport plugin.Transport
 }
 
 func (p *instance) allocateAudioState() {
@@ -52,10 +53,13 @@ func (p *instance) ProcessBlock(block *plugin.Block) {
 	}
 	p.writeEvents(block.MIDIEvents)
 	p.process.frame_count = C.uint32_t(block.FrameCount)
+	p.lastTransport = block.Transport
 	*p.process.transport = convertTransport(block.Transport)
 	p.channels.WriteInput(block)
 
+	floatMode := native.DisableDenormals()
 	status := C.host_process_block(p.plugin, p.process)
+	floatMode.Restore()
 
 	p.channels.ReadOutput(block)
 	if status == C.CLAP_PROCESS_ERROR {

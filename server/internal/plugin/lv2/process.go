@@ -6,6 +6,8 @@ package lv2
 import "C"
 
 import (
+	"cmp"
+
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/plugin/native"
 )
@@ -49,7 +51,9 @@ func (p *instance) ProcessBlock(block *plugin.Block) {
 		output.resetOutput()
 	}
 
+	floatMode := native.DisableDenormals()
 	C.lilv_instance_run(p.lilvInstance, C.uint32_t(block.FrameCount))
+	floatMode.Restore()
 	if block.IsOffline {
 		p.worker.runPendingWork()
 	}
@@ -110,9 +114,7 @@ func (p *instance) refreshValues() {
 	// Short enough to be inaudible in a held note, and a multiple of any SIMD width.
 	const frameCount = 32
 	block := plugin.NewSilentBlock(min(frameCount, p.config.MaxFrameCount))
-	if p.expectedTransport != (plugin.Transport{}) {
-		block.Transport = p.expectedTransport
-	}
+	block.Transport = cmp.Or(p.expectedTransport, block.Transport)
 	// Samplers load their files in work that they schedule from a run. Others schedule work from every run.
 	const maxRunCount = 8
 	for range maxRunCount {

@@ -6,15 +6,16 @@ import "plughop/server/internal/plugin"
 
 // ChannelMap owns a plugin's audio buffers and maps any channel layout to stereo.
 //
-// One main input receives the mean of left and right; of more, the first two receive left and right. All
-// other inputs, such as sidechains, are silent. Main outputs are summed as left-right pairs, and an
-// unpaired last one goes to both sides. All other outputs are discarded.
+// Channels form left-right pairs, and an unpaired last one is mono. The first pair of main inputs receives the
+// signal, and further main inputs are silent. Sidechains receive the signal too, because a vocoder or a keyed
+// gate is silent otherwise. Main outputs are summed, and all other outputs are discarded.
 type ChannelMap struct {
-	arena         *Arena
-	maxFrameCount int
-	mainInputs    [][]float32
-	silentInputs  [][]float32
-	mainOutputs   [][]float32
+	arena           *Arena
+	maxFrameCount   int
+	mainInputs      [][]float32
+	sidechainInputs [][]float32
+	silentInputs    [][]float32
+	mainOutputs     [][]float32
 }
 
 // NewChannelMap returns a map with no channels.
@@ -26,7 +27,9 @@ func NewChannelMap(arena *Arena, maxFrameCount int) *ChannelMap {
 func (m *ChannelMap) AddChannel(isInput, isMain bool) []float32 {
 	buffer := NewSlice[float32](m.arena, m.maxFrameCount)
 	switch {
-	case isInput && isMain && len(m.mainInputs) < len(plugin.StereoBuffer{}):
+	case isInput && !isMain:
+		m.sidechainInputs = append(m.sidechainInputs, buffer)
+	case isInput && len(m.mainInputs) < len(plugin.StereoBuffer{}):
 		m.mainInputs = append(m.mainInputs, buffer)
 	case isInput:
 		m.silentInputs = append(m.silentInputs, buffer)
@@ -51,14 +54,19 @@ func (m *ChannelMap) WriteInput(block *plugin.Block) {
 	for _, buffer := range m.silentInputs {
 		clear(buffer[:block.FrameCount])
 	}
-	if len(m.mainInputs) == 1 {
-		for frame := range block.FrameCount {
-			m.mainInputs[0][frame] = (block.Input[0][frame] + block.Input[1][frame]) / 2
-		}
-		return
+	writeChannelPairs(m.mainInputs, block)
+	writeChannelPairs(m.sidechainInputs, block)
+}
+
+func writeChannelPairs(buffers [][]float32, block *plugin.Block) {
+	for pairStart := 0; pairStart+1 < len(buffers); pairStart += 2 {
+		copy(buffers[pairStart], block.Input[0])
+		copy(buffers[pairStart+1], block.Input[1])
 	}
-	for channel, buffer := range m.mainInputs {
-		copy(buffer, block.Input[channel])
+	if len(buffers)%2 == 1 {
+		for frame := range block.FrameCount {
+			buffers[len(buffers)-1][frame] = (block.Input[0][frame] + block.Input[1][frame]) / 2
+		}
 	}
 }
 

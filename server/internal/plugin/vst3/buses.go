@@ -42,7 +42,7 @@ func (p *instance) setArrangements(inputs, outputs []C.Vst3SpeakerArrangement) b
 		unsafe.SliceData(inputs), C.int32_t(len(inputs)), unsafe.SliceData(outputs), C.int32_t(len(outputs))) == C.VST3_OK
 }
 
-// createAudioBuses activates only the first bus, but gives buffers to all, because plugins use them regardless.
+// createAudioBuses leaves auxiliary outputs inactive, but gives them buffers, because plugins write to them regardless.
 func (p *instance) createAudioBuses(direction C.int32_t) (firstBus *C.Vst3AudioBus, busCount C.int32_t) {
 	busCount = p.countBuses(C.VST3_MEDIA_AUDIO, direction)
 	buses := native.NewSlice[C.Vst3AudioBus](&p.activation, int(busCount))
@@ -51,7 +51,7 @@ func (p *instance) createAudioBuses(direction C.int32_t) (firstBus *C.Vst3AudioB
 		C.component_get_bus_info(p.component, C.VST3_MEDIA_AUDIO, direction, index, &info)
 		isInput := direction == C.VST3_INPUT
 		isMain := index == 0 && (!isInput || info.bus_type == C.VST3_BUS_MAIN)
-		C.component_activate_bus(p.component, C.VST3_MEDIA_AUDIO, direction, index, C.bool(isMain))
+		C.component_activate_bus(p.component, C.VST3_MEDIA_AUDIO, direction, index, C.bool(isMain || isInput))
 		channels := p.channels.AddBus(int(info.channel_count), isInput, isMain)
 		buses[index] = C.Vst3AudioBus{channel_count: info.channel_count, channels: (**C.float)(unsafe.Pointer(channels))}
 	}

@@ -6,6 +6,7 @@ package vst3
 import "C"
 
 import (
+	"cmp"
 	"fmt"
 	"strings"
 
@@ -94,7 +95,9 @@ func removeRoundingNoise(value float64) float64 {
 func (p *instance) flushValues() {
 	p.sendValuesToController()
 	// The specification allows 0 frames here, but some plugins then ignore the parameter changes.
-	p.ProcessBlock(plugin.NewSilentBlock(1))
+	block := plugin.NewSilentBlock(1)
+	block.Transport = cmp.Or(p.lastTransport, block.Transport)
+	p.ProcessBlock(block)
 	p.sendValuesToController()
 }
 

@@ -28,6 +28,7 @@ type audioState struct {
 	inputEvents   *C.HostEventList
 	inputChanges  *C.HostParameterChanges
 	outputChanges *C.HostParameterChanges
+	lastTransport plugin.Transport
 }
 
 func (p *instance) startProcessing() error {
@@ -106,10 +107,13 @@ func (p *instance) ProcessBlock(block *plugin.Block) {
 	for _, event := range block.MIDIEvents {
 		p.writeMIDIEvent(event)
 	}
+	p.lastTransport = block.Transport
 	p.writeContext(block)
 	p.channels.WriteInput(block)
 
+	floatMode := native.DisableDenormals()
 	C.processor_process(p.processor, p.data)
+	floatMode.Restore()
 
 	p.channels.ReadOutput(block)
 	p.data.context.continuous_frame += C.int64_t(block.FrameCount)

@@ -1,6 +1,6 @@
 #include "common.h"
 
-// The sidechain comes first, so a host that ignores lv2:isSideChain feeds it.
+// The sidechain comes first, so a host that ignores lv2:isSideChain takes it for the left input.
 enum { PORT_SIDECHAIN, PORT_INPUT_LEFT, PORT_INPUT_RIGHT, PORT_OUTPUT_LEFT, PORT_OUTPUT_RIGHT };
 
 static LV2_Handle instantiate(const LV2_Descriptor *descriptor, double sample_rate, const char *bundle_path,
@@ -10,11 +10,12 @@ static LV2_Handle instantiate(const LV2_Descriptor *descriptor, double sample_ra
 
 static void run(LV2_Handle handle, uint32_t frame_count) {
   const float *sidechain = get_float_port(handle, PORT_SIDECHAIN);
-  for (int channel = 0; channel < 2; channel++) {
-    const float *input = get_float_port(handle, PORT_INPUT_LEFT + channel);
-    for (uint32_t frame = 0; frame < frame_count; frame++) {
-      get_float_port(handle, PORT_OUTPUT_LEFT + channel)[frame] = input[frame] + sidechain[frame];
-    }
+  const float *left = get_float_port(handle, PORT_INPUT_LEFT);
+  const float *right = get_float_port(handle, PORT_INPUT_RIGHT);
+  for (uint32_t frame = 0; frame < frame_count; frame++) {
+    float deviation = sidechain[frame] - (left[frame] + right[frame]) / 2;
+    get_float_port(handle, PORT_OUTPUT_LEFT)[frame] = left[frame] + deviation;
+    get_float_port(handle, PORT_OUTPUT_RIGHT)[frame] = right[frame] + deviation;
   }
 }
 
