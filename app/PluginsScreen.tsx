@@ -24,6 +24,14 @@ export function PluginsScreen({ route }: BottomTabScreenProps<RouteParams, 'Plug
   const firstDeviceId = route.params?.deviceId;
   const listRef = useRef<LegendListRef>(null);
 
+  // An earlier search or filter must not hide the device that the user has just chosen.
+  const [previousParams, setPreviousParams] = useState(route.params);
+  if (route.params !== previousParams) {
+    setPreviousParams(route.params);
+    setFilter('instrument');
+    setSearchText('');
+  }
+
   const items = useMemo(
     () => listPickerItems(pluginLists, { filter, query, favoritePluginIds, columnCount, firstDeviceId }),
     [pluginLists, filter, query, favoritePluginIds, columnCount, firstDeviceId],

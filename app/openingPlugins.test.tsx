@@ -95,6 +95,14 @@ describe('pairing', () => {
     expect(screen.getByText('Wrong code. 4 tries left.')).toBeOnTheScreen();
   });
 
+  it('gives up on a code after five wrong tries', async () => {
+    await showPairingSheet();
+    for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
+      await typeText('Pairing code', '000000');
+    }
+    expect(screen.getByText(/^Too many wrong tries/)).toBeOnTheScreen();
+  });
+
   it('offers a new code once the first has expired', async () => {
     await showPairingSheet();
     await advanceTime(120_000);
@@ -130,6 +138,14 @@ describe('a session outside the Player', () => {
     await pressControl('button', 'Play last: Basement Bass');
     expect(screen.getByText('Studio PC isn’t nearby')).toBeOnTheScreen();
   });
+});
+
+it('clears an earlier search when a device is chosen', async () => {
+  await showPlugins();
+  await typeText('Search by name or maker', 'zither');
+  await pressControl('tab', 'Devices');
+  await pressControl('button', /^Studio PC/);
+  expect(screen.getByText('Basement Bass')).toBeOnTheScreen();
 });
 
 it('keeps a favorite across a restart', async () => {

@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
+import { PNG } from 'pngjs';
 
 const repositoryDirectory = join(__dirname, '..');
 let projectDirectory: string;
@@ -14,6 +16,11 @@ beforeAll(() => {
   projectDirectory = mkdtempSync(join(tmpdir(), 'plughop-prebuild-'));
   for (const path of ['app.json', 'package.json', 'assets', 'config-plugins']) {
     cpSync(join(repositoryDirectory, path), join(projectDirectory, path), { recursive: true });
+  }
+  // Expo resizes images in JavaScript, which at full size is most of the prebuild's time.
+  const assetDirectory = join(projectDirectory, 'assets');
+  for (const fileName of readdirSync(assetDirectory).filter((name) => name.endsWith('.png'))) {
+    writeFileSync(join(assetDirectory, fileName), PNG.sync.write(new PNG({ width: 2, height: 2 })));
   }
   symlinkSync(join(repositoryDirectory, 'node_modules'), join(projectDirectory, 'node_modules'));
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { availableParallelism } from 'node:os';
 import { extname, join } from 'node:path';
 
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from './paths';
@@ -12,7 +13,15 @@ const CONTENT_TYPES: Record<string, string> = { '.html': 'text/html', '.js': 'te
 
 /** Exports the browser preview as static files. */
 export function exportPreview(): void {
-  const exportArguments = ['export', '--platform=web', '--no-minify', `--output-dir=${PREVIEW_DIRECTORY}`];
+  // On two cores, Metro's default is one worker.
+  const workerOption = `--max-workers=${availableParallelism()}`;
+  const exportArguments = [
+    'export',
+    '--platform=web',
+    '--no-minify',
+    workerOption,
+    `--output-dir=${PREVIEW_DIRECTORY}`,
+  ];
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
     cwd: join(ROOT_DIRECTORY, 'dev'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

@@ -3,11 +3,11 @@ import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { hideToast, restoreToast, type ToastContent } from '@lib/feedback/toast';
+import { hideToast, trackToastHost, type ToastContent } from '@lib/feedback/toast';
 import { useTheme } from '@lib/hooks/useTheme';
 import { FLOATING_SHADOW, RADII, TONE_COLORS } from '@lib/theme/theme';
 
@@ -25,7 +25,11 @@ const TONE_ICONS = {
 function ToastCard({ message, detail, tone = 'neutral', action }: ToastContent): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.card, { backgroundColor: colors.raised, borderColor: colors.border }]}>
+    <Pressable
+      accessible={false}
+      onPress={hideToast}
+      style={[styles.card, { backgroundColor: colors.raised, borderColor: colors.border }]}
+    >
       <Icon icon={TONE_ICONS[tone]} size={22} color={TONE_COLORS[tone].foreground} />
       <View role="status" style={styles.labels}>
         <Text variant="label">{message}</Text>
@@ -46,7 +50,7 @@ function ToastCard({ message, detail, tone = 'neutral', action }: ToastContent):
           }}
         />
       )}
-    </View>
+    </Pressable>
   );
 }
 
@@ -57,7 +61,7 @@ const config: ToastConfig = {
 /** Draws the toasts of `showToast`. The app has one host, and each sheet has another, since it covers the app's. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  useEffect(() => restoreToast, []);
+  useEffect(() => trackToastHost(), []);
   return <Toast config={config} type="notice" topOffset={insets.top + 8} />;
 }
 

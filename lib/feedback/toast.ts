@@ -35,7 +35,7 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-/** Shows the visible toast in the topmost `ToastHost`, so that it outlives the sheet in which it appeared. */
+/** Shows the visible toast in the `ToastHost` that is now topmost. */
 export function restoreToast(): void {
   const content = visibleContent;
   if (!content) {
@@ -52,4 +52,14 @@ export function restoreToast(): void {
       }
     },
   });
+}
+
+/** Call it when a host mounts. Returns the clean-up that passes that host's toast on to the host below. */
+export function trackToastHost(): () => void {
+  const earlierContent = visibleContent;
+  return () => {
+    if (visibleContent !== earlierContent) {
+      restoreToast();
+    }
+  };
 }

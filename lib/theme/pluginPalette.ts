@@ -1,3 +1,4 @@
+import { clampValue } from '@lib/parameters/range';
 import { SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
 
 import { convertHslToHex, getContrastRatio } from './color';
@@ -14,12 +15,12 @@ export interface PluginPalette {
 
 const HUE_SPREAD_DEGREES = 60;
 /** Hues run from green through blue and red to orange. Yellow is left out, because darkened it is olive. */
-const MIN_HUE = 135;
-export const HUE_COUNT = 260;
+const MIN_HUE = 100;
+export const HUE_COUNT = 300;
 /** Past this hue the gradient runs backwards, away from yellow. */
 const MAX_FORWARD_HUE = 290;
-/** Darkened orange is brown, so the backdrop stops at red. */
-const MAX_BACKDROP_HUE = 370;
+/** Lime and orange also turn muddy at the backdrop's lightness. */
+const BACKDROP_HUE_RANGE = { min: 140, max: 370 };
 /** The app icon's teal. The hues are rotated so that the built-in synth gets it. */
 const BRAND_HUE = 177;
 const HUE_OFFSET = BRAND_HUE - MIN_HUE + HUE_COUNT - (hashPluginId(SYNTH_PLUGIN_ID) % HUE_COUNT);
@@ -54,7 +55,7 @@ function createPalette(hue: number): PluginPalette {
   return {
     artwork: [darkenForWhite(hue, 0.7, 0.52, 1.9), convertHslToHex(secondHue, 0.66, 0.3)],
     backdrop: [
-      darkenForWhite(Math.min(hue, MAX_BACKDROP_HUE), 0.56, 0.24, 10),
+      darkenForWhite(clampValue(hue, BACKDROP_HUE_RANGE), 0.56, 0.24, 10),
       darkenForWhite(secondHue, 0.52, 0.24, 11),
     ],
     accent: lightenForBlack(hue, 0.82, 0.62, 9.5),

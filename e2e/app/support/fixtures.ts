@@ -1,4 +1,6 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its destructuring pattern. */
+import assert from 'node:assert';
+
 import { test as baseTest, expect } from '@playwright/test';
 
 import { TestServer } from '../../../dev/harness/testServer';
@@ -8,7 +10,10 @@ import { AppDriver } from './appDriver';
 import { CHROMIUM } from './chromium';
 import { installSoundProbe } from './soundProbe';
 
+const DESKTOP_REQUIREMENTS = [WORKER, CALF_BUNDLE];
+
 interface TestFixtures {
+  chromiumRequirement: void;
   relay: Relay;
   /** A fresh install of the app, on its Devices screen. An uncaught error in the page fails the test. */
   app: AppDriver;
@@ -17,8 +22,8 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
-  chromiumRequirement: void;
-  sharedServer: TestServer;
+  /** Undefined if a requirement is missing. A worker fixture must not skip: later tests would be reported as passed. */
+  sharedServer: TestServer | undefined;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -27,15 +32,15 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       skipWithout([CHROMIUM]);
       await provide();
     },
-    { scope: 'worker', auto: true },
+    { auto: true },
   ],
 
   sharedServer: [
     async ({}, provide) => {
-      skipWithout([WORKER, CALF_BUNDLE]);
-      const server = await TestServer.start({ bundlePaths: [CALF_BUNDLE.path] });
+      const canStart = findSkipReason(DESKTOP_REQUIREMENTS) === undefined;
+      const server = canStart ? await TestServer.start({ bundlePaths: [CALF_BUNDLE.path] }) : undefined;
       await provide(server);
-      await server.dispose();
+      await server?.dispose();
     },
     { scope: 'worker' },
   ],
@@ -49,6 +54,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   async desktop({ sharedServer, relay }, provide) {
+    skipWithout(DESKTOP_REQUIREMENTS);
+    assert(sharedServer);
     relay.setLocalHostPorts([sharedServer.port]);
     await provide(sharedServer);
   },

@@ -15,11 +15,11 @@ const STATUS_LABELS: Record<DeviceStatus, string> = { found: 'Found', connected:
 
 interface DeviceRowProps {
   device: Device;
-  /** The row is part of a larger control, which takes the presses. */
-  isStatic?: boolean;
+  /** The row heads a card, which takes the presses and shows the link. */
+  isCardHeader?: boolean;
 }
 
-export const DeviceRow = memo(function DeviceRow({ device, isStatic }: DeviceRowProps): ReactElement {
+export const DeviceRow = memo(function DeviceRow({ device, isCardHeader }: DeviceRowProps): ReactElement {
   const isLost = device.status === 'lost';
   const versionProblem = isLost ? undefined : describeVersionMismatch(device);
   return (
@@ -32,12 +32,12 @@ export const DeviceRow = memo(function DeviceRow({ device, isStatic }: DeviceRow
       leading={<DeviceTile kind={device.kind} isDimmed={isLost} />}
       trailing={
         isDevicePlayable(device) ? (
-          <LinkChip link={device.link} latencyMs={device.latencyMs} />
+          !isCardHeader && <LinkChip link={device.link} latencyMs={device.latencyMs} />
         ) : (
           <Icon icon={IconDots} color="secondaryText" />
         )
       }
-      onPress={isStatic ? undefined : () => chooseDevice(device)}
+      onPress={isCardHeader ? undefined : () => chooseDevice(device)}
       onLongPress={() => showDeviceMenu(device)}
     />
   );

@@ -13,9 +13,6 @@ import { DeviceTile } from '../devices/DeviceTile';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
-/** More would reach the Player's knobs and keys. */
-const MAX_VISIBLE_CODE_COUNT = 1;
-
 function CodeCard({ pairingId, player, code }: PairingCode): ReactElement {
   const { colors } = useTheme();
   const spokenText = `${player.name} wants to pair. The code is ${[...code].join(' ')}`;
@@ -41,13 +38,12 @@ function CodeCard({ pairingId, player, code }: PairingCode): ReactElement {
 
 /** Shows the newest pairing code above any screen. It takes no focus, and touches beside it pass through. */
 export function PairingCodeBanner(): ReactElement {
-  const pairingCodes = useHostingStore((state) => state.pairingCodes);
+  // Only one: more would reach the Player's knobs and keys.
+  const pairingCode = useHostingStore((state) => state.pairingCodes.at(-1));
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.overlay, { top: insets.top + 8 }]}>
-      {pairingCodes.slice(-MAX_VISIBLE_CODE_COUNT).map((pairingCode) => (
-        <CodeCard key={pairingCode.pairingId} {...pairingCode} />
-      ))}
+      {pairingCode && <CodeCard key={pairingCode.pairingId} {...pairingCode} />}
     </View>
   );
 }

@@ -80,7 +80,7 @@ export function SoundSection(): ReactElement {
           <SettingRow
             icon={IconHeadphones}
             title="You’re listening over Bluetooth"
-            detail="It adds a delay of its own, often 150 ms or more. For tight playing, use wired headphones or the speaker."
+            detail="It adds a delay of its own, so notes sound late. For tight playing, use wired headphones or the speaker."
             detailColor="warning"
           />
         )}
