@@ -61,6 +61,8 @@ export const EffectsPane = memo(function EffectsPane(): ReactElement {
           rowGap={CARD_GAP}
           customHandle
           dragActivationDelay={0}
+          // With the default of 5 points, a finger that is already moving as it lands does not start a drag.
+          dragActivationFailOffset={Infinity}
           enableActiveItemSnap={false}
           activeItemScale={1}
           inactiveItemOpacity={0.6}

@@ -1,7 +1,7 @@
-import { LegendList } from '@legendapp/list/react-native';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import IconAdjustmentsOff from '@tabler/icons-react-native/IconAdjustmentsOff';
-import { memo, type ReactElement, useState } from 'react';
-import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, type Ref, useRef, useState } from 'react';
+import { Keyboard, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import type { Instance, Parameter } from '@lib/api/types.gen';
@@ -35,6 +35,12 @@ function InstanceParameters({ instance: { instanceId, parameters } }: { instance
   const [query, setQuery] = useState('');
   const matches = useSearchResults(parameters, getParameterName, query);
   const areAllKnobsInUse = useAreAllKnobsInUse();
+  const listRef = useRef<LegendListRef>(null);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   return (
     <View style={styles.fill}>
@@ -47,12 +53,12 @@ function InstanceParameters({ instance: { instanceId, parameters } }: { instance
             placeholder={areAllKnobsInUse ? 'Search' : `Search ${formatCount(parameters.length, 'parameter')}`}
             value={query}
             style={styles.fill}
-            onChangeText={setQuery}
+            onChangeText={changeQuery}
           />
           {areAllKnobsInUse && <Badge label={KNOB_LIMIT_MESSAGE} tone="warning" />}
         </View>
       </View>
-      {matches.length > 0 && <ParameterList instanceId={instanceId} parameters={matches} />}
+      {matches.length > 0 && <ParameterList ref={listRef} instanceId={instanceId} parameters={matches} />}
       {matches.length === 0 && parameters.length > 0 && <NoMatches query={query} />}
       {parameters.length === 0 && (
         <PaneMessage
@@ -71,34 +77,37 @@ function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps>
 }
 
 interface ParameterListProps {
+  ref: Ref<LegendListRef>;
   instanceId: number;
   parameters: Parameter[];
 }
 
-const ParameterList = memo(function ParameterList({ instanceId, parameters }: ParameterListProps): ReactElement {
+const ParameterList = memo(function ParameterList({ ref, instanceId, parameters }: ParameterListProps): ReactElement {
   const columnCount = useFormFactor() === 'phoneLandscape' ? 2 : 1;
   return (
     <LegendList
+      ref={ref}
       data={parameters}
       numColumns={columnCount}
       recycleItems
       keyExtractor={(parameter) => String(parameter.index)}
       getItemType={(parameter) => parameter.kind}
       estimatedItemSize={PARAMETER_ROW_HEIGHT}
+      drawDistance={PARAMETER_ROW_HEIGHT}
       getFixedItemSize={() => PARAMETER_ROW_HEIGHT}
       renderItem={({ item }) => <ParameterRow instanceId={instanceId} index={item.index} />}
       renderScrollComponent={renderScrollView}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       style={styles.list}
+      onScrollBeginDrag={Keyboard.dismiss}
     />
   );
 });
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  list: { flex: 1, marginHorizontal: -PARAMETER_ROW_MARGIN },
+  list: { flex: 1, marginTop: 4, marginHorizontal: -PARAMETER_ROW_MARGIN },
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   toolbarItem: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   search: { flexDirection: 'row', alignItems: 'center', gap: 6 },
