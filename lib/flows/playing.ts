@@ -1,7 +1,6 @@
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import IconRestore from '@tabler/icons-react-native/IconRestore';
 import { Keyboard } from 'react-native';
-import { SheetManager } from 'react-native-actions-sheet';
 
 import type { PluginEntry } from '@lib/api';
 import { playHaptic } from '@lib/feedback/haptics';
@@ -13,6 +12,7 @@ import type { LastPlayed } from '@lib/player/controls/records';
 import { confirmAction } from '@lib/sheets/ConfirmSheet';
 import { ensurePaired } from '@lib/sheets/PairingSheet';
 import { selectOption } from '@lib/sheets/SelectSheet';
+import { showSheet } from '@lib/sheets/sheetStack';
 import { findPeer } from '@lib/stores/devices';
 import { useRecorderStore } from '@lib/stores/recorder';
 import {
@@ -24,7 +24,7 @@ import {
   useSessionStore,
   type ActiveSession,
 } from '@lib/stores/session';
-import { getErrorMessage } from '@lib/util/errors';
+import { describeError } from '@lib/text/errors';
 
 /** A stored sound can be the cause of these failures. */
 export const PLUGIN_FAULT_CODES = ['plugin_crashed', 'plugin_failed'];
@@ -84,7 +84,7 @@ export async function openInstrument(plugin: PluginEntry): Promise<void> {
   const previousError = previousStatus?.error;
   const ignoresStoredSound =
     previousError && PLUGIN_FAULT_CODES.includes(previousError.code)
-      ? await askHowToRetry(plugin, previousError.message)
+      ? await askHowToRetry(plugin, describeError(previousError))
       : false;
   const active = ignoresStoredSound === undefined ? undefined : await requestSession(peer, plugin, ignoresStoredSound);
   // A failure is in the session's status, which the row shows.
@@ -125,7 +125,7 @@ export async function addEffectToSession(effect: PluginEntry): Promise<void> {
       action: { label: 'Play', onPress: () => navigationRef.navigate('Player') },
     });
   } catch (error) {
-    showToast({ message: `Couldn’t add ${effect.name}`, detail: getErrorMessage(error), tone: 'warning' });
+    showToast({ message: `Couldn’t add ${effect.name}`, detail: describeError(error), tone: 'warning' });
   }
 }
 
@@ -141,7 +141,7 @@ export async function playLast(lastPlayed: LastPlayed): Promise<void> {
 }
 
 export async function startTryOut(): Promise<void> {
-  const latencyMs = await SheetManager.show('try-out');
+  const latencyMs = await showSheet('try-out');
   if (latencyMs !== undefined && (await confirmSessionEnd())) {
     await tryAlone(latencyMs).then(
       () => navigationRef.navigate('Player'),

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SheetManager, useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
+import { useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
 
 import { Button } from '@lib/components/Button';
 import { SheetFrame } from '@lib/components/SheetFrame';
+
+import { showSheet } from './sheetStack';
 
 export interface ConfirmPayload {
   title: string;
@@ -15,7 +17,7 @@ export interface ConfirmPayload {
 
 /** Resolves to false if the user cancels or dismisses the sheet. */
 export async function confirmAction(payload: ConfirmPayload): Promise<boolean> {
-  return (await SheetManager.show('confirm', { payload })) === true;
+  return (await showSheet('confirm', { payload })) === true;
 }
 
 export function ConfirmSheet(): ReactElement {

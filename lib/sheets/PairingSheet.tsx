@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SheetManager, useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
+import { useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
 
 import { Banner } from '@lib/components/Banner';
 import { Button } from '@lib/components/Button';
@@ -11,13 +11,15 @@ import { Text } from '@lib/components/Text';
 import { usePairing } from '@lib/hooks/usePairing';
 import type { Pairing, Peer } from '@lib/network/peer';
 
+import { showSheet } from './sheetStack';
+
 export interface PairingPayload {
   peer: Peer;
 }
 
 /** Shows the pairing sheet unless `peer` is paired already. Resolves to whether it is paired. */
 export async function ensurePaired(peer: Peer): Promise<boolean> {
-  return peer.getDevice().isPaired || (await SheetManager.show('pairing', { payload: { peer } })) === true;
+  return peer.getDevice().isPaired || (await showSheet('pairing', { payload: { peer } })) === true;
 }
 
 export function PairingSheet(): ReactElement {

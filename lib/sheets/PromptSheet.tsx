@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
-import { SheetManager, useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
+import { useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
 
 import { Button } from '@lib/components/Button';
 import { SheetFrame } from '@lib/components/SheetFrame';
@@ -8,6 +8,7 @@ import { TextField } from '@lib/components/TextField';
 import { getErrorMessage } from '@lib/util/errors';
 
 import { confirmAction } from './ConfirmSheet';
+import { showSheet } from './sheetStack';
 
 export interface PromptPayload {
   title: string;
@@ -23,7 +24,7 @@ export interface PromptPayload {
 
 /** Asks for one line of text. Resolves to whether `onSubmit` accepted it. */
 export async function promptForText(payload: PromptPayload): Promise<boolean> {
-  return (await SheetManager.show('prompt', { payload })) === true;
+  return (await showSheet('prompt', { payload })) === true;
 }
 
 export function PromptSheet(): ReactElement {

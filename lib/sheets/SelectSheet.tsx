@@ -1,13 +1,15 @@
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SheetManager, useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
+import { useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
 
 import { Artwork } from '@lib/components/Artwork';
 import { Icon } from '@lib/components/Icon';
 import { ListRow } from '@lib/components/ListRow';
 import { SheetFrame } from '@lib/components/SheetFrame';
 import type { IconComponent } from '@lib/types/icon';
+
+import { showSheet } from './sheetStack';
 
 export interface SelectOption<Value> {
   value: Value;
@@ -31,7 +33,7 @@ export interface SelectPayload<Value> {
 
 /** Resolves to the chosen value, or to undefined if the user dismisses the sheet. */
 export async function selectOption<Value>(payload: SelectPayload<Value>): Promise<Value | undefined> {
-  const result = await SheetManager.show('select', { payload });
+  const result = await showSheet('select', { payload });
   return result && payload.options[result.index].value;
 }
 
