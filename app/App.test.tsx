@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { tryAlone } from '@lib/stores/session';
 
 import { storeSampleRecording } from '../dev/simulation/sampleRecordings';
-import { REMOTE_PLAYER } from '../dev/simulation/simulatedNetwork';
+import { REMOTE_PLAYER, SimulatedNetwork } from '../dev/simulation/simulatedNetwork';
 import { advanceTime, closeApp, createTestPlatform, pressControl, renderApp, typeText } from '../dev/testing/renderApp';
 import { TestPeer } from '../dev/testPeer/testPeer';
 
@@ -9,6 +11,8 @@ import { TestPeer } from '../dev/testPeer/testPeer';
 jest.mock('./PlayerScreen', () => ({ PlayerScreen: () => null }));
 jest.useFakeTimers();
 afterEach(closeApp);
+
+const SHEET_CLOSE_ANIMATION_MS = 200;
 
 describe('start-up', () => {
   it('reports damaged settings', async () => {
@@ -23,6 +27,21 @@ describe('start-up', () => {
     jest.spyOn(platform.storage, 'getItem').mockRejectedValueOnce(new Error('disk I/O error'));
     await renderApp({ platform });
     await pressControl('button', 'Try again');
+    expect(screen.getByRole('button', { name: 'Try it alone' })).toBeOnTheScreen();
+  });
+
+  it('waits for the previous mount to stop, as when Android recreates the activity', async () => {
+    const { platform } = await renderApp();
+    const startNetworking = jest.spyOn(SimulatedNetwork.prototype, 'startNetworking');
+    await Promise.all([act(() => tryAlone(18)), jest.advanceTimersByTimeAsync(100)]);
+    // Stopping waits a limited time for this write of the session's sound.
+    jest.spyOn(platform.storage, 'setItem').mockReturnValue(new Promise(() => {}));
+    screen.unmount();
+
+    await renderApp();
+    expect(startNetworking).not.toHaveBeenCalled();
+
+    await advanceTime(5000);
     expect(screen.getByRole('button', { name: 'Try it alone' })).toBeOnTheScreen();
   });
 });
@@ -144,6 +163,19 @@ describe('Recordings', () => {
     await typeText('Name', 'Verse idea');
     await pressControl('button', 'Save');
     expect(screen.getByText('Verse idea')).toBeOnTheScreen();
+  });
+
+  it('opens the share sheet only after the menu has left the screen', async () => {
+    const { recordingFiles } = await showRecordingMenu();
+    const shareFile = jest.spyOn(recordingFiles, 'shareFile');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+    await advanceTime(SHEET_CLOSE_ANIMATION_MS);
+    expect(screen.queryByLabelText('Close sheet')).not.toBeOnTheScreen();
+    expect(shareFile).not.toHaveBeenCalled();
+
+    await advanceTime();
+    expect(shareFile).toHaveBeenCalledTimes(1);
   });
 
   it('keeps a take whose deletion is cancelled', async () => {

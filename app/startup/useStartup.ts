@@ -1,11 +1,15 @@
 import { useEffect, useState } from 'react';
 
 import type { Platform } from '@lib/platform/platform';
+import { TaskQueue } from '@lib/util/taskQueue';
 
 import type { NetworkAdapter } from './adapters';
 import { startApp } from './startApp';
 
 type Startup = { state: 'starting' | 'running' } | { state: 'failed'; error: unknown };
+
+/** Android remounts the app in the same runtime when it recreates the activity, as after a change of the text size. */
+const transitions = new TaskQueue();
 
 /** Runs the services and stores for as long as the calling component is mounted. */
 export function useStartup(
@@ -16,14 +20,16 @@ export function useStartup(
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
-    const pendingStop = startApp({ platform, network }).then(
-      (stopApp) => {
-        setStartup({ state: 'running' });
-        return stopApp;
-      },
-      (error) => setStartup({ state: 'failed', error }),
-    );
-    return () => void pendingStop.then((stopApp) => stopApp?.());
+    const pendingStop = transitions
+      .runTask(() => startApp({ platform, network }))
+      .then(
+        (stopApp) => {
+          setStartup({ state: 'running' });
+          return stopApp;
+        },
+        (error) => setStartup({ state: 'failed', error }),
+      );
+    return () => void transitions.runTask(() => pendingStop.then((stopApp) => stopApp?.()));
   }, [platform, network, attemptCount]);
 
   function retryStartup(): void {
