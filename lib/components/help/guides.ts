@@ -16,12 +16,13 @@ export interface Guide {
 
 export const WIFI_GUIDE: Guide = {
   title: 'Not found on Wi-Fi',
-  summary: 'Five things to check',
+  summary: 'Six things to check',
   icon: IconWifi,
   steps: [
     'Open Plughop on both devices, and keep their screens on.',
     'Join the same Wi-Fi on both. Guest, hotel and venue networks often keep devices apart. A phone’s hotspot doesn’t.',
     'Switch off any VPN on both devices.',
+    'On Android, if the Wi-Fi has no internet, choose to stay connected when asked, or switch off mobile data.',
     'On an iPhone or iPad, allow Plughop in Settings › Privacy & Security › Local Network.',
     'On a computer with a firewall, allow TCP port 24816 and UDP port 5353.',
   ],

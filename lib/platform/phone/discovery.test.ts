@@ -1,6 +1,6 @@
 /** Runs the library's own JavaScript on a fake of its native module. */
 
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { createPhoneDiscovery } from './discovery';
 
@@ -20,6 +20,8 @@ beforeEach(() => {
   jest.clearAllMocks();
   DeviceEventEmitter.removeAllListeners();
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 it("reports a service's IPv4 addresses, and its removal", () => {
   createPhoneDiscovery().browse(listener);
@@ -41,6 +43,20 @@ it('does not report a service that fails to resolve, and scans again', () => {
 
   expect(listener.onResolved).not.toHaveBeenCalled();
   expect(native.scan).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  [33, ['NSD', 'DNSSD']],
+  [34, ['NSD']],
+])('after a result with only an IPv6 address, Android API level %d has scanned with %j', (apiLevel, expected) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  createPhoneDiscovery().browse(listener);
+
+  DeviceEventEmitter.emit('RNZeroconfResolved', { name: 'a', port: 1, addresses: ['::1'] });
+  DeviceEventEmitter.emit('RNZeroconfResolved', { name: 'b', port: 1, addresses: ['::1'] });
+
+  expect(native.scan.mock.calls.map((scanArguments) => scanArguments[4])).toEqual(expected);
 });
 
 it('cancels a pending rescan when browsing stops', () => {

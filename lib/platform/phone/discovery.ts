@@ -1,23 +1,39 @@
-import Zeroconf from 'react-native-zeroconf';
+import { Platform } from 'react-native';
+import Zeroconf, { ImplType } from 'react-native-zeroconf';
 
 import { type Discovery, SERVICE_TYPE } from '../discovery';
 
 const SERVICE = { type: SERVICE_TYPE, protocol: 'tcp' };
 const RESCAN_DELAY_MS = 2000;
+const ANDROID_14_API_LEVEL = 34;
+
+/** Before Android 14 the system resolves a service to one address, which may be an IPv6 one. */
+function isSystemResolverLimited(): boolean {
+  return Platform.OS === 'android' && Platform.Version < ANDROID_14_API_LEVEL;
+}
 
 /** The library keeps one scan per instance, so this Discovery supports one browse at a time. */
 export function createPhoneDiscovery(): Discovery {
   const zeroconf = new Zeroconf();
+  let implType: ImplType = ImplType.NSD;
   let hasRequestedAccess = false;
   return {
     browse(listener) {
       let rescanTimer: ReturnType<typeof setTimeout> | undefined;
       const startScan = (): void => {
         rescanTimer = undefined;
-        zeroconf.scan(SERVICE);
+        zeroconf.scan({ ...SERVICE, implType });
       };
       const subscriptions = [
-        zeroconf.subscribe('resolved', ({ name, port, ipv4 }) => listener.onResolved({ name, port, addresses: ipv4 })),
+        zeroconf.subscribe('resolved', ({ name, port, ipv4 }) => {
+          listener.onResolved({ name, port, addresses: ipv4 });
+          if (ipv4.length === 0 && implType === ImplType.NSD && isSystemResolverLimited()) {
+            // The library's embedded resolver reports both address families.
+            implType = ImplType.DNSSD;
+            clearTimeout(rescanTimer);
+            startScan();
+          }
+        }),
         zeroconf.subscribe('remove', (name) => listener.onRemoved(name)),
         // The library repeats neither a failed scan nor a resolve that timed out. A new scan replaces the previous one.
         zeroconf.subscribe('error', () => (rescanTimer ??= setTimeout(startScan, RESCAN_DELAY_MS))),

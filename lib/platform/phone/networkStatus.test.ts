@@ -1,8 +1,9 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createPhoneNetworkStatus } from './networkStatus';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), fetch: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), fetch: jest.fn(), refresh: jest.fn() }));
 
 const WIFI_DETAILS = { ipAddress: '192.168.1.5', subnet: '255.255.255.0' };
 const WIFI_INTERFACE = { address: '192.168.1.5', netmask: '255.255.255.0', kind: 'wifi' };
@@ -11,6 +12,14 @@ it("turns off the library's internet probe", () => {
   createPhoneNetworkStatus();
 
   expect(jest.mocked(NetInfo.configure).mock.calls[0][0].reachabilityShouldRun?.()).toBe(false);
+});
+
+it('reads the addresses again when the app returns to the foreground', () => {
+  createPhoneNetworkStatus();
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it.each([

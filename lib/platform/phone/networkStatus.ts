@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { z } from 'zod';
 
 import type { InterfaceKind } from '@lib/api';
@@ -31,6 +32,8 @@ async function buildState(defaultNetwork: NetInfoState): Promise<NetworkState> {
 export function createPhoneNetworkStatus(): NetworkStatus {
   // By default the library polls a Google server, and no traffic may leave the local link.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // A move to another Wi-Fi in the system settings emits no event, because the connection's type stays the same.
+  AppState.addEventListener('change', (state) => state === 'active' && void NetInfo.refresh());
   return {
     getState: async () => buildState(await NetInfo.fetch()),
     subscribe: (listener) => NetInfo.addEventListener((state) => void buildState(state).then(listener)),
