@@ -132,7 +132,7 @@ export class AdaptiveBuffer {
   }
 
   private countQuanta(seconds: number): number {
-    return Math.round((seconds * this.sampleRate) / QUANTUM_FRAME_COUNT);
+    return Math.floor((seconds * this.sampleRate) / QUANTUM_FRAME_COUNT);
   }
 }
 
