@@ -1,7 +1,7 @@
 import { defineConfig } from '@hey-api/openapi-ts';
 
 /** The desktop window and its server are built together, so the window needs types but no validators. */
-const DESKTOP_DOCUMENT_NAMES = ['desktop', 'local'];
+const DESKTOP_DOCUMENT_NAMES = ['daw', 'desktop', 'local'];
 
 export default defineConfig([
   {

@@ -103,6 +103,11 @@ var travestyNames = map[string]string{
 	"VST3_EVENT_NOTE_OFF":                 "V3_EVENT_NOTE_OFF",
 	"VST3_EVENT_POLY_PRESSURE":            "V3_EVENT_POLY_PRESSURE",
 	"VST3_EVENT_MIDI_CC_OUT":              "V3_EVENT_LEGACY_MIDI_CC_OUT",
+	"VST3_NEEDS_POSITION":                 "V3_PROCESS_CTX_NEED_PROJECT_TIME",
+	"VST3_NEEDS_BAR_START":                "V3_PROCESS_CTX_NEED_BAR_POSITION",
+	"VST3_NEEDS_TEMPO":                    "V3_PROCESS_CTX_NEED_TEMPO",
+	"VST3_NEEDS_TIME_SIGNATURE":           "V3_PROCESS_CTX_NEED_TIME_SIG",
+	"VST3_NEEDS_PLAY_STATE":               "V3_PROCESS_CTX_NEED_TRANSPORT_STATE",
 	"VST3_CONTEXT_PLAYING":                "V3_PROCESS_CTX_PLAYING",
 	"VST3_CONTEXT_POSITION_VALID":         "V3_PROCESS_CTX_PROJECT_TIME_VALID",
 	"VST3_CONTEXT_TEMPO_VALID":            "V3_PROCESS_CTX_TEMPO_VALID",
@@ -126,6 +131,11 @@ var travestyNames = map[string]string{
 
 	// DPF has no name for these. The tests that load VST3 plugins depend on them.
 	"VST3_AUDIO_MODULE_CATEGORY":       "",
+	"Vst3InfoListenerVtable":           "",
+	"VST3_INFO_LISTENER_IID":           "",
+	"VST3_CHANNEL_NAME_KEY":            "",
+	"Vst3ComponentHandler2Vtable":      "",
+	"VST3_COMPONENT_HANDLER2_IID":      "",
 	"VST3_VIEW_EDITOR":                 "",
 	"VST3_CONTROLLER_CHANNEL_PRESSURE": "",
 	"VST3_CONTROLLER_PITCH_BEND":       "",

@@ -66,11 +66,28 @@ typedef struct {
   Vst3Result (*restart_component)(void *self, int32_t flags);
 } Vst3ComponentHandlerVtable;
 
+// IComponentHandler2
+typedef struct {
+  Vst3UnknownVtable unknown;
+  Vst3Result (*set_dirty)(void *self, Vst3Bool is_dirty);
+  Vst3Result (*request_open_editor)(void *self, const char *name);
+  Vst3Result (*start_group_edit)(void *self);
+  Vst3Result (*finish_group_edit)(void *self);
+} Vst3ComponentHandler2Vtable;
+
 // IMidiMapping
 typedef struct {
   Vst3UnknownVtable unknown;
   Vst3Result (*get_assignment)(void *self, int32_t bus_index, int16_t channel, int16_t controller, Vst3ParameterId *id);
 } Vst3MidiMappingVtable;
+
+#define VST3_CHANNEL_NAME_KEY "channel name"
+
+// ChannelContext::IInfoListener
+typedef struct {
+  Vst3UnknownVtable unknown;
+  Vst3Result (*set_channel_info)(void *self, void *attribute_list);
+} Vst3InfoListenerVtable;
 
 // IHostApplication
 typedef struct {

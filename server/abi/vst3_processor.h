@@ -181,6 +181,14 @@ typedef struct {
   uint32_t (*get_tail_frames)(void *self);
 } Vst3ProcessorVtable;
 
+enum {
+  VST3_NEEDS_POSITION = 1 << 2,
+  VST3_NEEDS_BAR_START = 1 << 3,
+  VST3_NEEDS_TEMPO = 1 << 6,
+  VST3_NEEDS_TIME_SIGNATURE = 1 << 7,
+  VST3_NEEDS_PLAY_STATE = 1 << 10,
+};
+
 // IProcessContextRequirements
 typedef struct {
   Vst3UnknownVtable unknown;

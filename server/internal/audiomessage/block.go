@@ -74,6 +74,11 @@ func AppendBlock(destination []byte, header BlockHeader, samples plugin.StereoBu
 	return AppendSamples(destination, samples)
 }
 
+// MarkPushed turns an encoded answer into a pushed block.
+func MarkPushed(block []byte) {
+	block[0] = kindPushedBlock
+}
+
 // DecodeBlock validates and decodes an audio block. The samples alias message.
 func DecodeBlock(message []byte) (BlockHeader, Samples, error) {
 	if len(message) < blockHeaderBytes {

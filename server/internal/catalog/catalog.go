@@ -148,7 +148,7 @@ func (c *Catalog) resolvePlugin(view View, pluginID api.PluginID) (session.Insta
 		installed.Launcher = c.config.Helper
 		return installed, nil
 	case isListed && !found.needsHelper:
-		installed.Launcher = c.config.Launcher
+		installed.Launcher, installed.SharedChannel = c.config.Launcher, found.sharedChannel
 		return installed, nil
 	case view.List.IsScanning:
 		return session.InstalledPlugin{}, api.Errorf(api.ErrorCodePluginNotFound, "The computer is still scanning its plugins. Try again in a moment.")
@@ -156,6 +156,13 @@ func (c *Catalog) resolvePlugin(view View, pluginID api.PluginID) (session.Insta
 		return session.InstalledPlugin{}, api.Errorf(api.ErrorCodePluginFailed, "The desktop helper cannot read %s either", found.descriptor.Name)
 	default:
 		return session.InstalledPlugin{}, api.Errorf(api.ErrorCodePluginNotFound, "The plugin %s is not installed", pluginID)
+	}
+}
+
+// SetSharedChannels replaces the DAW channels in the list. Each has only Descriptor and SharedChannel.
+func (c *Catalog) SetSharedChannels(channels []session.InstalledPlugin) {
+	if c.config.HostingError == nil && !slices.Equal(channels, c.GetView().sources.sharedChannels) {
+		c.updateSources(func(current *sources) { current.sharedChannels = channels })
 	}
 }
 

@@ -11,7 +11,11 @@ import (
 	"plughop/server/internal/helper"
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/scan"
+	"plughop/server/internal/session"
 )
+
+// dawPluginIDPrefix starts the ids of Plughop's own DAW plugins, which are of no use to a player.
+const dawPluginIDPrefix = "vst3:506C7567686F70444157"
 
 // sources are the scan results that a View merges.
 type sources struct {
@@ -20,7 +24,8 @@ type sources struct {
 	// isHelperKnown is false until the first attempt to reach the helper has ended.
 	isHelperKnown bool
 	// helperBundles outlasts the helper, and its restarts.
-	helperBundles []scan.Bundle
+	helperBundles  []scan.Bundle
+	sharedChannels []session.InstalledPlugin
 }
 
 // View is the catalog at one moment.
@@ -39,6 +44,7 @@ type entry struct {
 	needsHelper bool
 	// helperBundlePath is empty unless the running helper has reported the plugin.
 	helperBundlePath string
+	sharedChannel    session.SharedChannel
 }
 
 // buildView gives precedence to the plugins that the server can open by itself.
@@ -63,6 +69,9 @@ func buildView(deviceID string, sources sources, hostingError error) View {
 	}
 	view.addHelperBundles()
 	view.addDeniedBundles(deniedBundles)
+	for _, shared := range sources.sharedChannels {
+		view.addPlugins(scan.Bundle{Plugins: []plugin.Descriptor{shared.Descriptor}}, entry{sharedChannel: shared.SharedChannel})
+	}
 	view.finishList(deviceID, hostingError)
 	return view
 }
@@ -127,7 +136,7 @@ func (v *View) addFailure(bundle scan.Bundle) {
 // addPlugins adds a copy of template for each plugin of bundle whose id is new.
 func (v *View) addPlugins(bundle scan.Bundle, template entry) {
 	for _, descriptor := range bundle.Plugins {
-		if _, isDuplicate := v.entriesByID[descriptor.ID]; isDuplicate {
+		if _, isDuplicate := v.entriesByID[descriptor.ID]; isDuplicate || strings.HasPrefix(descriptor.ID, dawPluginIDPrefix) {
 			continue
 		}
 		if len(v.List.Plugins) == api.MaxPluginCount {

@@ -36,6 +36,11 @@ func (d Directory) AdminSocketPath() string {
 	return filepath.Join(string(d), "sockets", "admin.sock")
 }
 
+// DawSocketPath returns the path of the socket to which the DAW plugins connect.
+func (d Directory) DawSocketPath() string {
+	return filepath.Join(string(d), "sockets", "daw.sock")
+}
+
 // HelperSocketPath returns the default path of plughop-helper's socket.
 func (d Directory) HelperSocketPath() string {
 	return filepath.Join(string(d), "helper.sock")

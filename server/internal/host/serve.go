@@ -9,11 +9,13 @@ import (
 	"net"
 	"net/http"
 	"net/netip"
+	"net/url"
 	"sync"
 	"time"
 
 	"plughop/server/api"
 	"plughop/server/internal/admin"
+	"plughop/server/internal/daw"
 	"plughop/server/internal/desktop"
 	"plughop/server/internal/discovery"
 	"plughop/server/internal/endpoint"
@@ -51,6 +53,11 @@ func Serve(ctx context.Context, config Config) error {
 		return fmt.Errorf("cannot use the data directory: %w", err)
 	}
 	defer adminListener.Close()
+	dawListener, err := localsocket.Listen(ctx, config.DataDirectory.DawSocketPath(), 0o600)
+	if err != nil {
+		return fmt.Errorf("cannot use the data directory: %w", err)
+	}
+	defer dawListener.Close()
 
 	storage, err := OpenStorage(ctx, config.StorageConfig)
 	if err != nil {
@@ -58,7 +65,7 @@ func Serve(ctx context.Context, config Config) error {
 	}
 	server, err := newServer(ctx, config, storage)
 	if err == nil {
-		err = server.run(ctx, adminListener)
+		err = server.run(ctx, adminListener, dawListener)
 	}
 	return errors.Join(err, storage.Close())
 }
@@ -133,11 +140,12 @@ func (s *server) storeKey(ctx context.Context, player api.DeviceIdentity, key pa
 	return nil
 }
 
-func (s *server) run(ctx context.Context, adminListener net.Listener) error {
+func (s *server) run(ctx context.Context, adminListener net.Listener, dawListener *net.UnixListener) error {
 	ctx, startShutdown := context.WithCancel(ctx)
 	defer startShutdown()
 	adminServer := s.newAdminServer(startShutdown)
-	s.desktop = s.newDesktopServer(adminServer)
+	dawService := s.newDawService()
+	s.desktop = s.newDesktopServer(adminServer, dawService)
 
 	logger := s.config.Logger
 	identity, _ := s.storage.settings.WatchIdentity()
@@ -151,7 +159,8 @@ func (s *server) run(ctx context.Context, adminListener net.Listener) error {
 	tasks.Go(func() { announcer.Run(ctx) })
 	tasks.Go(func() { s.storage.catalog.Run(ctx) })
 	tasks.Go(func() { s.storage.states.Run(ctx) })
-	tasks.Go(func() { s.serveAdministration(ctx, adminListener, admin.NewHandler(adminServer)) })
+	tasks.Go(func() { s.serveAdministration(ctx, adminListener, admin.AddProfiles(admin.NewHandler(adminServer))) })
+	tasks.Go(func() { dawService.Serve(ctx, dawListener) })
 	s.endpoint.Run(ctx)
 
 	logger.Info("shutting down")
@@ -177,12 +186,23 @@ func (s *server) newAdminServer(startShutdown func()) admin.Server {
 	}
 }
 
-func (s *server) newDesktopServer(adminServer admin.Server) *desktop.Server {
+// newDawService uses s.desktop only once a plugin asks for the window.
+func (s *server) newDawService() *daw.Service {
+	return daw.NewService(daw.Config{
+		Directory:       s.directory,
+		PublishChannels: s.storage.catalog.SetSharedChannels,
+		OpenWindow:      func(query url.Values) error { return s.desktop.OpenWindow(query) },
+		Logger:          s.config.Logger,
+	})
+}
+
+func (s *server) newDesktopServer(adminServer admin.Server, dawService *daw.Service) *desktop.Server {
 	return desktop.NewServer(desktop.Config{
 		OpenFiles:  desktop.OpenWindowFiles,
 		Admin:      adminServer,
 		Records:    windowdata.Records{Pool: s.storage.pool, HostID: s.storage.deviceID},
 		Recordings: windowdata.Recordings(s.config.DataDirectory.RecordingsPath()),
+		Extensions: map[string]http.Handler{"/daw/": dawService.NewHandler()},
 		Logger:     s.config.Logger,
 	})
 }

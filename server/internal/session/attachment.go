@@ -47,6 +47,9 @@ func (s *session) resetAttachmentLocked() {
 	if s.detachTimer != nil {
 		s.detachTimer.Stop()
 	}
+	if s.subscription != nil {
+		s.subscription.ReleaseNotes()
+	}
 	s.relay.replaceSocket(nil)
 	s.stopWindowStreamLocked()
 }

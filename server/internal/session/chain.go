@@ -54,6 +54,9 @@ func (s *session) loadChain(next task) (api.ChainUpdate, error) {
 	if err != nil {
 		return api.ChainUpdate{}, err
 	}
+	if channel := s.plugins[request.PluginID].SharedChannel; channel != nil {
+		s.subscribeToChannel(channel)
+	}
 	s.adoptWorker(opened)
 	opened.chain.Problems = append(opened.chain.Problems, slices.Concat(effectProblems, restored.problems)...)
 	return opened.chain, nil

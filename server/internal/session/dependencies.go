@@ -62,6 +62,8 @@ type InstalledPlugin struct {
 	NeedsHelper bool
 	// HelperBundlePath is where the helper found the plugin, or empty if it did not.
 	HelperBundlePath string
+	// SharedChannel is set for the format shared.
+	SharedChannel SharedChannel
 }
 
 // Catalog resolves plugin ids.
@@ -77,13 +79,15 @@ type StateSlot struct {
 	PluginID api.PluginID
 	// Name is api.SnapshotRequest.Slot.
 	Name string
+	// RetainedHashes join the saved states, as far as the player's device already refers to them.
+	RetainedHashes []api.Hex32
 }
 
 // ErrStateNotFound is returned by StateStore.LoadState for an unknown hash.
 var ErrStateNotFound = errors.New("plugin state not found")
 
 // StateStore keeps plugin states by content hash. The player receives a failed save as
-// storage_unavailable, unless it is an *api.ErrorBody, and a failed load as the problem state_missing.
+// storage_unavailable, unless it is an *api.ErrorBody, and a failed load as a RestoreProblem.
 type StateStore interface {
 	// SaveStates replaces the references of slot with states, and returns their hashes in the same
 	// order. With no states it only drops the references.

@@ -26,6 +26,7 @@ func (s *session) handleEvent(next task) error {
 		return err
 	}
 	client.SendEvents(packet)
+	s.forwardToChannel(next.request, packet)
 	s.recordSetting(next.request)
 	if next.request.Type != workerprotocol.TypeParam {
 		return nil
@@ -61,6 +62,7 @@ func (s *session) sendDeferredEvent(next task) (workerprotocol.EventPacket, erro
 	packet, err := buildPacket(next.request, next.sequence, s.parameterCounts)
 	if err == nil {
 		s.client.SendEvents(packet)
+		s.forwardToChannel(next.request, packet)
 		s.recordSetting(next.request)
 	}
 	s.mutex.Lock()

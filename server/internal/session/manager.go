@@ -185,6 +185,9 @@ func (m *Manager) ServeAudio(connection Connection, sessionID api.UUID, socket A
 	if err != nil {
 		return err
 	}
+	if subscription := s.getSubscription(); subscription != nil {
+		socket = newSharedAudioSocket(socket, subscription)
+	}
 	if err := s.attachAudioSocket(connection, socket); err != nil {
 		return err
 	}

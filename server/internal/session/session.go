@@ -53,6 +53,8 @@ type session struct {
 	// settings holds the latest accepted request of each type that a replacement worker needs again.
 	settings map[string]Request
 	window   windowState
+	// subscription is nil unless the main plugin is a DAW's shared channel.
+	subscription ChannelSubscription
 }
 
 func newSession(manager *Manager, key sessionKey, player Player, target openTarget) *session {
@@ -124,6 +126,8 @@ func (s *session) executeTask(next task) error {
 		return nil
 	case workerprotocol.TypeMIDI, workerprotocol.TypeParam, workerprotocol.TypeTempo, workerprotocol.TypeVolume:
 		return s.executeEvent(next)
+	case workerprotocol.TypeOutput:
+		return s.executeOutput(next)
 	case workerprotocol.TypeEffects:
 		return s.executeEffects(next)
 	case workerprotocol.TypeSnapshot:

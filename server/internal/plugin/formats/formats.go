@@ -10,6 +10,7 @@ import (
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/plugin/clap"
 	"plughop/server/internal/plugin/lv2"
+	"plughop/server/internal/plugin/passthrough"
 	"plughop/server/internal/plugin/vst3"
 )
 
@@ -22,6 +23,8 @@ func NewLoader(format api.PluginFormat) (plugin.Loader, error) {
 		return vst3.Loader{}, nil
 	case api.PluginFormatClap:
 		return clap.Loader{}, nil
+	case api.PluginFormatShared:
+		return passthrough.Loader{}, nil
 	default:
 		return nil, fmt.Errorf("plugin format %q is not supported", format)
 	}
