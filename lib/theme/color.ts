@@ -11,21 +11,15 @@ export function applyOpacity(color: string, opacity: number): string {
   return color.slice(0, 7) + formatChannel(opacity);
 }
 
-/** `hue` is in degrees; `saturation` and `lightness` are in 0..1. */
-export function convertHslToHex(hue: number, saturation: number, lightness: number): string {
-  const amplitude = saturation * Math.min(lightness, 1 - lightness);
-  const channels = [0, 8, 4].map((offset) => {
-    const sector = (offset + hue / 30) % 12;
-    return lightness - amplitude * Math.max(-1, Math.min(sector - 3, 9 - sector, 1));
-  });
-  return `#${channels.map(formatChannel).join('')}`;
+/** Returns red, green and blue in 0..1. */
+export function parseColor(color: string): number[] {
+  return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16) / 255);
 }
 
 function getLuminance(color: string): number {
-  const [red, green, blue] = [1, 3, 5].map((index) => {
-    const fraction = parseInt(color.slice(index, index + 2), 16) / 255;
-    return fraction <= 0.04045 ? fraction / 12.92 : ((fraction + 0.055) / 1.055) ** 2.4;
-  });
+  const [red, green, blue] = parseColor(color).map((fraction) =>
+    fraction <= 0.04045 ? fraction / 12.92 : ((fraction + 0.055) / 1.055) ** 2.4,
+  );
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 

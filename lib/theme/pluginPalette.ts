@@ -1,7 +1,4 @@
-import { clampValue } from '@lib/parameters/range';
 import { SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
-
-import { convertHslToHex, getContrastRatio } from './color';
 
 /** The colors that a plugin's id determines. Every value is `#RRGGBB`. */
 export interface PluginPalette {
@@ -11,20 +8,30 @@ export interface PluginPalette {
   backdrop: readonly [string, string];
   /** Readable as text on `backdrop` and on the dark background. */
   accent: string;
+  /** Replaces the theme's pink where `accent` is too close to it. */
+  modulation?: string;
 }
 
-const HUE_SPREAD_DEGREES = 60;
-/** Hues run from green through blue and red to orange. Yellow is left out, because darkened it is olive. */
-const MIN_HUE = 100;
-export const HUE_COUNT = 300;
-/** Past this hue the gradient runs backwards, away from yellow. */
-const MAX_FORWARD_HUE = 290;
-/** Lime and orange also turn muddy at the backdrop's lightness. */
-const BACKDROP_HUE_RANGE = { min: 140, max: 370 };
-/** The app icon's teal. The hues are rotated so that the built-in synth gets it. */
-const BRAND_HUE = 177;
-const HUE_OFFSET = BRAND_HUE - MIN_HUE + HUE_COUNT - (hashPluginId(SYNTH_PLUGIN_ID) % HUE_COUNT);
-const LIGHTNESS_STEP = 0.01;
+const CYAN = '#67E8F9';
+const MINT = '#6EE7B7';
+
+/** A table and not a hue wheel, because many hues turn olive or brown at a backdrop's lightness. */
+export const PLUGIN_PALETTES = {
+  teal: { artwork: ['#22CCC4', '#1E2A8A'], backdrop: ['#11504D', '#1D2260'], accent: '#52E8E0' },
+  sky: { artwork: ['#2BB3F3', '#3730A3'], backdrop: ['#10466B', '#282063'], accent: '#5CCBFF' },
+  cobalt: { artwork: ['#4776FF', '#0A5568'], backdrop: ['#1B327A', '#0C3C4C'], accent: '#7DB9FF' },
+  indigo: { artwork: ['#6660FA', '#86198F'], backdrop: ['#2B2878', '#4A1857'], accent: '#A9AEFF', modulation: MINT },
+  violet: { artwork: ['#A65CF7', '#1E3A8A'], backdrop: ['#452275', '#152A5E'], accent: '#C6A2FF', modulation: CYAN },
+  fuchsia: { artwork: ['#DD48E0', '#41209A'], backdrop: ['#591C63', '#241D62'], accent: '#F592F7', modulation: CYAN },
+  pink: { artwork: ['#F2479B', '#8A2A1B'], backdrop: ['#661A46', '#38175A'], accent: '#FF8FC6', modulation: CYAN },
+  coral: { artwork: ['#FA5563', '#6B1A85'], backdrop: ['#691D33', '#3C1859'], accent: '#FF9791', modulation: CYAN },
+  orange: { artwork: ['#FB8332', '#9D174D'], backdrop: ['#6B2820', '#4A1646'], accent: '#FFA866' },
+  gold: { artwork: ['#F0AC1E', '#A8321B'], backdrop: ['#632F1B', '#301B54'], accent: '#FFD15C' },
+  lime: { artwork: ['#84C92A', '#0B6460'], backdrop: ['#184E32', '#0E364D'], accent: '#B4EC5E' },
+  mint: { artwork: ['#22CC8A', '#124E86'], backdrop: ['#0F5040', '#132F5B'], accent: '#58EDB4' },
+} as const satisfies Record<string, PluginPalette>;
+
+const PALETTE_LIST: PluginPalette[] = Object.values(PLUGIN_PALETTES);
 
 /** Returns the 32-bit FNV-1a hash of `pluginId`. */
 export function hashPluginId(pluginId: string): number {
@@ -35,37 +42,9 @@ export function hashPluginId(pluginId: string): number {
   return hash >>> 0;
 }
 
-// At equal HSL lightness yellow is far brighter than blue, so lightness is adjusted for each hue.
-function darkenForWhite(hue: number, saturation: number, lightness: number, minContrast: number): string {
-  const color = convertHslToHex(hue, saturation, lightness);
-  return getContrastRatio(color, '#FFFFFF') >= minContrast
-    ? color
-    : darkenForWhite(hue, saturation, lightness - LIGHTNESS_STEP, minContrast);
-}
-
-function lightenForBlack(hue: number, saturation: number, lightness: number, minContrast: number): string {
-  const color = convertHslToHex(hue, saturation, lightness);
-  return getContrastRatio(color, '#000000') >= minContrast
-    ? color
-    : lightenForBlack(hue, saturation, lightness + LIGHTNESS_STEP, minContrast);
-}
-
-function createPalette(hue: number): PluginPalette {
-  const secondHue = hue + (hue > MAX_FORWARD_HUE ? -HUE_SPREAD_DEGREES : HUE_SPREAD_DEGREES);
-  return {
-    artwork: [darkenForWhite(hue, 0.7, 0.52, 1.9), convertHslToHex(secondHue, 0.66, 0.3)],
-    backdrop: [
-      darkenForWhite(clampValue(hue, BACKDROP_HUE_RANGE), 0.56, 0.24, 10),
-      darkenForWhite(secondHue, 0.52, 0.24, 11),
-    ],
-    accent: lightenForBlack(hue, 0.82, 0.62, 9.5),
-  };
-}
-
-const palettesByHue: PluginPalette[] = [];
-
-/** Returns the same object for the same `pluginId`. */
+/** Returns the same object for the same `pluginId`. The built-in synth has the app icon's teal. */
 export function getPluginPalette(pluginId: string): PluginPalette {
-  const hue = MIN_HUE + ((hashPluginId(pluginId) + HUE_OFFSET) % HUE_COUNT);
-  return (palettesByHue[hue] ??= createPalette(hue));
+  return pluginId === SYNTH_PLUGIN_ID
+    ? PLUGIN_PALETTES.teal
+    : PALETTE_LIST[hashPluginId(pluginId) % PALETTE_LIST.length];
 }

@@ -72,7 +72,8 @@ export const LIGHT_THEME: Theme = { isDark: false, colors: lightColors };
 export function createPlayerTheme(pluginId: string): Theme {
   // The backdrop is lighter than the page, so secondary text needs more opacity for the same contrast.
   const secondaryText = applyOpacity(darkColors.text, 0.7);
-  return { isDark: true, colors: { ...darkColors, secondaryText, accent: getPluginPalette(pluginId).accent } };
+  const { accent, modulation = darkColors.modulation } = getPluginPalette(pluginId);
+  return { isDark: true, colors: { ...darkColors, secondaryText, accent, modulation } };
 }
 
 export type Tone = 'neutral' | 'good' | 'warning' | 'danger';
@@ -109,7 +110,7 @@ export const SECTION_GAP = 18;
 export const COLUMN_GAP = 28;
 export const BUTTON_HEIGHT = 50;
 export const MINI_PLAYER_HEIGHT = 56;
-export const RAIL_WIDTH = 88;
+export const RAIL_WIDTH = 80;
 export const MIN_TOUCH_SIZE = 44;
 export const DISABLED_OPACITY = 0.4;
 /** WCAG asks for 200%. Beyond it a phone's row holds too few words to be read. */
