@@ -1,11 +1,14 @@
 import { playHaptic } from '@lib/feedback/haptics';
 import { showToast } from '@lib/feedback/toast';
 import { navigationRef } from '@lib/navigation/routes';
+import { PeerError } from '@lib/network/peerError';
 import type { StorageProblem } from '@lib/storage/recordStore';
 import { useRecordingsStore } from '@lib/stores/recordings';
 import { sessionEvents, useSessionStore, type ActiveSession } from '@lib/stores/session';
+import { describeError } from '@lib/text/errors';
 
-export function showStorageProblem({ kind, label }: StorageProblem): void {
+export function showStorageProblem({ kind, label, cause }: StorageProblem): void {
+  const advice = cause instanceof PeerError ? cause.message : 'Check that this device has free space.';
   showToast(
     kind === 'damaged'
       ? {
@@ -13,7 +16,7 @@ export function showStorageProblem({ kind, label }: StorageProblem): void {
           detail: 'The damaged copy was set aside. Nothing else is affected.',
           tone: 'warning',
         }
-      : { message: `${label} couldn’t be saved`, detail: 'Check that this device has free space.', tone: 'danger' },
+      : { message: `${label} couldn’t be saved`, detail: advice, tone: 'danger' },
   );
 }
 
@@ -22,14 +25,16 @@ function showSessionEnd({ plugin, status }: ActiveSession): void {
   const routeName = navigationRef.getCurrentRoute()?.name;
   const isShownOnScreen = routeName === 'Player' || (routeName === 'Plugins' && status.state === 'failed');
   if (!isShownOnScreen) {
-    showToast({ message: `${plugin.name} stopped`, detail: status.error?.message, tone: 'warning' });
+    showToast({ message: `${plugin.name} stopped`, detail: describeError(status.error), tone: 'warning' });
   }
 }
 
 /** Tells the user about events that no screen asked for. Returns the function that stops it. */
 export function startNotifications(): () => void {
   const unsubscribers = [
-    sessionEvents.on('notice', ({ message }) => showToast({ message, tone: 'warning' })),
+    sessionEvents.on('notice', ({ kind, message }) =>
+      showToast({ message: describeError({ code: kind, message }), tone: 'warning' }),
+    ),
     useSessionStore.subscribe(({ active }, previous) => {
       if (active?.status.error && active.status.error !== previous.active?.status.error) {
         showSessionEnd(active);
@@ -37,7 +42,11 @@ export function startNotifications(): () => void {
     }),
     useRecordingsStore.subscribe(({ playbackError }, previous) => {
       if (playbackError !== undefined && playbackError !== previous.playbackError) {
-        showToast({ message: playbackError, tone: 'danger' });
+        showToast({
+          message: 'Couldn’t play this recording',
+          detail: 'Its file may be damaged, or another app has the sound.',
+          tone: 'danger',
+        });
       }
     }),
   ];

@@ -1,8 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { describeError } from '@lib/text/errors';
 import type { Tone } from '@lib/theme/theme';
-import { getErrorMessage } from '@lib/util/errors';
 
 export interface ToastContent {
   message: string;
@@ -27,7 +27,7 @@ export function showToast(content: ToastContent): void {
 
 /** Shows `message` with the message of `error` as its detail. */
 export function showErrorToast(message: string, error: unknown): void {
-  showToast({ message, detail: getErrorMessage(error), tone: 'danger' });
+  showToast({ message, detail: describeError(error), tone: 'danger' });
 }
 
 export function hideToast(): void {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { playHaptic } from '@lib/feedback/haptics';
 import type { Pairing, Peer } from '@lib/network/peer';
 import { isPeerError } from '@lib/network/peerError';
-import { getErrorMessage } from '@lib/util/errors';
+import { describeError } from '@lib/text/errors';
 
 export type PairingFailure =
   { step: 'expired' | 'exhausted' } | { step: 'rateLimited'; retryAt: number } | { step: 'failed'; message: string };
@@ -28,7 +28,7 @@ function classifyFailure(error: unknown): PairingFailure {
   if (isPeerError(error, 'pairing_expired')) {
     return { step: 'expired' };
   }
-  return isPeerError(error, 'wrong_code') ? { step: 'exhausted' } : { step: 'failed', message: getErrorMessage(error) };
+  return isPeerError(error, 'wrong_code') ? { step: 'exhausted' } : { step: 'failed', message: describeError(error) };
 }
 
 /** Makes `peer` show a code, and follows the pairing to its outcome. */

@@ -1,4 +1,4 @@
-import { getErrorMessage } from '@lib/util/errors';
+import { describeError } from '@lib/text/errors';
 
 import type { Link } from './link';
 import type { DeviceStatus, Peer } from './peer';
@@ -139,7 +139,7 @@ export async function runConnectionCheck(
     try {
       updateStep(name, 'passed', await check.steps[name]());
     } catch (error) {
-      updateStep(name, 'failed', getErrorMessage(error));
+      updateStep(name, 'failed', describeError(error));
     }
   }
   return steps;

@@ -24,7 +24,7 @@ export async function toggleRecording(): Promise<void> {
       await recorder?.start(active.session);
     }
   } catch (error) {
-    showErrorToast('Could not record', error);
+    showErrorToast('Couldn’t record', error);
   }
 }
 
@@ -38,7 +38,7 @@ export function startRecorderStore(): () => void {
       showToast({
         message: recording === undefined ? 'Nothing was recorded' : 'Saved to Recordings',
         detail: message,
-        tone: message === undefined ? undefined : 'warning',
+        tone: message === undefined && recording !== undefined ? 'good' : 'warning',
       }),
     ),
   ];

@@ -9,6 +9,7 @@ import { Spinner } from '@lib/components/Spinner';
 import { PLUGIN_FAULT_CODES, requestSession } from '@lib/flows/playing';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
 import { closeSession } from '@lib/stores/session';
+import { describeErrorWithAdvice } from '@lib/text/errors';
 import { PAGE_MARGIN } from '@lib/theme/theme';
 
 import { PlayerHeader } from './header/PlayerHeader';
@@ -51,7 +52,7 @@ function EndedMessage(): ReactElement {
       icon={hasFailed ? IconAlertTriangle : IconPlugConnectedX}
       tone={hasFailed ? 'danger' : 'warning'}
       title={hasFailed ? 'Couldn’t play this plugin' : 'Session closed'}
-      message={status.error?.message}
+      message={status.error && describeErrorWithAdvice(status.error)}
     >
       <Button label={hasFailed ? 'Try again' : 'Open again'} onPress={() => requestSession(peer, plugin)} />
       {PLUGIN_FAULT_CODES.includes(status.error?.code ?? '') && (

@@ -25,7 +25,7 @@ export function MidiProblemBanner({ isBluetooth }: { isBluetooth: boolean }): Re
   const scanError = useMidiStore((state) => state.scanError);
   const message =
     describeAccessProblem(access, isBluetooth ? 'Bluetooth' : 'MIDI') ??
-    (scanError && `The search stopped: ${scanError}`);
+    (scanError && 'The search was interrupted. Search again.');
   if (!message) {
     return null;
   }

@@ -1,7 +1,7 @@
 import { createNanoEvents, type Unsubscribe } from 'nanoevents';
 
 import type { WindowFrame, WindowTile } from '@lib/api/types.gen';
-import { getErrorMessage } from '@lib/util/errors';
+import { describeError } from '@lib/text/errors';
 
 import type { PlayerSession } from '../playerSession';
 import { type Rectangle, type Size, subtractRectangle } from '@lib/util/geometry';
@@ -88,7 +88,7 @@ export class WindowStream {
       await this.session.startWindow(this.instanceId);
     } catch (error) {
       if (subscription === this.unsubscribeFromFrames) {
-        this.setState({ phase: 'failed', reason: getErrorMessage(error) });
+        this.setState({ phase: 'failed', reason: describeError(error) });
       }
     }
   }
