@@ -14,6 +14,8 @@ import { listPickerItems, type PickerFilter } from '@lib/picker/pickerItems';
 import { useDevicesStore } from '@lib/stores/devices';
 import { useFavoritesStore } from '@lib/stores/favorites';
 
+const SEARCH_LABEL = 'Search by name or maker';
+
 export function PluginsScreen({ route }: BottomTabScreenProps<RouteParams, 'Plugins'>): ReactElement {
   const pluginLists = useDevicesStore((state) => state.pluginLists);
   const favoritePluginIds = useFavoritesStore((state) => state.favoritePluginIds);
@@ -45,7 +47,8 @@ export function PluginsScreen({ route }: BottomTabScreenProps<RouteParams, 'Plug
   const controls = (
     <>
       <SearchField
-        placeholder="Search by name or maker"
+        aria-label={SEARCH_LABEL}
+        placeholder={columnCount === 2 ? 'Search' : SEARCH_LABEL}
         value={searchText}
         onChangeText={setSearchText}
         style={isWide && styles.wideSearchField}

@@ -19,7 +19,7 @@ function selectGlyph(pluginId: string, kind: PluginKind): IconComponent {
   if (kind === 'effect') {
     return IconActivity;
   }
-  if (/piano|organ/i.test(pluginId)) {
+  if (/piano|organ|keys|grand/i.test(pluginId)) {
     return IconPiano;
   }
   // The high bits keep the glyph independent of the hue.

@@ -64,7 +64,7 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { height: MIN_TOUCH_SIZE, flexDirection: 'row', paddingHorizontal: 3 },
+  group: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', paddingHorizontal: 3 },
   track: { position: 'absolute', top: 2, bottom: 2, left: 0, right: 0, borderRadius: RADII.button },
   touchTarget: { flex: 1, paddingVertical: 5 },
   segment: { flex: 1, borderRadius: RADII.button - 3, alignItems: 'center', justifyContent: 'center' },

@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useReducer, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 
+import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
 import { PAGE_MARGIN, RADII } from '@lib/theme/theme';
 
@@ -10,6 +11,8 @@ import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
 const MAX_SHEET_WIDTH = 520;
+/** Clears the notch of the narrowest phone that has one. */
+const MAX_TWO_COLUMN_WIDTH = 700;
 const TALL_HEIGHT_FRACTION = 0.85;
 
 interface SheetFrameProps extends PropsWithChildren {
@@ -19,6 +22,8 @@ interface SheetFrameProps extends PropsWithChildren {
   leading?: ReactNode;
   /** By default the sheet fits and scrolls its children. A tall one has a fixed height for a list that scrolls itself. */
   isTall?: boolean;
+  /** Makes room for `SheetColumns`. */
+  hasColumns?: boolean;
   /** Pass false for a sheet with sliders, so that a drag does not move the sheet. */
   isDraggable?: boolean;
   /** Called before a swipe, the backdrop or the back button closes the sheet. Returning false keeps it open. */
@@ -31,12 +36,17 @@ export function SheetFrame({
   message,
   leading,
   isTall,
+  hasColumns,
   isDraggable = true,
   onRequestClose,
   children,
 }: SheetFrameProps): ReactElement {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const maxWidth = useFormFactor() === 'phoneLandscape' && hasColumns ? MAX_TWO_COLUMN_WIDTH : MAX_SHEET_WIDTH;
+  // The library positions a sheet only when the sheet's own size changes, so rotating a tablet would leave it off
+  // screen. Each layout of the overlay therefore changes the sheet's height by one point.
+  const [paddingTop, togglePadding] = useReducer((padding: number) => 1 - padding, 1);
   const header = title !== undefined && (
     <View style={styles.header}>
       {leading}
@@ -55,10 +65,11 @@ export function SheetFrame({
       overdrawEnabled={false}
       defaultOverlayOpacity={0.55}
       backdropProps={{ role: 'button', 'aria-label': 'Close sheet' }}
-      containerStyle={{ ...styles.sheet, backgroundColor: colors.sheet }}
+      containerStyle={{ ...styles.sheet, maxWidth, paddingTop, backgroundColor: colors.sheet }}
       indicatorStyle={{ ...styles.handle, backgroundColor: colors.fillStrong }}
       ExtraOverlayComponent={
         <>
+          <View style={[StyleSheet.absoluteFill, styles.overlay]} onLayout={togglePadding} />
           <PairingCodeBanner />
           <ToastHost />
         </>
@@ -81,7 +92,8 @@ export function SheetFrame({
 }
 
 const styles = StyleSheet.create({
-  sheet: { maxWidth: MAX_SHEET_WIDTH, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  overlay: { pointerEvents: 'none' },
+  sheet: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   handle: { width: 48, height: 5, marginTop: 10 },
   content: { padding: PAGE_MARGIN, paddingTop: 12, gap: 16 },
   tallContent: { flexShrink: 1, paddingBottom: 0, gap: 12 },

@@ -33,7 +33,10 @@ export function usePageLayout(): PageLayout {
   const margin = Math.max(formFactor === 'tablet' ? TABLET_MARGIN : PAGE_MARGIN, (pageWidth - MAX_CONTENT_WIDTH) / 2);
   return {
     columnCount: Math.max(1, Math.min(3, Math.floor((pageWidth - 2 * margin) / MIN_COLUMN_WIDTH))),
-    horizontalPadding: { paddingLeft: margin + (hasRail ? 0 : insets.left), paddingRight: margin + insets.right },
+    horizontalPadding: {
+      paddingLeft: margin + (hasRail ? 0 : insets.left),
+      paddingRight: Math.max(margin, insets.right),
+    },
     paddingBottom:
       insets.bottom + PAGE_MARGIN + (hasRail ? 0 : TAB_BUTTON_HEIGHT) + (hasMiniPlayer ? MINI_PLAYER_HEIGHT + 8 : 0),
     paddingTop: insets.top + (formFactor === 'tablet' ? 24 : 10),

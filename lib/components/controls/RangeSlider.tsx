@@ -5,6 +5,7 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTheme } from '@lib/hooks/useTheme';
+import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
 import { type Adjustable, getAdjustableProps } from './adjustableProps';
 import { SLIDE_ACTIVATION_OFFSETS, SLIDE_FAILURE_OFFSETS, sliderStyles, THUMB_SIZE } from './sliderStyles';
@@ -14,6 +15,7 @@ import { useStableCallback } from './useStableCallback';
 
 /** The smallest distance between the two positions, so that the range is never empty. */
 const MIN_GAP = 0.02;
+const THUMB_PADDING = (MIN_TOUCH_SIZE - THUMB_SIZE) / 2;
 
 interface RangeSliderProps {
   low: Adjustable;
@@ -64,7 +66,7 @@ export function RangeSlider({ low, high }: RangeSliderProps): ReactElement {
     marginLeft: lowPosition.get() * travel + THUMB_SIZE / 2,
     width: (highPosition.get() - lowPosition.get()) * travel,
   }));
-  const thumbStyle = [sliderStyles.thumb, styles.thumb, { backgroundColor: colors.white }];
+  const thumb = <View style={[sliderStyles.thumb, { backgroundColor: colors.white }]} />;
 
   return (
     <GestureDetector gesture={gesture}>
@@ -72,8 +74,15 @@ export function RangeSlider({ low, high }: RangeSliderProps): ReactElement {
         <View style={[sliderStyles.track, { backgroundColor: colors.fillStrong }]}>
           <Animated.View style={[styles.span, { backgroundColor: colors.accent }, spanStyle]} />
         </View>
-        <Animated.View style={[thumbStyle, lowStyle]} {...getAdjustableProps({ ...low, onChange: changeLow })} />
-        <Animated.View style={[thumbStyle, highStyle]} {...getAdjustableProps({ ...high, onChange: changeHigh })} />
+        <Animated.View style={[styles.thumbTarget, lowStyle]} {...getAdjustableProps({ ...low, onChange: changeLow })}>
+          {thumb}
+        </Animated.View>
+        <Animated.View
+          style={[styles.thumbTarget, highStyle]}
+          {...getAdjustableProps({ ...high, onChange: changeHigh })}
+        >
+          {thumb}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
@@ -81,5 +90,5 @@ export function RangeSlider({ low, high }: RangeSliderProps): ReactElement {
 
 const styles = StyleSheet.create({
   span: { height: '100%' },
-  thumb: { position: 'absolute', left: 0 },
+  thumbTarget: { position: 'absolute', left: -THUMB_PADDING, padding: THUMB_PADDING },
 });

@@ -24,29 +24,32 @@ export function NoDevicesView(): ReactElement {
     <View style={[styles.view, formFactor !== 'phone' && styles.wideView]}>
       {isLandscape && !isDenied && animation}
       <View style={formFactor === 'phone' ? styles.view : styles.wideContent}>
-        {isDenied ? (
-          <EmptyState
-            icon={isLandscape ? undefined : IconShieldLock}
-            tone="warning"
-            title="Allow local network access"
-            message="Plughop needs it to find your other devices and carry their sound. Nothing leaves your network."
-          >
-            <Button label="Open Settings" onPress={openSystemSettings} />
-          </EmptyState>
-        ) : (
-          <EmptyState
-            illustration={!isLandscape && animation}
-            title="Open the app on your other device"
-            message="Use the same Wi-Fi or a USB-C cable. It will show up here."
-          >
-            <Button
-              variant="link"
-              label="Not showing up? Get help"
-              style={styles.helpLink}
-              onPress={() => navigationRef.navigate('Help')}
-            />
-          </EmptyState>
-        )}
+        {/* Without this wrapper, Yoga stretches the message of a wide layout to the height of the screen. */}
+        <View style={formFactor === 'phone' && styles.view}>
+          {isDenied ? (
+            <EmptyState
+              icon={isLandscape ? undefined : IconShieldLock}
+              tone="warning"
+              title="Allow local network access"
+              message="Plughop needs it to find your other devices and carry their sound. Nothing leaves your network."
+            >
+              <Button label="Open Settings" onPress={openSystemSettings} />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              illustration={!isLandscape && animation}
+              title="Open the app on your other device"
+              message={'Use the same Wi-Fi or a USB-C cable.\nIt will show up here.'}
+            >
+              <Button
+                variant="link"
+                label="Not showing up? Get help"
+                style={styles.helpLink}
+                onPress={() => navigationRef.navigate('Help')}
+              />
+            </EmptyState>
+          )}
+        </View>
         <Button
           label="Try it alone"
           icon={IconPiano}

@@ -15,6 +15,7 @@ import { useDevicesStore } from '@lib/stores/devices';
 import { setFavorite, useFavoritesStore } from '@lib/stores/favorites';
 import { useSessionStore, type ActiveSession } from '@lib/stores/session';
 import { joinDetails } from '@lib/text/details';
+import { describeError } from '@lib/text/errors';
 import { FORMAT_LABELS } from '@lib/text/plugins';
 import { SESSION_STATE_LABELS } from '@lib/text/sessions';
 
@@ -37,12 +38,11 @@ function isEffectInChain(active: ActiveSession | undefined, { id, deviceId }: Pl
   );
 }
 
-function HelperBadge({ deviceId }: { deviceId: string }): ReactElement {
-  const isPresent = useDevicesStore(({ devices }) =>
-    devices.some(({ id, helperPresent }) => id === deviceId && helperPresent),
-  );
-  return (
-    <Badge label="Needs helper" icon={isPresent ? IconLockOpen : IconLock} tone={isPresent ? 'neutral' : 'warning'} />
+function HelperBadge({ isHelperMissing }: { isHelperMissing: boolean }): ReactElement {
+  return isHelperMissing ? (
+    <Badge label="Needs helper" icon={IconLock} tone="warning" />
+  ) : (
+    <Badge label="Helper" icon={IconLockOpen} accessibilityLabel="Opens through the helper" />
   );
 }
 
@@ -51,6 +51,11 @@ export const PluginRow = memo(function PluginRow({ group }: { group: PluginGroup
   const isStarred = useFavoritesStore((state) => isFavorite(group, state.favoritePluginIds));
   const status = useSessionStore(({ active }) => findStatus(active, plugin));
   const isInChain = useSessionStore(({ active }) => isEffectInChain(active, plugin));
+  const isHelperMissing = useDevicesStore(
+    ({ devices, ownServer }) =>
+      plugin.needsHelper &&
+      ![ownServer, ...devices].some((device) => device?.id === plugin.deviceId && device.helperPresent),
+  );
   // Not a boolean, because the list reuses this row for other plugins.
   const [pendingEffect, setPendingEffect] = useState<PluginEntry>();
 
@@ -58,6 +63,8 @@ export const PluginRow = memo(function PluginRow({ group }: { group: PluginGroup
   const state = pendingEffect === plugin ? 'loading' : status?.state;
   const isBusy = state === 'requesting' || state === 'loading';
   const failure = state === 'failed' ? status?.error : undefined;
+  // The wide badge and a star together leave no room for the name.
+  const hasStar = !isBusy && (isStarred || !isHelperMissing);
 
   function getDetail(): string {
     if (isBusy) {
@@ -90,21 +97,22 @@ export const PluginRow = memo(function PluginRow({ group }: { group: PluginGroup
   return (
     <ListRow
       title={plugin.name}
-      detail={failure?.message ?? getDetail()}
+      detail={failure ? describeError(failure) : getDetail()}
       detailColor={failure ? 'danger' : 'secondaryText'}
       detailLineCount={failure ? 3 : 1}
       aria-busy={isBusy}
       leading={<Artwork pluginId={plugin.id} kind={plugin.kind} />}
-      trailing={plugin.needsHelper && !failure && <HelperBadge deviceId={plugin.deviceId} />}
+      trailing={plugin.needsHelper && !failure && <HelperBadge isHelperMissing={isHelperMissing} />}
       onPress={choosePlugin}
       actions={
         <>
           {hasFormatChoice && <FormatButton variants={group.variants} selectedVariant={plugin} />}
-          {isBusy ? (
+          {isBusy && (
             <View style={styles.spinner}>
               <Spinner />
             </View>
-          ) : (
+          )}
+          {hasStar && (
             <IconButton
               role="switch"
               aria-checked={isStarred}

@@ -13,13 +13,15 @@ import { KnobGrid, useKnobLabelHeight } from '../play/KnobGrid';
 import { MoreButton } from '../play/MoreButton';
 import { MorphRow } from '../play/MorphRow';
 import { OutputRow } from '../play/OutputRow';
-import { SnapshotBar } from '../play/SnapshotBar';
+import { SNAPSHOT_BAR_MIN_WIDTH, SnapshotBar } from '../play/SnapshotBar';
 import { TempoButton } from '../play/TempoButton';
 import { PresetStepper } from '../PresetStepper';
 import { useKeyboardParts, useVisiblePane } from './panes';
 import { PaneStack, RetainedPane } from './PaneStack';
 import { PaneTabs } from './PaneTabs';
 import { planPortraitLayout } from './portraitPlan';
+
+const KEYBOARD_MARGIN = 6;
 
 export function PortraitLayout(): ReactElement {
   return (
@@ -73,7 +75,7 @@ const PlayPane = memo(function PlayPane(): ReactElement {
         )}
       </View>
       <KnobGrid rowCount={2} knobSize={knobSize} />
-      <View style={styles.snapshots}>
+      <View style={[styles.snapshots, { minWidth: Math.min(SNAPSHOT_BAR_MIN_WIDTH, width - 2 * KEYBOARD_MARGIN) }]}>
         <SnapshotBar />
       </View>
       {hasMorphRow && <MorphRow />}
@@ -87,8 +89,8 @@ const styles = StyleSheet.create({
   margins: { marginHorizontal: PAGE_MARGIN },
   pane: { flex: 1, marginHorizontal: PAGE_MARGIN, marginTop: 4 },
   presetRow: { marginTop: 4, marginBottom: 8, flexDirection: 'row', gap: 6 },
-  snapshots: { marginTop: 8 },
-  keyboard: { marginHorizontal: 6, marginTop: 4 },
+  snapshots: { width: '100%', marginTop: 8, alignSelf: 'center' },
+  keyboard: { marginHorizontal: KEYBOARD_MARGIN, marginTop: 4 },
   shortKeyboard: { height: 100 },
   tabs: { marginTop: 4, paddingHorizontal: 8, flexDirection: 'row' },
 });

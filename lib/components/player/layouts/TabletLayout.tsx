@@ -5,6 +5,7 @@ import { useLayoutSize } from '@lib/components/controls/useLayoutSize';
 import { SegmentedControl } from '@lib/components/SegmentedControl';
 import { MAX_KNOB_COUNT } from '@lib/constants/protocol';
 import { updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
+import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
 import { PlayerHeader } from '../header/PlayerHeader';
 import { RecordButton } from '../header/RecordButton';
@@ -110,8 +111,9 @@ const styles = StyleSheet.create({
   layout: { flex: 1, paddingHorizontal: 28, paddingVertical: 16, gap: 8 },
   fill: { flex: 1 },
   preset: { flex: 1.25 },
-  output: { width: 310 },
-  soundRow: { flexDirection: 'row', gap: 8 },
+  // Its surfaces are inset by 2 points, so this makes them as high as their neighbors.
+  output: { width: 316, height: MIN_TOUCH_SIZE + 4, gap: 12 },
+  soundRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   columns: { flex: 1, flexDirection: 'row', gap: 28 },
   rows: { flex: 1, gap: 4 },
   knobs: { marginTop: 4, marginBottom: 10, justifyContent: 'center' },

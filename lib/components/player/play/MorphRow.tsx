@@ -7,7 +7,8 @@ import { Slider } from '@lib/components/controls/Slider';
 import { Touchable } from '@lib/components/Touchable';
 import { useSessionControls } from '@lib/hooks/player/useActiveSession';
 import { useThrottledStore } from '@lib/hooks/player/useThrottledStore';
-import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
+import { useTheme } from '@lib/hooks/useTheme';
+import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
 import { formatPercent } from '../formatPercent';
 import { chooseMorphEnd } from './snapshotActions';
@@ -17,6 +18,7 @@ const MIDPOINT = 0.5;
 const MIDPOINT_SNAP_DISTANCE = 0.01;
 
 export const MorphRow = memo(function MorphRow(): ReactElement {
+  const { colors } = useTheme();
   const controls = useSessionControls();
   const isDisabled = useStore(controls.morph.store, ({ aSlot, bSlot }) => aSlot === undefined || bSlot === undefined);
   return (
@@ -24,7 +26,7 @@ export const MorphRow = memo(function MorphRow(): ReactElement {
       <Touchable
         aria-label="Choose snapshot A"
         disabled={isDisabled}
-        style={[styles.end, styles.start]}
+        style={[styles.end, styles.endA]}
         onPress={() => chooseMorphEnd(controls, 'a')}
       >
         <ControlText color="secondaryText">Morph</ControlText>
@@ -33,15 +35,17 @@ export const MorphRow = memo(function MorphRow(): ReactElement {
       <View style={styles.slider}>
         <MorphSlider isDisabled={isDisabled} />
         {isDisabled && (
-          <ControlText variant="tab" color="secondaryText" align="center" style={styles.hint}>
-            Save two snapshots to morph
-          </ControlText>
+          <View style={[styles.hint, { backgroundColor: colors.raised }]}>
+            <ControlText variant="caption" weight="regular" color="secondaryText">
+              Save two snapshots
+            </ControlText>
+          </View>
         )}
       </View>
       <Touchable
         aria-label="Choose snapshot B"
         disabled={isDisabled}
-        style={styles.end}
+        style={[styles.end, styles.endB]}
         onPress={() => chooseMorphEnd(controls, 'b')}
       >
         <ControlText weight="semibold">B</ControlText>
@@ -67,7 +71,14 @@ function MorphSlider({ isDisabled }: { isDisabled: boolean }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   end: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  start: { paddingRight: 14, gap: 12 },
-  slider: { flex: 1 },
-  hint: { position: 'absolute', left: 0, right: 0, top: 27 },
+  endA: { paddingRight: 14, gap: 12 },
+  endB: { marginRight: -14 },
+  slider: { flex: 1, justifyContent: 'center' },
+  hint: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADII.card,
+  },
 });

@@ -9,11 +9,13 @@ import { useSessionControls } from '@lib/hooks/player/useActiveSession';
 import { useTheme } from '@lib/hooks/useTheme';
 import type { MorphState } from '@lib/player/controls/records';
 import { applyOpacity } from '@lib/theme/color';
-import { RADII } from '@lib/theme/theme';
+import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
 import { recallSnapshot, saveSnapshot } from './snapshotActions';
 
 const SLOT_GAP = 5;
+/** The width at which each slot is a full touch target. */
+export const SNAPSHOT_BAR_MIN_WIDTH = MAX_SNAPSHOT_COUNT * MIN_TOUCH_SIZE - SLOT_GAP;
 
 export const SnapshotBar = memo(function SnapshotBar(): ReactElement {
   return (

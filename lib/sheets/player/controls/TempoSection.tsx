@@ -55,6 +55,6 @@ export function TempoSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { marginTop: 4, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  buttons: { marginTop: 4, marginBottom: 8, flexDirection: 'row', alignItems: 'center', gap: 10 },
   tapButton: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { Button } from '@lib/components/Button';
 import { ControlText } from '@lib/components/controls/ControlText';
 import { Icon } from '@lib/components/Icon';
 import { AssignedKnob } from '@lib/components/player/play/AssignedKnob';
+import { SheetColumns } from '@lib/components/SheetColumns';
 import { SheetFrame } from '@lib/components/SheetFrame';
 import { Touchable } from '@lib/components/Touchable';
 import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
@@ -29,28 +30,34 @@ export function KnobEditorSheet(): ReactElement {
   const { slot } = useSheetPayload('knobEditor');
   const sheet = useSheetRef('knobEditor');
   return (
-    <SheetFrame isDraggable={false}>
-      <View style={styles.sections}>
-        <KnobSettings slot={slot} />
+    <SheetFrame hasColumns isDraggable={false}>
+      <KnobSettings slot={slot}>
         <MidiLearnSection slot={slot} />
         <Button label="Clear knob" variant="danger" onPress={() => sheet.current.hide('clear')} />
-      </View>
+      </KnobSettings>
     </SheetFrame>
   );
 }
 
-function KnobSettings({ slot }: { slot: number }): ReactNode {
+function KnobSettings({ slot, children }: { slot: number; children: ReactNode }): ReactNode {
   const { knobs } = useSessionControls();
   const knob = useThrottledStore(knobs.store, (state) => state.slots[slot]);
   const parameter = useParameter(knob?.address);
   return (
     knob &&
     parameter && (
-      <>
-        <KnobHeading knob={knob} parameter={parameter} />
-        <RangeSection knob={knob} parameter={parameter} />
-        <ModulationSection modulation={knob.modulation} onChange={(changes) => knobs.setModulation(slot, changes)} />
-      </>
+      <SheetColumns
+        first={
+          <>
+            <KnobHeading knob={knob} parameter={parameter} />
+            <RangeSection knob={knob} parameter={parameter} />
+          </>
+        }
+        second={
+          <ModulationSection modulation={knob.modulation} onChange={(changes) => knobs.setModulation(slot, changes)} />
+        }
+        footer={children}
+      />
     )
   );
 }
@@ -93,7 +100,6 @@ function KnobHeading({ knob, parameter }: { knob: KnobSlot; parameter: Parameter
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: 10 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   parameter: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },

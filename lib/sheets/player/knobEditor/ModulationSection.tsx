@@ -6,6 +6,7 @@ import { Chip } from '@lib/components/Chip';
 import { LabeledSlider } from '@lib/components/controls/LabeledSlider';
 import { formatPercent } from '@lib/components/player/formatPercent';
 import { type Segment, SegmentedControl } from '@lib/components/SegmentedControl';
+import { Text } from '@lib/components/Text';
 import { formatQuantity } from '@lib/parameters/format';
 import type { Taper } from '@lib/parameters/range';
 
@@ -66,7 +67,13 @@ export function ModulationSection({ modulation, onChange }: ModulationSectionPro
         value={type}
         onChange={(value) => onChange({ type: value })}
       />
-      {type !== 'none' && <ModulationPreview modulation={modulation} caption={CAPTIONS[type]} />}
+      {type === 'none' ? (
+        <Text variant="detail" color="secondaryText">
+          Choose a modulator, and this knob moves by itself.
+        </Text>
+      ) : (
+        <ModulationPreview modulation={modulation} caption={CAPTIONS[type]} />
+      )}
       {type === 'lfo' && (
         <View role="radiogroup" aria-label="Shape" style={styles.shapes}>
           {SHAPES.map(({ value, label }) => (
