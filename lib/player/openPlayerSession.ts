@@ -9,7 +9,8 @@ export type { PlayerSessionOptions };
 /** Returns at once, in the state `requesting`. Every failure is reported through the session's status. */
 export function openPlayerSession(options: PlayerSessionOptions): PlayerSession {
   const { id, plugin, audioOutput } = options;
-  const { store, channel, table, sender, editor, chain, settings, audio, link } = createSessionParts(options);
+  const { store, channel, table, unrestored, sender, editor, chain, settings, audio, link } =
+    createSessionParts(options);
 
   audio.openStream().then(
     () => link.openSession(),
@@ -29,6 +30,13 @@ export function openPlayerSession(options: PlayerSessionOptions): PlayerSession 
     }
     sender.flush();
     channel.send('midi', { frame: audio.getEventFrame(), data: [...data] });
+  }
+
+  function reportWindowInput(): void {
+    if (settings.windowInstanceId !== undefined) {
+      unrestored.discardState(settings.windowInstanceId);
+      store.events.emit('windowInput');
+    }
   }
 
   return {
@@ -53,7 +61,8 @@ export function openPlayerSession(options: PlayerSessionOptions): PlayerSession 
     saveSnapshot: (slot) => editor.saveSnapshot(slot),
     recallSnapshot: (sounds) => editor.recallSnapshot(sounds),
     deleteSnapshot: (slot) => editor.deleteSnapshot(slot),
-    getSounds: () => table.getSounds(),
+    getSounds: () => unrestored.completeSounds(table.getSounds()),
+    getEffects: () => unrestored.completeEffects(store.status.effects),
 
     setKnobs: (knobs) => settings.setKnobs(knobs),
     setTempo: (beatsPerMinute) => settings.setTempo(beatsPerMinute),
@@ -70,8 +79,14 @@ export function openPlayerSession(options: PlayerSessionOptions): PlayerSession 
     startWindow: (instanceId) => settings.startWindow(instanceId),
     stopWindow: () => settings.stopWindow(),
     acknowledgeWindowFrame: (sequence) => channel.send('window-frame', { sequence }),
-    sendWindowPointer: (pointer) => channel.send('window-pointer', pointer),
-    sendWindowKeyboard: (input) => channel.send('window-keyboard', input),
+    sendWindowPointer(pointer) {
+      channel.send('window-pointer', pointer);
+      reportWindowInput();
+    },
+    sendWindowKeyboard(input) {
+      channel.send('window-keyboard', input);
+      reportWindowInput();
+    },
 
     getMeter: () => audio.getMeter(),
     getLatency: () => audio.getLatency(),

@@ -9,6 +9,7 @@ import type {
   ParameterCurve,
   ParameterSpan,
   PluginEntry,
+  RestoreProblemKind,
   Sound,
   WindowFrame,
   WindowKeyboardBody,
@@ -54,8 +55,8 @@ export interface SessionNotice {
   kind:
     | 'plugin_restarted'
     | 'host_restarted'
-    | 'state_missing'
-    | 'effect_failed'
+    | RestoreProblemKind
+    | 'save_failed'
     | 'output_failed'
     | 'overloaded'
     | 'host_error';
@@ -100,9 +101,15 @@ export interface SessionEvents {
   status(status: SessionStatus): void;
   notice(notice: SessionNotice): void;
   parameters(changes: readonly ParameterChange[], origin: ChangeOrigin): void;
+  /** A preset or a snapshot was loaded, which can change a plugin's state without changing a parameter. */
+  stateLoad(): void;
   /** Every block in order, late ones included, in every output route, within -1..1. */
   audio(samples: StereoSamples, peak: number): void;
   windowFrame(frame: WindowFrame): void;
+  /** The user operated the plugin's window. */
+  windowInput(): void;
+  /** The host has opened or resumed the session. It holds no note, and may have missed the latest MIDI messages. */
+  attach(): void;
 }
 
 /**
@@ -143,6 +150,8 @@ export interface PlayerSession {
   deleteSnapshot(slot: SnapshotSlot): Promise<void>;
   /** Returns the current values with the newest state hashes, without I/O, in every state. */
   getSounds(): Sound[];
+  /** Returns the chain that `getSounds` belongs to. It includes the effects that the host could not load. */
+  getEffects(): EffectSlot[];
 
   /** Replaces every knob. A knob is inactive while its instance is not in the chain. A refusal becomes a notice. */
   setKnobs(knobs: readonly Knob[]): void;

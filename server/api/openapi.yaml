@@ -419,7 +419,10 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Instance' }
         problems: { type: array, items: { $ref: '#/components/schemas/RestoreProblem' } }
-    RestoreProblemKind: { type: string, enum: [state_missing, effect_failed] }
+    RestoreProblemKind:
+      description: After `state_unavailable` the state may load later, because the host could not reach its storage.
+      type: string
+      enum: [state_missing, state_unavailable, effect_failed]
     RestoreProblem:
       description: A part of a sound that the host could not restore. The rest is restored.
       type: object
@@ -485,7 +488,9 @@ components:
           type: string
           pattern: '^([0-7]|last|undo)$'
         sounds:
-          description: Required by `recall`. A sound is skipped unless its instanceId and pluginId match an instance.
+          description: >-
+            Required by `recall`, which skips a sound unless its instanceId and pluginId match an instance. With `save`,
+            the sounds that were not restored, whose states the slot keeps as well.
           type: array
           items: { $ref: '#/components/schemas/Sound' }
     SnapshotResponse:

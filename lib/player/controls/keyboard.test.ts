@@ -1,5 +1,8 @@
-import { measurePeak } from '@/dev/testing/audioAnalysis';
+import { measurePeak, measurePitch } from '@/dev/testing/audioAnalysis';
 import { setUpBuiltInControls } from '@/dev/testing/builtInControls';
+import { openControlsDriver, SAMPLE_RATE } from '@/dev/testing/controlsDriver';
+import { waitForSessionState } from '@/dev/testing/sessionListener';
+import { TestPeer } from '@/dev/testPeer/testPeer';
 
 const openSynth = setUpBuiltInControls();
 
@@ -61,4 +64,21 @@ it("reports a controller's notes, so that their keys light", async () => {
     [60, true],
     [60, false],
   ]);
+});
+
+it('plays in tune after the pitch wheel returned while the link was down', async () => {
+  const peer = new TestPeer({ latencyMs: 0 });
+  const { controls, captureSeconds } = await openControlsDriver(peer, peer.getPluginList().plugins[0]);
+  controls.keyboard.setPitchBend(1);
+  await captureSeconds(0.1);
+  peer.dropLink();
+  await waitForSessionState(controls.session, 'reconnecting');
+  controls.keyboard.setPitchBend(0);
+  await peer.restoreLink();
+  await waitForSessionState(controls.session, 'open');
+
+  controls.keyboard.pressKey(69, 100);
+  await captureSeconds(0.2);
+
+  expect(measurePitch(await captureSeconds(0.2), SAMPLE_RATE)).toBeCloseTo(440, -1);
 });

@@ -5,6 +5,7 @@ import { HeldNotes } from '@lib/midi/heldNotes';
 import {
   ALL_NOTES_OFF_CONTROLLER,
   ALL_SOUND_OFF_CONTROLLER,
+  CHANNEL_PRESSURE,
   CONTROL_CHANGE,
   createPitchBend,
   getChannel,
@@ -14,6 +15,7 @@ import {
   MOD_WHEEL_CONTROLLER,
   NOTE_OFF,
   NOTE_ON,
+  PITCH_BEND,
 } from '@lib/midi/messages';
 import { clampValue } from '@lib/parameters/range';
 
@@ -38,6 +40,8 @@ export class Keyboard {
   /** The notes that only Hold keeps sounding. */
   private readonly latchedNotes = new Set<number>();
   private readonly usedChannels = new Set([SCREEN_CHANNEL]);
+  /** The newest pitch bend, channel pressure and modulation wheel message, by status byte. */
+  private readonly expressionMessages = new Map<number, MidiMessage>();
   private modWheelPosition = 0;
 
   constructor(private readonly session: PlayerSession) {
@@ -46,6 +50,10 @@ export class Keyboard {
       if (state !== 'open') {
         this.releaseAllNotes();
       }
+    });
+    session.on('attach', () => {
+      this.releaseAllNotes();
+      this.expressionMessages.forEach((message) => session.sendMidi(message));
     });
   }
 
@@ -113,6 +121,8 @@ export class Keyboard {
     this.soundingNotes.trackMessage(message);
     if (getCommand(status) === NOTE_ON || getCommand(status) === NOTE_OFF) {
       this.events.emit('note', note, this.isNoteSounding(note));
+    } else if (isExpressionMessage(message)) {
+      this.expressionMessages.set(status, message);
     }
   }
 
@@ -128,4 +138,10 @@ export class Keyboard {
     this.latchedNotes.clear();
     this.soundingNotes.listReleaseMessages().forEach((message) => this.sendMessage(message));
   }
+}
+
+function isExpressionMessage([status, controller]: MidiMessage): boolean {
+  const command = getCommand(status);
+  const isModWheel = command === CONTROL_CHANGE && controller === MOD_WHEEL_CONTROLLER;
+  return isModWheel || command === PITCH_BEND || command === CHANNEL_PRESSURE;
 }

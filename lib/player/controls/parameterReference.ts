@@ -1,5 +1,6 @@
 import type { Instance, Parameter, ParameterAddress } from '@lib/api/types.gen';
 
+import type { EditedSession } from '../editedSession';
 import type { PlayerSession } from '../playerSession';
 import type { ParameterReference } from './records';
 
@@ -17,7 +18,7 @@ export function findParameter(session: PlayerSession, reference: ParameterRefere
   return findInstance(session, reference)?.parameters.find(({ id }) => id === reference.parameterId);
 }
 
-export function requireParameter(session: PlayerSession, address: ParameterAddress): Parameter {
+export function requireParameter(session: EditedSession, address: ParameterAddress): Parameter {
   const parameter = session.getParameter(address);
   if (parameter === undefined) {
     throw new Error(`instance ${address.instanceId} has no parameter at index ${address.index}`);

@@ -10,6 +10,7 @@ export class SoundAutosave {
   private readonly recordTask = new DebouncedTask(() => this.writeRecord());
   private readonly stateTask = new DebouncedTask(() => this.saveState());
   private hasUnsavedState = false;
+  private hasWindowInput = false;
 
   constructor(
     private readonly session: PlayerSession,
@@ -23,8 +24,14 @@ export class SoundAutosave {
       previousStatus = status;
     });
     session.on('parameters', () => this.requestSave());
-    // An edit in a plugin's window can change its state without changing a parameter.
-    session.on('windowFrame', () => this.stateTask.requestRun());
+    session.on('stateLoad', () => this.requestSave());
+    session.on('windowInput', () => (this.hasWindowInput = true));
+    // An edit in a plugin's window can change its state without changing a parameter, and long after the input.
+    session.on('windowFrame', () => {
+      if (this.hasWindowInput) {
+        this.stateTask.requestRun();
+      }
+    });
   }
 
   requestSave(): void {
@@ -49,10 +56,10 @@ export class SoundAutosave {
   }
 
   private async writeRecord(): Promise<void> {
-    const { instances, effects, beatsPerMinute, gainDb } = this.session.getStatus();
+    const { instances, beatsPerMinute, gainDb } = this.session.getStatus();
     // A session that never opened knows less than the stored record does.
     if (instances.length > 0) {
-      const sound = { effects: [...effects], sounds: this.session.getSounds(), beatsPerMinute, gainDb };
+      const sound = { effects: this.session.getEffects(), sounds: this.session.getSounds(), beatsPerMinute, gainDb };
       await this.recordStore.writeRecord(SOUND_RECORD, sound, getPluginRecordId(this.session.plugin));
     }
   }

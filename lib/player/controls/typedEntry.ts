@@ -3,12 +3,12 @@ import { formatParameter } from '@lib/parameters/format';
 import { parseQuantity } from '@lib/parameters/quantity';
 import { parseAmount, parseTypedValue, type TypedValueResult } from '@lib/parameters/typedValue';
 
-import type { PlayerSession } from '../playerSession';
+import type { EditedSession } from '../editedSession';
 import { requireParameter } from './parameterReference';
 
 /** Sets the parameter from what a person typed. Rejects with the reason in the user's words. */
 export async function setParameterFromText(
-  session: PlayerSession,
+  session: EditedSession,
   address: ParameterAddress,
   text: string,
 ): Promise<void> {
@@ -28,7 +28,7 @@ export async function setParameterFromText(
  * accepts a value only if the plugin displays it as that text.
  */
 async function parseWithPlugin(
-  session: PlayerSession,
+  session: EditedSession,
   address: ParameterAddress,
   parameter: Parameter,
   text: string,

@@ -8,6 +8,7 @@ import type { InstanceTable } from './instanceTable';
 import type { SessionChannel } from './sessionChannel';
 import type { SessionStore } from './sessionStore';
 import type { SoundEditor } from './soundEditor';
+import type { UnrestoredParts } from './unrestoredParts';
 
 /** Edits the effects chain. Each request replaces the whole chain, so an edit starts when the previous one is done. */
 export class EffectChain {
@@ -19,6 +20,7 @@ export class EffectChain {
     private readonly store: SessionStore,
     private readonly channel: SessionChannel,
     private readonly table: InstanceTable,
+    private readonly unrestored: UnrestoredParts,
     private readonly editor: SoundEditor,
   ) {}
 
@@ -70,7 +72,8 @@ export class EffectChain {
   private editChain<Result>(edit: (effects: EffectSlot[]) => Promise<Result>): Promise<Result> {
     return this.queue.runTask(() => {
       const { effects } = this.store.status;
-      this.highestInstanceId = Math.max(this.highestInstanceId, ...effects.map(({ instanceId }) => instanceId));
+      const usedIds = this.unrestored.completeEffects(effects).map(({ instanceId }) => instanceId);
+      this.highestInstanceId = Math.max(this.highestInstanceId, ...usedIds);
       return edit([...effects]);
     });
   }
@@ -89,6 +92,9 @@ export class EffectChain {
       throw new PeerError('limit_exceeded', `${MAX_EFFECT_COUNT} effects in use`);
     }
     const chain = await this.channel.request('effects', { effects, sounds });
+    if (chain.effects.length !== this.store.status.effects.length) {
+      this.unrestored.discardEffects();
+    }
     this.table.updateInstances(chain.instances, chain.effects);
     this.store.reportProblems(chain.problems);
   }

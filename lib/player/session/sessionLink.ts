@@ -24,7 +24,7 @@ export interface SessionLinkOptions {
   channel: SessionChannel;
   createOpenRequest(): OpenRequest;
   /** Called after every `open`, before the audio socket opens. */
-  onOpen(chain: ChainUpdate): void;
+  onOpen(request: OpenRequest, chain: ChainUpdate, isResumed: boolean): void;
   onAudioSocket(socket: MessageSocket): void;
   onMessage(message: HostMessage): void;
 }
@@ -114,8 +114,9 @@ export class SessionLink {
         store.updateStatus({ state: 'loading' });
       }
     };
-    const { chain, isResumed } = await connection.request(
-      { type: 'open', sessionId, body: this.options.createOpenRequest() },
+    const body = this.options.createOpenRequest();
+    const { chain, isResumed = false } = await connection.request(
+      { type: 'open', sessionId, body },
       { onLoading, timeoutMs: RECONNECT_TIMEOUT_MS },
     );
     if (!isCurrentAttempt()) {
@@ -125,7 +126,7 @@ export class SessionLink {
       throw new PeerError('invalid_message', 'the reply to "open" has no chain');
     }
     channel.setConnection(connection);
-    this.options.onOpen(chain);
+    this.options.onOpen(body, chain, isResumed);
     if (this.hasOpened && !isResumed) {
       this.reportRestart();
     }

@@ -13,6 +13,7 @@ import { SessionLink } from './sessionLink';
 import { SessionSettings } from './sessionSettings';
 import { SessionStore } from './sessionStore';
 import { SoundEditor } from './soundEditor';
+import { UnrestoredParts } from './unrestoredParts';
 
 export interface PlayerSessionOptions {
   /** A new UUID. */
@@ -22,7 +23,7 @@ export interface PlayerSessionOptions {
   plugin: PluginEntry;
   audioOutput: AudioOutput;
   bufferSize?: BufferSize;
-  /** The chain and the sounds to open with, as an earlier session's status and `getSounds` gave them. */
+  /** The chain and the sounds to open with, as an earlier session's `getEffects` and `getSounds` gave them. */
   effects?: readonly EffectSlot[];
   sounds?: Sound[];
 }
@@ -31,6 +32,7 @@ export interface SessionParts {
   store: SessionStore;
   channel: SessionChannel;
   table: InstanceTable;
+  unrestored: UnrestoredParts;
   sender: ParameterSender;
   editor: SoundEditor;
   chain: EffectChain;
@@ -45,9 +47,10 @@ export function createSessionParts(options: PlayerSessionOptions): SessionParts 
   const store = new SessionStore(effects);
   const channel = new SessionChannel(id);
   const table = new InstanceTable(store, sounds);
+  const unrestored = new UnrestoredParts();
   const sender = new ParameterSender((changes) => channel.send('param', { frame: audio.getEventFrame(), changes }));
-  const editor = new SoundEditor(store, channel, table, sender);
-  const chain = new EffectChain(store, channel, table, editor);
+  const editor = new SoundEditor(store, channel, table, unrestored, sender);
+  const chain = new EffectChain(store, channel, table, unrestored, editor);
   const settings = new SessionSettings(store, channel, table);
   const audio: SessionAudio = new SessionAudio({
     peer,
@@ -88,15 +91,17 @@ export function createSessionParts(options: PlayerSessionOptions): SessionParts 
     createOpenRequest: () => ({
       pluginId: plugin.id,
       sampleRate: store.status.sampleRate,
-      effects: [...store.status.effects],
-      sounds: table.getSounds(),
+      effects: unrestored.completeEffects(store.status.effects),
+      sounds: unrestored.completeSounds(table.getSounds()),
     }),
-    onOpen: (hostChain) => {
+    onOpen: (request, hostChain, isResumed) => {
+      unrestored.handleOpen(request, hostChain, isResumed);
       editor.synchronizeChain(hostChain);
       settings.sendAllSettings();
+      store.events.emit('attach');
     },
     onAudioSocket: (socket) => audio.attachSocket(socket),
     onMessage: handleMessage,
   });
-  return { store, channel, table, sender, editor, chain, settings, audio, link };
+  return { store, channel, table, unrestored, sender, editor, chain, settings, audio, link };
 }

@@ -14,9 +14,9 @@ const REOPEN_ERROR_CODES: PeerErrorCode[] = ['connection_closed', 'timeout', 'se
 
 /** What the player tells the host again after every `open`: knobs, tempo, volume, output route and window stream. */
 export class SessionSettings {
+  windowInstanceId: number | undefined;
   private knobs: readonly Knob[] = [];
   private sentKnobs: readonly Knob[] = [];
-  private windowInstanceId: number | undefined;
 
   constructor(
     private readonly store: SessionStore,

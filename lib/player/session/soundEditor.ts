@@ -1,17 +1,25 @@
-import type { ChainUpdate, ParameterChange, Sound } from '@lib/api/types.gen';
+import type { ChainUpdate, ParameterChange, SnapshotResponse, Sound } from '@lib/api/types.gen';
+import { PeerError, type PeerErrorCode } from '@lib/network/peerError';
 
 import type { SnapshotSlot } from '../playerSession';
 import type { InstanceTable } from './instanceTable';
 import type { ParameterSender } from './parameterSender';
 import type { SessionChannel } from './sessionChannel';
 import type { SessionStore } from './sessionStore';
+import type { UnrestoredParts } from './unrestoredParts';
+
+/** A reconnect does not repair these. */
+const SAVE_REFUSAL_CODES: PeerErrorCode[] = ['limit_exceeded', 'plugin_failed', 'storage_unavailable'];
 
 /** Changes parameter values, directly or through presets and snapshots, so that player and host end up equal. */
 export class SoundEditor {
+  private isAutosaveRefused = false;
+
   constructor(
     private readonly store: SessionStore,
     private readonly channel: SessionChannel,
     private readonly table: InstanceTable,
+    private readonly unrestored: UnrestoredParts,
     private readonly sender: ParameterSender,
   ) {}
 
@@ -37,13 +45,17 @@ export class SoundEditor {
     this.sender.flush();
     const { editCount } = this.table;
     const reply = await this.channel.request('preset', { instanceId, presetIndex });
+    this.unrestored.discardState(instanceId);
     this.table.applyHostChanges(reply.changes, editCount);
     this.table.setPresetIndex(instanceId, reply.presetIndex);
+    this.store.events.emit('stateLoad');
   }
 
   async saveSnapshot(slot: SnapshotSlot | 'undo'): Promise<Sound[]> {
     this.sender.flush();
-    const { sounds } = await this.channel.request('snapshot', { action: 'save', slot: String(slot) });
+    const { sounds } = await (slot === 'last'
+      ? this.saveLastSound()
+      : this.channel.request('snapshot', { action: 'save', slot: String(slot) }));
     this.table.setStateHashes(sounds);
     return sounds;
   }
@@ -55,12 +67,30 @@ export class SoundEditor {
     const { changes, problems } = await this.channel.request('snapshot', { action: 'recall', sounds });
     const isRestored = (sound: Sound): boolean => problems.every(({ instanceId }) => instanceId !== sound.instanceId);
     this.table.setStateHashes(sounds.filter(isRestored));
+    sounds.filter(isRestored).forEach(({ instanceId }) => this.unrestored.discardState(instanceId));
     this.table.applyHostChanges(changes, editCount);
     sounds.forEach(({ instanceId, presetIndex }) => this.table.setPresetIndex(instanceId, presetIndex));
     this.store.reportProblems(problems);
+    this.store.events.emit('stateLoad');
   }
 
   async deleteSnapshot(slot: SnapshotSlot): Promise<void> {
     await this.channel.request('snapshot', { action: 'delete', slot: String(slot) });
+  }
+
+  /** The user did not ask for this save, so the first of a series of refusals becomes a notice. */
+  private async saveLastSound(): Promise<SnapshotResponse> {
+    try {
+      const sounds = this.unrestored.listSounds();
+      const response = await this.channel.request('snapshot', { action: 'save', slot: 'last', sounds });
+      this.isAutosaveRefused = false;
+      return response;
+    } catch (error) {
+      if (error instanceof PeerError && SAVE_REFUSAL_CODES.includes(error.code) && !this.isAutosaveRefused) {
+        this.isAutosaveRefused = true;
+        this.store.emitNotice('save_failed', 'Only the parameters of this sound can be kept for next time');
+      }
+      throw error;
+    }
   }
 }

@@ -30,9 +30,9 @@ func (s *session) executeSnapshot(next task) error {
 	case request.Slot == nil:
 		err = api.Errorf(api.ErrorCodeInvalidMessage, "snapshot action %s requires slot", request.Action)
 	case request.Action == api.SnapshotActionSave:
-		response.Sounds, err = s.saveSounds(*request.Slot, next.sequence)
+		response.Sounds, err = s.saveSounds(s.newStateSlot(*request.Slot, request.Sounds), next.sequence)
 	default:
-		_, err = s.saveStates(*request.Slot, nil)
+		_, err = s.saveStates(s.newStateSlot(*request.Slot, nil), nil)
 	}
 	if err != nil {
 		return err
@@ -56,7 +56,17 @@ func (s *session) exportSoundsWithBlobs(sequence uint64) ([]api.Sound, error) {
 	return sounds, err
 }
 
-func (s *session) saveSounds(slotName string, sequence uint64) ([]api.Sound, error) {
+func (s *session) newStateSlot(name string, retainedSounds []api.Sound) StateSlot {
+	slot := StateSlot{Player: s.player, PluginID: s.target.PluginID, Name: name}
+	for _, sound := range retainedSounds {
+		if sound.StateHash != nil {
+			slot.RetainedHashes = append(slot.RetainedHashes, *sound.StateHash)
+		}
+	}
+	return slot
+}
+
+func (s *session) saveSounds(slot StateSlot, sequence uint64) ([]api.Sound, error) {
 	sounds, statesByInstance, err := s.exportSounds(sequence)
 	if err != nil {
 		return nil, err
@@ -68,7 +78,7 @@ func (s *session) saveSounds(slotName string, sequence uint64) ([]api.Sound, err
 			states, statefulSounds = append(states, state), append(statefulSounds, &sounds[index])
 		}
 	}
-	hashes, err := s.saveStates(slotName, states)
+	hashes, err := s.saveStates(slot, states)
 	if err != nil {
 		return nil, err
 	}
@@ -78,10 +88,10 @@ func (s *session) saveSounds(slotName string, sequence uint64) ([]api.Sound, err
 	return sounds, nil
 }
 
-func (s *session) saveStates(slotName string, states [][]byte) ([]api.Hex32, error) {
+func (s *session) saveStates(slot StateSlot, states [][]byte) ([]api.Hex32, error) {
 	ctx, cancel := context.WithTimeout(s.ctx, storageTimeout)
 	defer cancel()
-	hashes, err := s.manager.config.States.SaveStates(ctx, StateSlot{Player: s.player, PluginID: s.target.PluginID, Name: slotName}, states)
+	hashes, err := s.manager.config.States.SaveStates(ctx, slot, states)
 	if err != nil && api.ToErrorBody(err).Code == api.ErrorCodeInternal {
 		s.logger.Warn("plugin states not saved", "error", err)
 		return nil, api.Errorf(api.ErrorCodeStorageUnavailable, "The host cannot reach its database, so nothing was changed")
@@ -137,11 +147,11 @@ func (s *session) prepareSounds(sounds []api.Sound, instances []api.EffectSlot) 
 }
 
 func (s *session) describeMissingState(sound api.Sound, err error) api.RestoreProblem {
-	reason := "The host no longer has the saved state of "
+	kind, reason := api.RestoreProblemKindStateMissing, "The host no longer has the saved state of "
 	if !errors.Is(err, ErrStateNotFound) {
 		s.logger.Warn("plugin state not loaded", "error", err)
-		reason = "The host cannot reach its database for the saved state of "
+		kind, reason = api.RestoreProblemKindStateUnavailable, "The host cannot reach its database for the saved state of "
 	}
 	message := reason + s.plugins[sound.PluginID].Descriptor.Name + ", so only its parameters were restored"
-	return api.RestoreProblem{InstanceID: sound.InstanceID, Kind: api.RestoreProblemKindStateMissing, Message: message}
+	return api.RestoreProblem{InstanceID: sound.InstanceID, Kind: kind, Message: message}
 }

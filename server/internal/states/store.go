@@ -71,7 +71,12 @@ func (s *Store) SaveStates(ctx context.Context, slot session.StateSlot, states [
 		added[hash] = state
 	}
 	key := slotKey{deviceID: slot.Player.DeviceID, pluginID: slot.PluginID, name: slot.Name}
-	update, err := s.queueUpdate(key, added)
+	referenced := generation{}
+	for _, hash := range slot.RetainedHashes {
+		referenced[hash] = s.findUnsavedState(key.deviceID, hash)
+	}
+	maps.Copy(referenced, added)
+	update, err := s.queueUpdate(key, referenced)
 	if err != nil {
 		return nil, err
 	}
@@ -108,7 +113,7 @@ func (s *Store) queueUpdate(key slotKey, added generation) (*slotUpdate, error) 
 // LoadState returns session.ErrStateNotFound unless a slot of player's device refers to hash. The
 // caller must not modify the result.
 func (s *Store) LoadState(ctx context.Context, player session.Player, hash api.Hex32) ([]byte, error) {
-	if state, isUnsaved := s.findUnsavedState(player.DeviceID, hash); isUnsaved {
+	if state := s.findUnsavedState(player.DeviceID, hash); state != nil {
 		return state, nil
 	}
 	if state, isRecent := s.recent.findState(player.DeviceID, hash); isRecent {
@@ -134,17 +139,18 @@ func (s *Store) LoadState(ctx context.Context, player session.Player, hash api.H
 	return state, nil
 }
 
-func (s *Store) findUnsavedState(deviceID string, hash api.Hex32) ([]byte, bool) {
+// findUnsavedState returns nil if no unsaved update of deviceID holds the state.
+func (s *Store) findUnsavedState(deviceID string, hash api.Hex32) []byte {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	for key, update := range s.unsavedUpdates {
 		for _, unsaved := range update.generations {
-			if state, exists := unsaved[hash]; exists && key.deviceID == deviceID {
-				return state, true
+			if state := unsaved[hash]; state != nil && key.deviceID == deviceID {
+				return state
 			}
 		}
 	}
-	return nil, false
+	return nil
 }
 
 // Run writes each update, and retries during an outage, until ctx ends.

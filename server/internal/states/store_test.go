@@ -178,3 +178,40 @@ func TestStateSavedDuringOutageIsWrittenAfterIt(t *testing.T) {
 		assert.NoError(collect, err)
 	}, time.Minute, 50*time.Millisecond)
 }
+
+func retainState(t *testing.T, store *Store, owner session.Player, hash api.Hex32, content string) {
+	t.Helper()
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+	slot := session.StateSlot{Player: owner, PluginID: "lv2:synth", Name: "last", RetainedHashes: []api.Hex32{hash}}
+	_, err := store.SaveStates(ctx, slot, [][]byte{[]byte(content)})
+	require.NoError(t, err)
+}
+
+func TestRetainedStateOutlastsLaterSaves(t *testing.T) {
+	for name, saveState := range map[string]func(*testing.T, *Store, string, ...string) api.Hex32{"written": writeStates, "queued": queueStates} {
+		t.Run(name, func(t *testing.T) {
+			store := newStore(t, databasetest.GetSharedURL())
+			hash := saveState(t, store, "last", "effect")
+
+			for _, content := range []string{"a", "b", "c"} {
+				retainState(t, store, player, hash, content)
+			}
+			require.NoError(t, store.Flush(t.Context()))
+
+			assert.Equal(t, "effect", loadState(t, restartStore(store), hash))
+		})
+	}
+}
+
+func TestRetainingAnotherDevicesStateGivesNoAccess(t *testing.T) {
+	store := newStore(t, databasetest.GetSharedURL())
+	hash := writeStates(t, store, "0", "private")
+	otherPlayer := session.Player{DeviceID: uuid.NewString()}
+
+	retainState(t, store, otherPlayer, hash, "a")
+	require.NoError(t, store.Flush(t.Context()))
+
+	_, err := store.LoadState(t.Context(), otherPlayer, hash)
+	assert.ErrorIs(t, err, session.ErrStateNotFound)
+}

@@ -3,6 +3,7 @@ package states
 import (
 	"context"
 	"errors"
+	"maps"
 	"slices"
 
 	"github.com/jackc/pgx/v5"
@@ -39,7 +40,7 @@ func (t tables) readState(ctx context.Context, deviceID string, hash api.Hex32) 
 
 func (t tables) writeUpdate(ctx context.Context, key slotKey, update *slotUpdate) error {
 	return pgx.BeginFunc(ctx, t.pool, func(tx pgx.Tx) error {
-		transaction := slotTransaction{Tx: tx, hostID: t.hostID, slot: []any{t.hostID, key.deviceID, key.pluginID, key.name}}
+		transaction := slotTransaction{Tx: tx, hostID: t.hostID, deviceID: key.deviceID, slot: []any{t.hostID, key.deviceID, key.pluginID, key.name}}
 		return transaction.applyUpdate(ctx, update)
 	})
 }
@@ -47,8 +48,9 @@ func (t tables) writeUpdate(ctx context.Context, key slotKey, update *slotUpdate
 // slotTransaction changes the references of one slot.
 type slotTransaction struct {
 	pgx.Tx
-	hostID string
-	slot   []any
+	hostID   string
+	deviceID string
+	slot     []any
 }
 
 func (t slotTransaction) applyUpdate(ctx context.Context, update *slotUpdate) error {
@@ -74,6 +76,10 @@ func (t slotTransaction) applyUpdate(ctx context.Context, update *slotUpdate) er
 }
 
 func (t slotTransaction) addGeneration(ctx context.Context, added generation) error {
+	added, err := t.removeForeignStates(ctx, added)
+	if err != nil {
+		return err
+	}
 	addedHashes := added.listHashes()
 	currentHashes, err := t.queryHashes(ctx, `SELECT hash FROM state_references WHERE is_current AND `+slotCondition, t.slot...)
 	if err != nil || slices.Equal(currentHashes, addedHashes) {
@@ -96,6 +102,16 @@ func (t slotTransaction) addGeneration(ctx context.Context, added generation) er
 		INSERT INTO state_references (host_id, device_id, plugin_id, slot, is_current, hash)
 		VALUES ($1, $2, $3, $4, true, unnest($5::text[]))`, slices.Concat(t.slot, []any{addedHashes})...)
 	return t.SendBatch(ctx, &batch).Close()
+}
+
+// removeForeignStates drops the retained states that the device does not refer to, so that knowing a hash
+// gives no access to a state.
+func (t slotTransaction) removeForeignStates(ctx context.Context, added generation) (generation, error) {
+	ownHashes, err := t.queryHashes(ctx, `SELECT hash FROM state_references WHERE (host_id, device_id) = ($1, $2) AND hash = ANY($3)`,
+		t.hostID, t.deviceID, added.listHashes())
+	added = maps.Clone(added)
+	maps.DeleteFunc(added, func(hash api.Hex32, state []byte) bool { return state == nil && !slices.Contains(ownHashes, hash) })
+	return added, err
 }
 
 // queryHashes returns the query's one column, sorted.

@@ -14,7 +14,8 @@ type slotKey struct {
 	name     string
 }
 
-// generation holds the states of one save by their hashes.
+// generation holds the states of one save by their hashes. A nil state is a retained one, whose content
+// only the database can have.
 type generation map[api.Hex32][]byte
 
 func (g generation) listHashes() []api.Hex32 {
