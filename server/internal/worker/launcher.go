@@ -10,6 +10,7 @@ import (
 	"os/exec"
 	"path/filepath"
 	"runtime"
+	"slices"
 	"strings"
 
 	"plughop/server/api"
@@ -90,11 +91,17 @@ const (
 
 func (e Executable) newCommand(arguments ...string) *exec.Cmd {
 	command := exec.Command(e.Path, append([]string{workerprotocol.ModeSupervise}, arguments...)...)
+	command.Env = slices.DeleteFunc(os.Environ(), isDatabaseVariable)
 	if e.Logger != nil && e.Logger.Enabled(context.Background(), slog.LevelDebug) {
 		output := slog.NewLogLogger(e.Logger.With("source", executableName).Handler(), slog.LevelDebug).Writer()
 		command.Stdout, command.Stderr = output, output
 	}
 	return command
+}
+
+// isDatabaseVariable selects what a plugin's crash reporter or log could otherwise disclose.
+func isDatabaseVariable(variable string) bool {
+	return strings.HasPrefix(variable, "DATABASE_URL=") || strings.HasPrefix(variable, "PG")
 }
 
 func closeFiles(files []*os.File) {

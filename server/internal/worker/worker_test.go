@@ -150,3 +150,16 @@ func TestChildOfAPluginInheritsNoSocketAndDoesNotHideACrash(t *testing.T) {
 	assert.EqualError(t, client.Err(), "The plugin crashed (signal: killed)")
 	assert.True(t, isWorkerGone(client, childProcessID))
 }
+
+func TestWorkerInheritsNoDatabaseCredentials(t *testing.T) {
+	t.Setenv("DATABASE_URL", "postgres://musician:db-password@localhost/plughop")
+	t.Setenv("PGPASSWORD", "db-password")
+	client, err := StartClient(t.Context(), buildExecutable(t), DefaultHangTimeouts)
+	require.NoError(t, err)
+	defer client.Close()
+
+	environment, err := os.ReadFile(fmt.Sprintf("/proc/%d/environ", client.StartReport().ProcessID))
+
+	require.NoError(t, err)
+	assert.False(t, strings.Contains(string(environment), "db-password"))
+}
