@@ -14,6 +14,7 @@ const MAX_SHEET_WIDTH = 520;
 /** Clears the notch of the narrowest phone that has one. */
 const MAX_TWO_COLUMN_WIDTH = 700;
 const TALL_HEIGHT_FRACTION = 0.85;
+const HANDLE_MARGIN = 10;
 
 interface SheetFrameProps extends PropsWithChildren {
   title?: string;
@@ -46,7 +47,7 @@ export function SheetFrame({
   const maxWidth = useFormFactor() === 'phoneLandscape' && hasColumns ? MAX_TWO_COLUMN_WIDTH : MAX_SHEET_WIDTH;
   // The library positions a sheet only when the sheet's own size changes, so rotating a tablet would leave it off
   // screen. Each layout of the overlay therefore changes the sheet's height by one point.
-  const [paddingTop, togglePadding] = useReducer((padding: number) => 1 - padding, 1);
+  const [extraMargin, toggleExtraMargin] = useReducer((margin: number) => 1 - margin, 1);
   const header = title !== undefined && (
     <View style={styles.header}>
       {leading}
@@ -65,11 +66,11 @@ export function SheetFrame({
       overdrawEnabled={false}
       defaultOverlayOpacity={0.55}
       backdropProps={{ role: 'button', 'aria-label': 'Close sheet' }}
-      containerStyle={{ ...styles.sheet, maxWidth, paddingTop, backgroundColor: colors.sheet }}
-      indicatorStyle={{ ...styles.handle, backgroundColor: colors.fillStrong }}
+      containerStyle={{ ...styles.sheet, maxWidth, backgroundColor: colors.sheet }}
+      indicatorStyle={{ ...styles.handle, marginTop: HANDLE_MARGIN + extraMargin, backgroundColor: colors.fillStrong }}
       ExtraOverlayComponent={
         <>
-          <View style={[StyleSheet.absoluteFill, styles.overlay]} onLayout={togglePadding} />
+          <View style={[StyleSheet.absoluteFill, styles.overlay]} onLayout={toggleExtraMargin} />
           <PairingCodeBanner />
           <ToastHost />
         </>
@@ -94,7 +95,7 @@ export function SheetFrame({
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
   sheet: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
-  handle: { width: 48, height: 5, marginTop: 10 },
+  handle: { width: 48, height: 5 },
   content: { padding: PAGE_MARGIN, paddingTop: 12, gap: 16 },
   tallContent: { flexShrink: 1, paddingBottom: 0, gap: 12 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
