@@ -5,8 +5,10 @@ import { AudioContext, AudioManager, PlaybackNotificationManager, systemEvents }
 import { sliceSamples } from '@lib/audio/stereoSamples';
 
 import { createPhoneAudioOutput, IDLE_TIMEOUT_MS } from './audioOutput';
+import { disableBackgroundTimers, enableBackgroundTimers } from './backgroundTimers';
 
 jest.mock('react-native-audio-api', () => jest.requireActual('@/dev/testing/fakeAudioApi'));
+jest.mock('./backgroundTimers');
 
 const CONSTANT = { left: new Float32Array(256).fill(0.5), right: new Float32Array(256) };
 
@@ -162,6 +164,17 @@ it("releases the output and Android's foreground service after the last stream c
   expect(context.state).toBe('suspended');
   expect(AudioManager.observeAudioInterruptions).toHaveBeenLastCalledWith(false);
   expect(PlaybackNotificationManager.hide).toHaveBeenCalled();
+});
+
+it("keeps Android's timers running for as long as it holds the output", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { stream } = await openStream();
+  expect(enableBackgroundTimers).toHaveBeenCalled();
+  expect(disableBackgroundTimers).not.toHaveBeenCalled();
+
+  stream.close();
+  await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS);
+  expect(disableBackgroundTimers).toHaveBeenCalled();
 });
 
 it('keeps the output while one stream replaces another', async () => {

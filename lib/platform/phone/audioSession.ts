@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-api';
 
+import { disableBackgroundTimers, enableBackgroundTimers } from './backgroundTimers';
+
 /** iOS port types, Android's classic profiles, and Android's numbers for hearing aids and Bluetooth LE outputs. */
 const BLUETOOTH_CATEGORY_PATTERN = /^Bluetooth|^Other \((23|26|27|30)\)$/;
 
@@ -14,6 +16,7 @@ export async function activateAudioSession(): Promise<void> {
   if (Platform.OS === 'android') {
     // Its foreground service keeps the app running in the background. The sound works without it.
     await PlaybackNotificationManager.show({ title: 'Plughop is playing', state: 'playing' }).catch(() => undefined);
+    await enableBackgroundTimers();
   }
 }
 
@@ -21,6 +24,7 @@ export async function activateAudioSession(): Promise<void> {
 export async function deactivateAudioSession(): Promise<void> {
   AudioManager.observeAudioInterruptions(false);
   if (Platform.OS === 'android') {
+    disableBackgroundTimers();
     await PlaybackNotificationManager.hide();
   }
   await AudioManager.setAudioSessionActivity(false);
