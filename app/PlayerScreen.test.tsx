@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 
 import { CONTROL_CHANGE } from '@lib/midi/messages';
 
@@ -40,9 +41,34 @@ describe('session states', () => {
     expect(screen.getByText('Session closed')).toBeOnTheScreen();
     expect(screen.queryByText('Clear knob')).not.toBeOnTheScreen();
   });
+
+  it('closes nested sheets one at a time, as iOS requires', async () => {
+    const { peer } = await renderPlayer();
+    await pressControl('button', /^Edit knob 1/);
+    await pressControl('button', /^Value, /);
+
+    act(() => peer.dropLink());
+    await advanceTime(30_000);
+    await advanceTime(250);
+    expect(screen.queryByText('Set value')).not.toBeOnTheScreen();
+    expect(screen.getByText('Clear knob')).toBeOnTheScreen();
+
+    await advanceTime();
+    expect(screen.queryByText('Clear knob')).not.toBeOnTheScreen();
+  });
 });
 
 describe('presets', () => {
+  it("lists them in the scroll view that shares drags with the sheet's pan", async () => {
+    await renderPlayer();
+    await pressControl('button', /^Presets/);
+
+    expect(screen.UNSAFE_getAllByType(SheetScrollView)).toHaveLength(1);
+
+    // An open sheet's promise would receive the next test's result.
+    await pressControl('button', 'Close sheet');
+  });
+
   it('advances by one preset for each of two quick presses', async () => {
     const { session } = await renderPlayer({ peer: new TestPeer({ latencyMs: 50 }) });
 

@@ -3,7 +3,6 @@ import '@lib/sheets/player/registerSheets';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Activity, type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SheetManager } from 'react-native-actions-sheet';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SessionAlert } from '@lib/components/player/header/SessionAlert';
@@ -18,6 +17,7 @@ import { isSessionActive } from '@lib/hooks/useHasActiveSession';
 import { useTheme } from '@lib/hooks/useTheme';
 import type { PlayerSession, SessionStatus } from '@lib/player/playerSession';
 import { ThemeProvider } from '@lib/providers/ThemeProvider';
+import { hideAllSheets } from '@lib/sheets/sheetStack';
 import { useSessionStore } from '@lib/stores/session';
 
 const LAYOUTS = { phone: PortraitLayout, phoneLandscape: LandscapeLayout, tablet: TabletLayout };
@@ -48,7 +48,7 @@ export function PlayerScreen(): ReactNode {
 /** Not an effect of the state: a sheet that renders in the same commit is unsubscribed while effects run. */
 function hideSheetsIfEnded({ state }: SessionStatus): void {
   if (!isSessionActive(state)) {
-    SheetManager.hideAll();
+    void hideAllSheets();
   }
 }
 

@@ -86,6 +86,7 @@ describe('pairing', () => {
   it('opens the instrument after the right code, pasted with a space', async () => {
     await showPairingSheet();
     await typeText('Pairing code', `${TEST_PAIRING_CODE.slice(0, 3)} ${TEST_PAIRING_CODE.slice(3)}`);
+    await advanceTime();
     expect(screen.getByText('The Player')).toBeOnTheScreen();
   });
 

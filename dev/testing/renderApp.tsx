@@ -13,7 +13,7 @@ import { createMemoryRecordingFiles, type MemoryRecordingFiles } from './memoryR
 import { createMemoryStorage } from './memoryStorage';
 
 /** Longer than a sheet's closing animation and a test peer's round trips. */
-const SETTLE_DURATION_MS = 500;
+const SETTLE_DURATION_MS = 400;
 
 export interface TestPlatform extends Platform {
   midiTransport: FakeMidiTransport;

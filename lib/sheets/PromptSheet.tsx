@@ -5,6 +5,7 @@ import { useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
 import { Button } from '@lib/components/Button';
 import { SheetFrame } from '@lib/components/SheetFrame';
 import { TextField } from '@lib/components/TextField';
+import { useSheetAutoFocus } from '@lib/hooks/useSheetAutoFocus';
 import { getErrorMessage } from '@lib/util/errors';
 
 import { confirmAction } from './ConfirmSheet';
@@ -39,6 +40,7 @@ export function PromptSheet(): ReactElement {
     onSubmit,
   } = useSheetPayload('prompt');
   const sheet = useSheetRef('prompt');
+  const focusProps = useSheetAutoFocus();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
   const [isBusy, setIsBusy] = useState(false);
@@ -83,7 +85,6 @@ export function PromptSheet(): ReactElement {
         hint={hint}
         error={error}
         value={text}
-        autoFocus
         selectTextOnFocus
         enterKeyHint="done"
         submitBehavior="submit"
@@ -92,6 +93,7 @@ export function PromptSheet(): ReactElement {
           setError(undefined);
         }}
         onSubmitEditing={isBusy ? undefined : submitText}
+        {...focusProps}
         {...inputProps}
       />
       <Button label={submitLabel} isBusy={isBusy} onPress={submitText} />

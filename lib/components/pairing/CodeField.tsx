@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useSheetAutoFocus } from '@lib/hooks/useSheetAutoFocus';
 import { useTheme } from '@lib/hooks/useTheme';
 import { MAX_CONTROL_FONT_SCALE, RADII } from '@lib/theme/theme';
 
@@ -17,6 +18,7 @@ interface CodeFieldProps {
 /** One invisible input lies over the boxes, so that typing, deleting and pasting work as in any field. */
 export function CodeField({ code, isInvalid, onChange }: CodeFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const focusProps = useSheetAutoFocus();
   const restingColor = isInvalid ? colors.danger : 'transparent';
   return (
     <View>
@@ -39,7 +41,7 @@ export function CodeField({ code, isInvalid, onChange }: CodeFieldProps): ReactE
       <TextInput
         aria-label="Pairing code"
         value={code}
-        autoFocus
+        {...focusProps}
         caretHidden
         autoComplete="off"
         inputMode="numeric"

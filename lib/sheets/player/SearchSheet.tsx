@@ -1,8 +1,8 @@
 import { LegendList } from '@legendapp/list/react-native';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { SheetManager, useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
+import { ScrollView, useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
 
 import { Artwork } from '@lib/components/Artwork';
 import { Icon } from '@lib/components/Icon';
@@ -13,6 +13,7 @@ import { SearchField } from '@lib/components/SearchField';
 import { SheetFrame } from '@lib/components/SheetFrame';
 import { Text } from '@lib/components/Text';
 import { useSearchResults } from '@lib/hooks/player/useSearchResults';
+import { showSheet } from '@lib/sheets/sheetStack';
 import { formatCount } from '@lib/text/count';
 import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
@@ -43,7 +44,7 @@ export interface SearchPayload<Value> {
 
 /** Like `selectOption`, for a list of any length. Resolves to undefined if the user dismisses the sheet. */
 export async function searchOption<Value>(payload: SearchPayload<Value>): Promise<Value | undefined> {
-  const result = await SheetManager.show('search', { payload });
+  const result = await showSheet('search', { payload });
   return result && payload.options[result.index].value;
 }
 
@@ -75,6 +76,11 @@ function SearchableOptions(): ReactElement {
       )}
     </>
   );
+}
+
+/** On a phone the sheet's pan, even a disabled one, takes every vertical drag from any other scroll view. */
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <ScrollView {...props} />;
 }
 
 const OptionList = memo(function OptionList({ matches }: { matches: SearchOption<unknown>[] }): ReactElement {
@@ -117,6 +123,7 @@ const OptionList = memo(function OptionList({ matches }: { matches: SearchOption
         matches === options && selectedIndex > LEADING_ROW_COUNT ? selectedIndex - LEADING_ROW_COUNT : undefined
       }
       renderItem={renderOption}
+      renderScrollComponent={renderScrollView}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
