@@ -19,6 +19,8 @@ import { useDevicesStore, refreshDevices } from '@lib/stores/devices';
 import { useHostingStore } from '@lib/stores/hosting';
 import { useSessionStore } from '@lib/stores/session';
 
+import { ExtensionSlot } from './extensions';
+
 export function DevicesScreen(): ReactElement {
   const hasDevices = useDevicesStore((state) => state.devices.length > 0);
   const isDenied = useDevicesStore((state) => state.localNetworkAccess === 'denied');
@@ -43,6 +45,7 @@ export function DevicesScreen(): ReactElement {
       <PageScrollView refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshList} />}>
         {!(isEmpty && isDenied) && <NetworkBanner />}
         {isEmpty ? <NoDevicesView /> : <DeviceSections />}
+        {isEmpty && <ExtensionSlot name="devicesSections" />}
       </PageScrollView>
     </Screen>
   );
@@ -59,7 +62,12 @@ function DeviceSections(): ReactElement {
             <HostedSessionsSection />
           </>
         }
-        second={<NearbySection />}
+        second={
+          <>
+            <NearbySection />
+            <ExtensionSlot name="devicesSections" />
+          </>
+        }
       />
     );
   }
@@ -68,6 +76,7 @@ function DeviceSections(): ReactElement {
       <PlayLastCard />
       <HostedSessionsSection />
       <NearbySection />
+      <ExtensionSlot name="devicesSections" />
       <TryOutSection />
     </>
   );

@@ -13,6 +13,7 @@ import { Screen } from '@lib/components/Screen';
 import { useHasActiveSession } from '@lib/hooks/useHasActiveSession';
 import { usePageLayout } from '@lib/hooks/usePageLayout';
 import { navigationRef } from '@lib/navigation/routes';
+import { getPressVerb } from '@lib/stores/computerInput';
 import { pausePlayback, useRecordingsStore } from '@lib/stores/recordings';
 import { COLUMN_GAP } from '@lib/theme/theme';
 
@@ -31,7 +32,7 @@ export function RecordingsScreen(): ReactElement {
           <EmptyState
             icon={IconVinyl}
             title="No recordings yet"
-            message="Tap the red button while you play. Each take is saved here as a 24-bit WAV."
+            message={`${getPressVerb()} the red button while you play. Each take is saved here as a 24-bit WAV.`}
           >
             <Button
               label={hasSession ? 'Back to playing' : 'Choose an instrument'}

@@ -10,9 +10,11 @@ import { PairedDevicesSection } from '@lib/components/settings/PairedDevicesSect
 import { SoundSection } from '@lib/components/settings/SoundSection';
 import { ThisDeviceSection } from '@lib/components/settings/ThisDeviceSection';
 
+import { ExtensionSlot } from './extensions';
+
 export function SettingsScreen(): ReactElement {
   return (
-    <Screen title="Settings">
+    <Screen title="Settings" trailing={<ExtensionSlot name="settingsActions" />}>
       <PageScrollView>
         <Columns
           first={
@@ -20,10 +22,12 @@ export function SettingsScreen(): ReactElement {
               <ThisDeviceSection />
               <SoundSection />
               <MidiSection />
+              <ExtensionSlot name="playerSettingsSections" />
             </>
           }
           second={
             <>
+              <ExtensionSlot name="hostSettingsSections" />
               <PairedDevicesSection />
               <HelperSection />
               <AboutSection />

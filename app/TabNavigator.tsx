@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, use, useMemo, type ReactElement } from 'react';
 
 import { TabBar } from '@lib/components/navigation/TabBar';
 import { useFormFactor } from '@lib/hooks/useFormFactor';
@@ -8,6 +8,7 @@ import { useTheme } from '@lib/hooks/useTheme';
 import { navigationRef, type RouteParams } from '@lib/navigation/routes';
 
 import { DevicesScreen } from './DevicesScreen';
+import { ExtensionsContext } from './extensions';
 import { HelpScreen } from './HelpScreen';
 import { PlayerScreen } from './PlayerScreen';
 import { PluginsScreen } from './PluginsScreen';
@@ -22,6 +23,7 @@ interface TabNavigatorProps {
 
 export const TabNavigator = memo(function TabNavigator({ onPlayerFocusChange }: TabNavigatorProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const extraScreens = use(ExtensionsContext)?.extraScreens ?? {};
   const tabBarPosition = useFormFactor() === 'phone' ? 'bottom' : 'left';
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -47,6 +49,9 @@ export const TabNavigator = memo(function TabNavigator({ onPlayerFocusChange }: 
         <Tabs.Screen name="Settings" component={SettingsScreen} />
         <Tabs.Screen name="Player" component={PlayerScreen} options={{ freezeOnBlur: false }} />
         <Tabs.Screen name="Help" component={HelpScreen} />
+        {Object.entries(extraScreens).map(([name, component]) => (
+          <Tabs.Screen key={name} name={name as keyof RouteParams} component={component} />
+        ))}
       </Tabs.Navigator>
     </NavigationContainer>
   );

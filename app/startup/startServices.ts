@@ -15,7 +15,7 @@ import { showStorageProblem } from './notifications';
 /** Creates the services and publishes them to the stores. Resolves to the function that closes them. */
 export async function startServices({ platform, network }: AppAdapters): Promise<() => Promise<void>> {
   const recordStore = new RecordStore(platform.storage, showStorageProblem);
-  const { deviceName, preferredLink, tryOutLatencyMs } = await loadSettings(recordStore, platform.device.defaultName);
+  const { deviceName, preferredLink, tryOutLatencyMs } = await loadSettings(recordStore, platform.device);
   const identity = { id: await network.loadDeviceId(recordStore), name: deviceName, kind: platform.device.kind };
   const host = new Host({ deviceId: identity.id, audioOutput: platform.audioOutput });
   const networking = await network.startNetworking({ recordStore, identity, host, preferredLink });
@@ -23,7 +23,7 @@ export async function startServices({ platform, network }: AppAdapters): Promise
   const services: Services = {
     platform,
     recordStore,
-    host,
+    hostedSessions: networking.hostedSessions ?? host,
     peerDirectory: networking.directory,
     endpoint: networking.endpoint,
     localPeer: new LoopbackPeer({ host, identity, roundTripDelayMs: 0 }),

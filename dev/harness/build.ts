@@ -17,14 +17,14 @@ export function findWorkerBuildProblem(): string | undefined {
   return missingPackages.length > 0 ? `install the Debian packages ${missingPackages.join(', ')}` : undefined;
 }
 
-/** Builds the server's programs into build/bin. Where the worker cannot be built, it says why and builds the rest. */
-export function buildServer(): void {
+/** Builds the server's programs. Where the worker cannot be built, it says why and builds the rest. */
+export function buildServer(outputDirectory: string = BINARY_DIRECTORY, buildFlags: string[] = []): void {
   const workerProblem = findWorkerBuildProblem();
   if (workerProblem !== undefined) {
     console.warn(`plughop-worker is not built, so this computer hosts no plugins: ${workerProblem}.`);
   }
   const packagePattern = workerProblem === undefined ? './cmd/...' : './cmd/plughop';
-  runInServerDirectory('go', ['build', '-o', `${BINARY_DIRECTORY}/`, packagePattern]);
+  runInServerDirectory('go', ['build', ...buildFlags, '-o', `${outputDirectory}/`, packagePattern]);
 }
 
 /** Builds a make target of server/testdata/plugins into build/test-plugins. */

@@ -10,7 +10,7 @@ export const WIFI_SUBNET = '10.77.1.0/24';
 export const HOST_WIFI_ADDRESS = '10.77.1.3';
 
 const ROUTER_ADDRESS = '10.77.1.1';
-const PHONE_WIFI_ADDRESS = '10.77.1.2';
+export const PHONE_WIFI_ADDRESS = '10.77.1.2';
 const PHONE_CABLE_ADDRESS = '10.77.2.2';
 const HOST_CABLE_ADDRESS = '10.77.2.3';
 

@@ -1,11 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { availableParallelism } from 'node:os';
 import { extname, join } from 'node:path';
 
+import { exportBundles } from './expoExport';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
 const PREVIEW_DIRECTORY = join(BUILD_DIRECTORY, 'preview');
@@ -13,20 +12,7 @@ const CONTENT_TYPES: Record<string, string> = { '.html': 'text/html', '.js': 'te
 
 /** Exports the browser preview as static files. */
 export function exportPreview(): void {
-  // On two cores, Metro's default is one worker.
-  const workerOption = `--max-workers=${availableParallelism()}`;
-  const exportArguments = [
-    'export',
-    '--platform=web',
-    '--no-minify',
-    workerOption,
-    `--output-dir=${PREVIEW_DIRECTORY}`,
-  ];
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
-    cwd: join(ROOT_DIRECTORY, 'dev'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  exportBundles(join(ROOT_DIRECTORY, 'dev'), PREVIEW_DIRECTORY, ['--platform=web', '--no-minify']);
 }
 
 /** Serves the exported preview on a free loopback port. */

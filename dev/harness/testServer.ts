@@ -13,6 +13,8 @@ export interface TestServerOptions {
   name?: string;
   /** The only plugin bundles that the server sees. Default: every installed plugin. */
   bundlePaths?: string[];
+  /** Default: build/bin/plughop, which has no desktop window. */
+  executablePath?: string;
   /** The network namespace to run in. */
   namespace?: string;
   /** The value of --interfaces. Default: `lo`. */
@@ -35,6 +37,7 @@ export class TestServer {
   port = 0;
   deviceId = '';
   process: ServerProcess;
+  private readonly executablePath: string;
   private readonly database = reserveScratchDatabase();
 
   /** Resolves when the server listens and has finished its first plugin scan. */
@@ -50,6 +53,7 @@ export class TestServer {
   }
 
   private constructor(private readonly options: TestServerOptions) {
+    this.executablePath = options.executablePath ?? SERVER_EXECUTABLE;
     this.environment = this.createEnvironment();
     this.process = this.spawnServer(0);
   }
@@ -62,7 +66,7 @@ export class TestServer {
   /** Runs a `plughop` subcommand against this server's data, and returns its standard output. */
   async runCommand(...commandArguments: string[]): Promise<string> {
     const allArguments = [...commandArguments, '--data-directory', this.dataDirectory];
-    return (await promisify(execFile)(SERVER_EXECUTABLE, allArguments, { env: this.environment })).stdout;
+    return (await promisify(execFile)(this.executablePath, allArguments, { env: this.environment })).stdout;
   }
 
   /** Ends the process and keeps its data for `restart`. */
@@ -95,7 +99,7 @@ export class TestServer {
     const { name = 'Studio PC', namespace, serveArguments = [] } = this.options;
     const prefix = namespace === undefined ? [] : ['ip', 'netns', 'exec', namespace];
     const flags = [`--port=${port}`, `--name=${name}`, `--data-directory=${this.dataDirectory}`, '--log-format=json'];
-    return new ServerProcess([...prefix, SERVER_EXECUTABLE, 'serve', ...flags, ...serveArguments], this.environment);
+    return new ServerProcess([...prefix, this.executablePath, 'serve', ...flags, ...serveArguments], this.environment);
   }
 
   /** Passes on few variables, so that plugins reach neither the user's display, sound server nor files. */

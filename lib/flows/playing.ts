@@ -13,7 +13,7 @@ import { confirmAction } from '@lib/sheets/ConfirmSheet';
 import { ensurePaired } from '@lib/sheets/PairingSheet';
 import { selectOption } from '@lib/sheets/SelectSheet';
 import { showSheet } from '@lib/sheets/sheetStack';
-import { findPeer } from '@lib/stores/devices';
+import { findPluginPeer } from '@lib/stores/devices';
 import { useRecorderStore } from '@lib/stores/recorder';
 import {
   addEffect,
@@ -73,7 +73,7 @@ function showDeviceMissingToast(deviceName: string): void {
 /** Opens `plugin` from the Picker, whose row shows the progress and any failure. The Player shows once it is open. */
 export async function openInstrument(plugin: PluginEntry): Promise<void> {
   Keyboard.dismiss();
-  const peer = findPeer(plugin.deviceId);
+  const peer = findPluginPeer(plugin);
   if (!peer) {
     return showDeviceMissingToast('That device');
   }

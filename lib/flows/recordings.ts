@@ -1,3 +1,4 @@
+import IconDownload from '@tabler/icons-react-native/IconDownload';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconShare2 from '@tabler/icons-react-native/IconShare2';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
@@ -8,7 +9,9 @@ import { confirmAction } from '@lib/sheets/ConfirmSheet';
 import { promptForText } from '@lib/sheets/PromptSheet';
 import { selectOption } from '@lib/sheets/SelectSheet';
 import { deleteRecording, renameRecording, shareRecording } from '@lib/stores/recordings';
+import { getServices } from '@lib/stores/services';
 import { describeRecordingFormat } from '@lib/text/recordings';
+import type { IconComponent } from '@lib/types/icon';
 
 export async function promptForRecordingName({ id, name }: Recording): Promise<void> {
   await promptForText({
@@ -18,6 +21,13 @@ export async function promptForRecordingName({ id, name }: Recording): Promise<v
     submitLabel: 'Save',
     onSubmit: (text) => renameRecording(id, text),
   });
+}
+
+/** A computer has no share sheet. It saves a copy instead. */
+export function describeShareAction(): { label: string; icon: IconComponent } {
+  return getServices().platform.device.kind === 'desktop'
+    ? { label: 'Export', icon: IconDownload }
+    : { label: 'Share', icon: IconShare2 };
 }
 
 export async function showShareSheet({ id }: Recording): Promise<void> {
@@ -43,7 +53,7 @@ export async function showRecordingMenu(recording: Recording): Promise<void> {
     pluginId: recording.pluginId,
     options: [
       { label: 'Rename', icon: IconPencil, value: promptForRecordingName },
-      { label: 'Share', icon: IconShare2, value: showShareSheet },
+      { ...describeShareAction(), value: showShareSheet },
       { label: 'Delete', icon: IconTrash, isDestructive: true, value: confirmAndDeleteRecording },
     ],
   });

@@ -32,6 +32,9 @@ export interface HostedSession {
   isConnected: boolean;
 }
 
+/** The owner's view of a host. */
+export type HostedSessions = Pick<Host, 'listSessions' | 'subscribe' | 'stopSession'>;
+
 /** Runs this device's plugins for players, whether they come through the endpoint or the loopback peer. */
 export class Host implements SessionHost {
   private readonly provider: PluginProvider;

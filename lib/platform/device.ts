@@ -5,6 +5,8 @@ export interface LocalDevice {
   readonly kind: DeviceKind;
   /** The name that other devices see until the user chooses one. */
   readonly defaultName: string;
+  /** Set if the name is kept outside the app, as a desktop's server does. It replaces the stored one. */
+  readonly currentName?: string;
   readonly appVersion: string;
   /** Keeps the screen from locking, which would suspend the app and drop its connections. */
   setKeepAwake(isEnabled: boolean): void;

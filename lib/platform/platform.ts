@@ -1,4 +1,5 @@
 import type { AudioOutput } from './audioOutput';
+import type { ComputerInput } from './computerInput';
 import type { LocalDevice } from './device';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -13,5 +14,7 @@ export interface Platform {
   audioOutput: AudioOutput;
   recordingFiles: RecordingFiles;
   midiTransport: MidiTransport;
+  /** Undefined on a touch screen. */
+  computerInput?: ComputerInput;
   createUuid: () => string;
 }

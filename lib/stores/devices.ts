@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import type { PluginList } from '@lib/api';
+import type { PluginEntry, PluginList } from '@lib/api';
 import type { Device, Peer } from '@lib/network/peer';
 import type { CheckStep, DirectoryState } from '@lib/network/peerDirectory';
 
@@ -12,6 +12,8 @@ interface DevicesState extends Omit<DirectoryState, 'peers'> {
   devices: readonly Device[];
   /** By device id, for each device that answers and then this one. A ping does not change it. */
   pluginLists: ReadonlyMap<string, PluginList | undefined>;
+  /** On a desktop, the server that hosts its installed plugins. It has this device's id. */
+  ownServer?: Device;
 }
 
 export const useDevicesStore = create<DevicesState>(() => ({
@@ -32,14 +34,31 @@ function copyDirectoryState(): void {
   const { peers, ...directoryState } = peerDirectory.getState();
   const lostPeers = peers.filter((peer) => peer.getDevice().status === 'lost');
   const reachablePeers = peers.filter((peer) => !lostPeers.includes(peer));
-  const pluginLists = new Map(
-    [...reachablePeers, localPeer].map((peer) => [peer.getDevice().id, peer.getPluginList()]),
-  );
+  const pluginLists = new Map(reachablePeers.map((peer) => [peer.getDevice().id, peer.getPluginList()]));
+  const ownDeviceId = localPeer.getDevice().id;
+  const ownServerPeer = peerDirectory.getPeer(ownDeviceId);
+  pluginLists.set(ownDeviceId, mergePluginLists(localPeer.getPluginList(), ownServerPeer?.getPluginList()));
   useDevicesStore.setState((previous) => ({
     ...directoryState,
+    ownServer: ownServerPeer?.getDevice(),
     devices: [...reachablePeers, ...lostPeers].map((peer) => peer.getDevice()),
     pluginLists: shallow(previous.pluginLists, pluginLists) ? previous.pluginLists : pluginLists,
   }));
+}
+
+const mergedPluginLists = new WeakMap<PluginList, PluginList>();
+
+/** Returns the same object for as long as `installedList` is the same. */
+function mergePluginLists(builtInList: PluginList, installedList: PluginList | undefined): PluginList {
+  if (installedList === undefined) {
+    return builtInList;
+  }
+  const mergedList = mergedPluginLists.get(installedList) ?? {
+    ...installedList,
+    plugins: [...builtInList.plugins, ...installedList.plugins],
+  };
+  mergedPluginLists.set(installedList, mergedList);
+  return mergedList;
 }
 
 /** Returns undefined for this device's own id. */
@@ -47,9 +66,9 @@ export function useDevice(deviceId: string | undefined): Device | undefined {
   return useDevicesStore((state) => state.devices.find(({ id }) => id === deviceId));
 }
 
-export function findPeer(deviceId: string): Peer | undefined {
+export function findPluginPeer({ deviceId, format }: PluginEntry): Peer | undefined {
   const { peerDirectory, localPeer } = getServices();
-  return deviceId === localPeer.getDevice().id ? localPeer : peerDirectory.getPeer(deviceId);
+  return deviceId === localPeer.getDevice().id && format === 'builtin' ? localPeer : peerDirectory.getPeer(deviceId);
 }
 
 export async function addDeviceByAddress(address: string): Promise<void> {

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { EndpointState } from '@lib/host/endpoint/endpoint';
 import type { HostedSession } from '@lib/host/host';
+import { LOOPBACK_KEY_ID } from '@lib/network/loopback/loopbackPeer';
 
 import { getServices } from './services';
 
@@ -20,20 +21,22 @@ export const useHostingStore = create<HostingState>(() => ({
 }));
 
 export function startHostingStore(): () => void {
-  const { host, endpoint } = getServices();
+  const { hostedSessions, endpoint } = getServices();
   copyHostingState();
-  const subscriptions = [host.subscribe(copyHostingState), endpoint?.subscribe(copyHostingState)];
+  const subscriptions = [hostedSessions.subscribe(copyHostingState), endpoint?.subscribe(copyHostingState)];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
 }
 
 function copyHostingState(): void {
-  const { host, endpoint, localPeer } = getServices();
-  const sessions = host.listSessions().filter(({ player }) => player.id !== localPeer.getDevice().id);
+  const { hostedSessions, endpoint, localPeer } = getServices();
+  const sessions = hostedSessions
+    .listSessions()
+    .filter(({ keyId, player }) => keyId !== LOOPBACK_KEY_ID || player.id !== localPeer.getDevice().id);
   useHostingStore.setState({ ...endpoint?.getState(), sessions });
 }
 
 export function stopHostedSession(sessionId: string): void {
-  getServices().host.stopSession(sessionId);
+  getServices().hostedSessions.stopSession(sessionId);
 }
 
 export function dismissPairingCode(pairingId: string): void {

@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 
+import { SEMITONES_PER_OCTAVE } from '@lib/components/controls/keyboard/keyLayout';
 import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
+import { clampValue } from '@lib/parameters/range';
 
 import { useSessionStore } from './session';
 
@@ -21,6 +23,8 @@ interface PlayerView {
 }
 
 const C3_NOTE = 48;
+/** From C0 to C7, which reaches both ends of a piano. */
+export const FIRST_NOTE_RANGE = { min: 12, max: 96 };
 
 const INITIAL_VIEW: PlayerView = {
   pane: 'play',
@@ -36,6 +40,12 @@ export const usePlayerViewStore = create<PlayerView>(() => INITIAL_VIEW);
 
 export function updatePlayerView(changes: Partial<PlayerView>): void {
   usePlayerViewStore.setState(changes);
+}
+
+/** Moves the keyboard up by `octaveCount`, as far as FIRST_NOTE_RANGE allows. */
+export function shiftOctave(octaveCount: number): void {
+  const firstNote = usePlayerViewStore.getState().firstNote + octaveCount * SEMITONES_PER_OCTAVE;
+  updatePlayerView({ firstNote: clampValue(firstNote, FIRST_NOTE_RANGE) });
 }
 
 useSessionStore.subscribe(({ active }, previous) => {

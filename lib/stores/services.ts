@@ -1,5 +1,5 @@
 import type { Endpoint } from '@lib/host/endpoint/endpoint';
-import type { Host } from '@lib/host/host';
+import type { HostedSessions } from '@lib/host/host';
 import type { MidiInputs } from '@lib/midi/midiInputs';
 import type { LoopbackPeer } from '@lib/network/loopback/loopbackPeer';
 import type { PeerDirectory } from '@lib/network/peerDirectory';
@@ -12,14 +12,13 @@ import type { RecordStore } from '@lib/storage/recordStore';
 export interface Services {
   platform: Platform;
   recordStore: RecordStore;
-  /** Runs this device's plugins, for itself and for others. */
-  host: Host;
+  hostedSessions: HostedSessions;
   peerDirectory: PeerDirectory;
   /** Undefined if other devices cannot play this app. */
   endpoint: Endpoint | undefined;
-  /** `host` without delay: this device's own instruments. */
+  /** The app's host without delay: this device's own instruments. */
   localPeer: LoopbackPeer;
-  /** `host` behind a simulated link. */
+  /** The app's host behind a simulated link. */
   tryOutPeer: LoopbackPeer;
   midiInputs: MidiInputs;
   recordingLibrary: RecordingLibrary;

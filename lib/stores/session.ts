@@ -13,6 +13,7 @@ import type { PlayerSession, SessionNotice, SessionStatus } from '@lib/player/pl
 import { SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
 import { TaskQueue } from '@lib/util/taskQueue';
 
+import { findPluginPeer } from './devices';
 import { getServices } from './services';
 import { type Settings, updateSettings, useSettingsStore } from './settings';
 
@@ -91,11 +92,7 @@ export function tryAlone(tryOutLatencyMs: Settings['tryOutLatencyMs']): Promise<
 
 /** Returns the peer on which Play last opens `lastPlayed.plugin`, or undefined if the device is unknown. */
 export function findLastPlayedPeer({ plugin, isTryOut }: LastPlayed): Peer | undefined {
-  const { peerDirectory, localPeer, tryOutPeer } = getServices();
-  if (plugin.deviceId === localPeer.getDevice().id && plugin.format === 'builtin') {
-    return isTryOut ? tryOutPeer : localPeer;
-  }
-  return peerDirectory.getPeer(plugin.deviceId);
+  return isTryOut ? getServices().tryOutPeer : findPluginPeer(plugin);
 }
 
 /** Adds `effect` to the open session, or rejects with the reason in the user's words. */
@@ -106,6 +103,9 @@ export async function addEffect(effect: PluginEntry): Promise<void> {
   }
   if (effect.deviceId !== active.plugin.deviceId) {
     throw new Error(`Effects run on the same device as the instrument. Choose one from ${active.hostName}.`);
+  }
+  if (findPluginPeer(effect) !== findPluginPeer(active.plugin)) {
+    throw new Error('Built-in effects go with the built-in synth, and installed effects with installed instruments.');
   }
   if (active.status.effects.length >= MAX_EFFECT_COUNT) {
     throw new Error(`${MAX_EFFECT_COUNT} effects in use. Remove one first.`);

@@ -128,6 +128,16 @@ paths:
               schema: { $ref: '#/components/schemas/PeerState' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /desktop/v1/peers/{deviceId}/stall:
+    parameters:
+      - $ref: '#/components/parameters/DeviceId'
+    post:
+      operationId: reportPeerStall
+      summary: Reports unanswered render requests, so that a dead connection is replaced at once.
+      responses:
+        '204': { description: The connection is being checked. }
+        default: { $ref: '#/components/responses/Failure' }
+
   /desktop/v1/relays/{relayId}/control:
     get:
       operationId: openControlRelay

@@ -1,9 +1,9 @@
 import type { RecordingFile, RecordingFiles } from '@lib/platform/recordingFiles';
 
+import { downloadFile } from '../../../desktop/adapters/downloadFile';
+
 const STORE_NAME = 'pages';
 const PAGE_BYTES = 65_536;
-/** Long enough for the browser to start the download. */
-const OBJECT_URL_LIFETIME_MS = 60_000;
 
 /** A file is a sequence of pages, of which only the last is shorter than PAGE_BYTES. */
 interface Page {
@@ -87,9 +87,7 @@ export function createBrowserRecordingFiles(): RecordingFiles {
       return quota - usage;
     },
     async shareFile(fileName, sharedFileName) {
-      const href = URL.createObjectURL(await readPages(fileName));
-      Object.assign(document.createElement('a'), { href, download: sharedFileName }).click();
-      setTimeout(() => URL.revokeObjectURL(href), OBJECT_URL_LIFETIME_MS);
+      downloadFile(await readPages(fileName), sharedFileName);
     },
   };
 }

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getComputerInput } from '@lib/stores/computerInput';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
 import { useStableCallback } from './useStableCallback';
@@ -75,6 +76,7 @@ export function TapTarget({
           }
         }}
         style={[styles.target, style, pressedStyle]}
+        {...(hasLongPress && !disabled && getComputerInput()?.getButtonProps({ onSecondaryPress: handleLongPress }))}
         {...props}
       />
     </GestureDetector>

@@ -54,7 +54,10 @@ export function Wheel({ caption, restPosition, ...control }: WheelProps): ReactE
 
   return (
     <GestureDetector gesture={gesture}>
-      <View style={[styles.wheel, { backgroundColor: colors.fill }]} {...getAdjustableProps(control)}>
+      <View
+        style={[styles.wheel, { backgroundColor: colors.fill }]}
+        {...getAdjustableProps({ ...control, isDragOnly: restPosition !== undefined })}
+      >
         <Animated.View
           style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(colors.accent, 0.12) }, tintStyle]}
         />

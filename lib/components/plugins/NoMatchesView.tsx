@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { PickerFilter } from '@lib/picker/pickerItems';
+import { getPressVerb } from '@lib/stores/computerInput';
 
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -30,7 +31,7 @@ export function NoMatchesView({ filter, query, onFilterChange }: NoMatchesViewPr
         <EmptyState
           icon={IconStar}
           title="No favorites nearby"
-          message="Tap the star beside a plugin. It shows here whenever its device is around."
+          message={`${getPressVerb()} the star beside a plugin. It shows here whenever its device is around.`}
         >
           <Button label={`Browse ${FILTER_NOUNS[otherFilter]}`} variant="secondary" onPress={showOtherFilter} />
         </EmptyState>

@@ -2,7 +2,7 @@ import IconLock from '@tabler/icons-react-native/IconLock';
 import IconLockOpen from '@tabler/icons-react-native/IconLockOpen';
 import IconStar from '@tabler/icons-react-native/IconStar';
 import IconStarFilled from '@tabler/icons-react-native/IconStarFilled';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, use, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PluginEntry } from '@lib/api';
@@ -25,6 +25,7 @@ import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { Spinner } from '../Spinner';
 import { FormatButton } from './FormatButton';
+import { PluginChooserContext } from './pluginChooser';
 
 function findStatus(active: ActiveSession | undefined, { id, deviceId }: PluginEntry): SessionStatus | undefined {
   return active?.plugin.deviceId === deviceId && active.plugin.id === id ? active.status : undefined;
@@ -49,18 +50,19 @@ function HelperBadge({ isHelperMissing }: { isHelperMissing: boolean }): ReactEl
 export const PluginRow = memo(function PluginRow({ group }: { group: PluginGroup }): ReactElement {
   const plugin = useFavoritesStore((state) => selectVariant(group, state.preferredPluginIds));
   const isStarred = useFavoritesStore((state) => isFavorite(group, state.favoritePluginIds));
-  const status = useSessionStore(({ active }) => findStatus(active, plugin));
-  const isInChain = useSessionStore(({ active }) => isEffectInChain(active, plugin));
+  const chooser = use(PluginChooserContext);
+  const status = useSessionStore(({ active }) => (chooser ? undefined : findStatus(active, plugin)));
+  const isInChain = useSessionStore(({ active }) => !chooser && isEffectInChain(active, plugin));
   const isHelperMissing = useDevicesStore(
     ({ devices, ownServer }) =>
       plugin.needsHelper &&
       ![ownServer, ...devices].some((device) => device?.id === plugin.deviceId && device.helperPresent),
   );
   // Not a boolean, because the list reuses this row for other plugins.
-  const [pendingEffect, setPendingEffect] = useState<PluginEntry>();
+  const [pendingPlugin, setPendingPlugin] = useState<PluginEntry>();
 
   const hasFormatChoice = group.variants.length > 1;
-  const state = pendingEffect === plugin ? 'loading' : status?.state;
+  const state = pendingPlugin === plugin ? 'loading' : status?.state;
   const isBusy = state === 'requesting' || state === 'loading';
   const failure = state === 'failed' ? status?.error : undefined;
   // The wide badge and a star together leave no room for the name.
@@ -80,12 +82,12 @@ export const PluginRow = memo(function PluginRow({ group }: { group: PluginGroup
   }
 
   async function choosePlugin(): Promise<void> {
-    if (plugin.kind !== 'effect') {
+    if (!chooser && plugin.kind !== 'effect') {
       await openInstrument(plugin);
     } else if (!isBusy) {
-      setPendingEffect(plugin);
-      await addEffectToSession(plugin);
-      setPendingEffect(undefined);
+      setPendingPlugin(plugin);
+      await (chooser ?? addEffectToSession)(plugin);
+      setPendingPlugin(undefined);
     }
   }
 

@@ -1,10 +1,14 @@
 import IconPencil from '@tabler/icons-react-native/IconPencil';
-import IconShare2 from '@tabler/icons-react-native/IconShare2';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { confirmAndDeleteRecording, promptForRecordingName, showShareSheet } from '@lib/flows/recordings';
+import {
+  confirmAndDeleteRecording,
+  describeShareAction,
+  promptForRecordingName,
+  showShareSheet,
+} from '@lib/flows/recordings';
 import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
 import type { Recording } from '@lib/player/recording/recording';
@@ -46,8 +50,7 @@ export function RecordingDetail({ recording }: { recording: Recording }): ReactE
       <RecordingTransport key={recording.id} recording={recording} waveformHeight={isTablet ? 96 : 48} />
       <View style={styles.actions}>
         <Button
-          label="Share"
-          icon={IconShare2}
+          {...describeShareAction()}
           variant="secondary"
           isCompact
           style={styles.action}

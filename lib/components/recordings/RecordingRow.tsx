@@ -1,9 +1,8 @@
 import IconDots from '@tabler/icons-react-native/IconDots';
-import IconShare2 from '@tabler/icons-react-native/IconShare2';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { showRecordingMenu, showShareSheet } from '@lib/flows/recordings';
+import { describeShareAction, showRecordingMenu, showShareSheet } from '@lib/flows/recordings';
 import { useTheme } from '@lib/hooks/useTheme';
 import type { Recording } from '@lib/player/recording/recording';
 import { playRecording } from '@lib/stores/recordings';
@@ -50,8 +49,8 @@ export const RecordingRow = memo(function RecordingRow({
           <View style={styles.actions}>
             {isExpanded && (
               <IconButton
-                icon={IconShare2}
-                label={`Share ${recording.name}`}
+                icon={describeShareAction().icon}
+                label={`${describeShareAction().label} ${recording.name}`}
                 onPress={() => showShareSheet(recording)}
               />
             )}

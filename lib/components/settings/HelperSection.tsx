@@ -11,7 +11,9 @@ import { SettingRow } from './SettingRow';
 
 export function HelperSection(): ReactElement {
   const devices = useDevicesStore((state) => state.devices);
-  const desktops = devices.filter(({ kind, status }) => kind === 'desktop' && status !== 'lost');
+  const ownServer = useDevicesStore((state) => state.ownServer);
+  const ownDevices = ownServer ? [{ ...ownServer, name: 'This computer' }] : [];
+  const desktops = [...ownDevices, ...devices].filter(({ kind, status }) => kind === 'desktop' && status !== 'lost');
   return (
     <Section title="Desktop helper">
       <Card>

@@ -5,6 +5,7 @@ import IconUsb from '@tabler/icons-react-native/IconUsb';
 import { useCallback, type ReactElement } from 'react';
 
 import type { MidiInput } from '@lib/midi/midiInputs';
+import { getPressVerb } from '@lib/stores/computerInput';
 import { useMidiStore } from '@lib/stores/midi';
 import { getServices } from '@lib/stores/services';
 import type { ColorName } from '@lib/theme/theme';
@@ -69,7 +70,7 @@ export function MidiSection(): ReactElement {
           <SettingRow
             icon={icon}
             title="Searching…"
-            detail="Switch your controller on. Tap to stop."
+            detail={`Switch your controller on. ${getPressVerb()} to stop.`}
             trailing={<Spinner />}
             onPress={() => midiInputs.stopScan()}
           />

@@ -15,7 +15,7 @@ const SCROLL_STEP_DISTANCE = 24;
 /** The limit of `scrollSteps` in one message. */
 const MAX_SCROLL_STEP_COUNT = 20;
 
-/** Turns touch gestures into the host's mouse. Every `pixel` is in the window's coordinates. */
+/** Turns touch gestures, or a real mouse, into the host's mouse. Every `pixel` is in the window's coordinates. */
 export class WindowPointer {
   private dragPixel: Point | undefined;
   private previousTap: { pixel: Point; timeMs: number } | undefined;
@@ -70,6 +70,17 @@ export class WindowPointer {
       this.session.sendWindowPointer({ ...pixel, buttonMask: NO_BUTTON, scrollSteps });
     }
   };
+
+  /** Passes on a real mouse, which also hovers. */
+  setMouseState(pixel: Point, buttonMask: number): void {
+    this.dragPixel = buttonMask === NO_BUTTON ? undefined : pixel;
+    this.session.sendWindowPointer({ ...pixel, buttonMask });
+  }
+
+  /** Turns the wheel down by `stepCount`. Fractions add up. */
+  scrollBySteps(pixel: Point, stepCount: number): void {
+    this.turnWheel(pixel, -stepCount * SCROLL_STEP_DISTANCE);
+  }
 
   /** The pointer arrives before the button goes down, because many controls ignore a press without a hover. */
   private sendPress(pixel: Point, buttonMask: number): void {

@@ -17,6 +17,7 @@ func (r *routes) AddPeer(writer http.ResponseWriter, request *http.Request) {
 		if err != nil {
 			return nil, api.Errorf(api.ErrorCodeInvalidMessage, "address %q is not an IP address", body.Address)
 		}
+		defer r.directory.Acquire()()
 		peer, err := r.directory.AddAddress(request.Context(), netip.AddrPortFrom(address, uint16(body.Port)))
 		if err != nil {
 			return nil, err
@@ -47,6 +48,13 @@ func (r *routes) ConnectPeer(writer http.ResponseWriter, request *http.Request, 
 	r.handlePeer(writer, deviceID, func(peer *remote.Peer) (any, error) {
 		_, err := peer.Connect(request.Context())
 		return describePeer(peer), err
+	})
+}
+
+func (r *routes) ReportPeerStall(writer http.ResponseWriter, _ *http.Request, deviceID api.UUID) {
+	r.handlePeer(writer, deviceID, func(peer *remote.Peer) (any, error) {
+		peer.ReportStall()
+		return nil, nil
 	})
 }
 

@@ -1,23 +1,21 @@
 import IconMinus from '@tabler/icons-react-native/IconMinus';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CONTROL_CHIP_HEIGHT, ControlChip } from '@lib/components/controls/ControlChip';
 import { ControlText } from '@lib/components/controls/ControlText';
-import { formatNoteName, SEMITONES_PER_OCTAVE } from '@lib/components/controls/keyboard/keyLayout';
+import { formatNoteName } from '@lib/components/controls/keyboard/keyLayout';
 import { TapTarget } from '@lib/components/controls/TapTarget';
 import { Icon } from '@lib/components/Icon';
 import { playHaptic } from '@lib/feedback/haptics';
 import { useSessionControls } from '@lib/hooks/player/useActiveSession';
 import { useAreWheelsShown } from '@lib/hooks/player/useAreWheelsShown';
 import { useTheme } from '@lib/hooks/useTheme';
-import { updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
+import { getComputerInput } from '@lib/stores/computerInput';
+import { FIRST_NOTE_RANGE, shiftOctave, updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
 import { RADII } from '@lib/theme/theme';
-
-/** From C0 to C7, which reaches both ends of a piano. */
-const FIRST_NOTE_RANGE = { min: 12, max: 96 };
 
 interface KeyboardToolbarProps extends PropsWithChildren {
   hasWheelsSwitch?: boolean;
@@ -35,7 +33,7 @@ export const KeyboardToolbar = memo(function KeyboardToolbar({
   return (
     <View style={styles.toolbar}>
       <OctaveStepper />
-      <View style={styles.middle}>{children}</View>
+      <View style={styles.middle}>{children ?? <KeyboardHint />}</View>
       {hasWheelsSwitch && (
         <ControlChip
           label="Wheels"
@@ -56,27 +54,30 @@ export const KeyboardToolbar = memo(function KeyboardToolbar({
   );
 });
 
+function KeyboardHint(): ReactNode {
+  const hint = getComputerInput()?.keyboardHint;
+  return (
+    hint && (
+      <ControlText variant="detail" color="secondaryText" style={styles.hint}>
+        {hint}
+      </ControlText>
+    )
+  );
+}
+
 function OctaveStepper(): ReactElement {
   const { colors } = useTheme();
   const firstNote = usePlayerViewStore((view) => view.firstNote);
   return (
     <View style={styles.stepper}>
       <View style={[styles.stepperSurface, { backgroundColor: colors.fill }]} />
-      <TapTarget
-        label="Octave down"
-        disabled={firstNote <= FIRST_NOTE_RANGE.min}
-        onPress={() => updatePlayerView({ firstNote: firstNote - SEMITONES_PER_OCTAVE })}
-      >
+      <TapTarget label="Octave down" disabled={firstNote <= FIRST_NOTE_RANGE.min} onPress={() => shiftOctave(-1)}>
         <Icon icon={IconMinus} size={16} />
       </TapTarget>
       <ControlText weight="medium" align="center" aria-live="polite" style={styles.octave}>
         {formatNoteName(firstNote)}
       </ControlText>
-      <TapTarget
-        label="Octave up"
-        disabled={firstNote >= FIRST_NOTE_RANGE.max}
-        onPress={() => updatePlayerView({ firstNote: firstNote + SEMITONES_PER_OCTAVE })}
-      >
+      <TapTarget label="Octave up" disabled={firstNote >= FIRST_NOTE_RANGE.max} onPress={() => shiftOctave(1)}>
         <Icon icon={IconPlus} size={16} />
       </TapTarget>
     </View>
@@ -86,6 +87,7 @@ function OctaveStepper(): ReactElement {
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', gap: 5 },
   middle: { flex: 1 },
+  hint: { marginVertical: 'auto', marginLeft: 10 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   stepperSurface: { position: 'absolute', left: 0, right: 0, height: CONTROL_CHIP_HEIGHT, borderRadius: RADII.chip },
   octave: { width: 28, marginHorizontal: -7, pointerEvents: 'none' },

@@ -4,12 +4,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useLayoutSize } from '@lib/components/controls/useLayoutSize';
-import { useSessionControls } from '@lib/hooks/player/useActiveSession';
+import { useEditedSession } from '@lib/hooks/player/useEditedSession';
 import type { Size } from '@lib/util/geometry';
 import { INITIAL_VIEWPORT, refitViewport } from '@lib/player/window/viewport';
 import { WindowPointer } from '@lib/player/window/windowPointer';
 import type { WindowStream } from '@lib/player/window/windowStream';
 
+import { getWindowMouseProps } from './getWindowMouseProps';
 import { useWindowGesture } from './useWindowGesture';
 import { WindowTiles } from './WindowTiles';
 
@@ -27,7 +28,7 @@ interface WindowCanvasProps {
 }
 
 export function WindowCanvas({ stream, pluginName, isScrollMode }: WindowCanvasProps): ReactElement {
-  const { session } = useSessionControls();
+  const session = useEditedSession();
   const width = usePictureLength(stream, 'width');
   const height = usePictureLength(stream, 'height');
   const [viewSize, handleLayout] = useLayoutSize();
@@ -45,21 +46,21 @@ export function WindowCanvas({ stream, pluginName, isScrollMode }: WindowCanvasP
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
-  return (
-    <GestureDetector gesture={gesture}>
-      <View style={styles.canvas} onLayout={handleLayout}>
-        <Animated.View
-          accessible
-          role="img"
-          aria-label={`Window of ${pluginName}`}
-          accessibilityHint="The Parameters pane lists the same settings"
-          style={[styles.picture, { width, height }, pictureStyle]}
-        >
-          <WindowTiles stream={stream} />
-        </Animated.View>
-      </View>
-    </GestureDetector>
+  const mouseProps = getWindowMouseProps(viewport, bounds, pointer);
+  const canvas = (
+    <View style={styles.canvas} onLayout={handleLayout} {...mouseProps}>
+      <Animated.View
+        accessible
+        role="img"
+        aria-label={`Window of ${pluginName}`}
+        accessibilityHint="The Parameters pane lists the same settings"
+        style={[styles.picture, { width, height }, pictureStyle]}
+      >
+        <WindowTiles stream={stream} />
+      </Animated.View>
+    </View>
   );
+  return mouseProps ? canvas : <GestureDetector gesture={gesture}>{canvas}</GestureDetector>;
 }
 
 const styles = StyleSheet.create({

@@ -10,10 +10,12 @@ import { Button } from '@lib/components/Button';
 import { ControlChip } from '@lib/components/controls/ControlChip';
 import { ControlText } from '@lib/components/controls/ControlText';
 import { Spinner } from '@lib/components/Spinner';
-import { useActiveSession, useSelectedInstance, useSessionControls } from '@lib/hooks/player/useActiveSession';
+import { useActiveSession, useSelectedInstance } from '@lib/hooks/player/useActiveSession';
+import { useEditedSession } from '@lib/hooks/player/useEditedSession';
 import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
 import { WindowStream } from '@lib/player/window/windowStream';
+import { getComputerInput } from '@lib/stores/computerInput';
 import { updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
 import { applyOpacity } from '@lib/theme/color';
 import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
@@ -25,6 +27,7 @@ import { WindowCanvas } from './WindowCanvas';
 import { WindowTextInput } from './WindowTextInput';
 
 const POINTER_HINT = 'Two fingers zoom and pan · Hold to right-click';
+const MOUSE_HINT = 'Ctrl + wheel zooms · The middle button pans';
 const SCROLL_HINT = 'Drag up or down to scroll';
 
 export const WindowPane = memo(function WindowPane(): ReactElement {
@@ -37,6 +40,8 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
   const [isScrollMode, setIsScrollMode] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
   const { hasWindow } = instance;
+  const hasMouse = getComputerInput() !== undefined;
+  const touchHint = isScrollMode ? SCROLL_HINT : POINTER_HINT;
   const toolProps = { height: MIN_TOUCH_SIZE, disabled: !hasWindow };
 
   return (
@@ -48,13 +53,15 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
             Window
           </ControlText>
         )}
-        <ControlChip
-          label="Drag to scroll"
-          icon={IconMouse}
-          isOn={isScrollMode}
-          onPress={() => setIsScrollMode(!isScrollMode)}
-          {...toolProps}
-        />
+        {!hasMouse && (
+          <ControlChip
+            label="Drag to scroll"
+            icon={IconMouse}
+            isOn={isScrollMode}
+            onPress={() => setIsScrollMode(!isScrollMode)}
+            {...toolProps}
+          />
+        )}
         <ControlChip
           label="Type text"
           icon={IconKeyboard}
@@ -77,13 +84,21 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
         {hasWindow && isTyping && <WindowTextInput />}
         <View style={[styles.frame, { backgroundColor: applyOpacity(colors.white, 0.04) }]}>
           {hasWindow ? (
-            <StreamedWindow key={instance.instanceId} instance={instance} isScrollMode={isScrollMode} />
+            <StreamedWindow
+              key={instance.instanceId}
+              instance={instance}
+              isScrollMode={isScrollMode}
+              onShowParameters={showParametersPane}
+            />
           ) : (
-            <WindowUnavailable reason={`${instance.name} has no window of its own.`} />
+            <WindowUnavailable
+              reason={`${instance.name} has no window of its own.`}
+              onShowParameters={showParametersPane}
+            />
           )}
           {hasWindow && !isLandscape && (
             <ControlText variant="caption" weight="regular" color="secondaryText" align="center" style={styles.hint}>
-              {isScrollMode ? SCROLL_HINT : POINTER_HINT}
+              {hasMouse ? MOUSE_HINT : touchHint}
             </ControlText>
           )}
         </View>
@@ -92,9 +107,19 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
   );
 });
 
+function showParametersPane(): void {
+  updatePlayerView({ pane: 'parameters' });
+}
+
+interface StreamedWindowProps {
+  instance: Instance;
+  isScrollMode: boolean;
+  onShowParameters: () => void;
+}
+
 /** The host streams only while this is mounted and visible. */
-function StreamedWindow({ instance, isScrollMode }: { instance: Instance; isScrollMode: boolean }): ReactElement {
-  const { session } = useSessionControls();
+export function StreamedWindow({ instance, isScrollMode, onShowParameters }: StreamedWindowProps): ReactElement {
+  const session = useEditedSession();
   const stream = useMemo(() => new WindowStream(session, instance.instanceId), [session, instance.instanceId]);
   const pendingState = useSyncExternalStore(stream.subscribe, () => {
     const state = stream.getState();
@@ -110,12 +135,24 @@ function StreamedWindow({ instance, isScrollMode }: { instance: Instance; isScro
     return <WindowCanvas stream={stream} pluginName={instance.name} isScrollMode={isScrollMode} />;
   }
   if (pendingState.phase === 'failed') {
-    return <WindowUnavailable reason={pendingState.reason} onRetry={() => stream.start()} />;
+    return (
+      <WindowUnavailable
+        reason={pendingState.reason}
+        onRetry={() => stream.start()}
+        onShowParameters={onShowParameters}
+      />
+    );
   }
   return <PaneMessage illustration={<Spinner size="large" />} title="Opening the window…" />;
 }
 
-function WindowUnavailable({ reason, onRetry }: { reason: string; onRetry?: () => void }): ReactElement {
+interface WindowUnavailableProps {
+  reason: string;
+  onRetry?: () => void;
+  onShowParameters: () => void;
+}
+
+function WindowUnavailable({ reason, onRetry, onShowParameters }: WindowUnavailableProps): ReactElement {
   return (
     <PaneMessage
       icon={IconAppWindow}
@@ -124,7 +161,7 @@ function WindowUnavailable({ reason, onRetry }: { reason: string; onRetry?: () =
       message={reason}
     >
       {onRetry && <Button label="Try again" variant="secondary" isCompact onPress={onRetry} />}
-      <Button label="Show its parameters" variant="link" onPress={() => updatePlayerView({ pane: 'parameters' })} />
+      <Button label="Show its parameters" variant="link" onPress={onShowParameters} />
     </PaneMessage>
   );
 }
