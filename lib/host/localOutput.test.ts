@@ -8,7 +8,7 @@ import { LoopbackHost } from '@/dev/testing/host/loopbackHost';
 
 const NOTE_ON_A4 = [0x90, 69, 100];
 
-/** Keeps the left channel of its first half second. */
+/** Keeps the left channel of its first four seconds. */
 class FakeAudioOutput implements AudioOutput {
   readonly status = createStore(() => ({ isInterrupted: false, isBluetooth: false }));
   readonly getStatus = this.status.getState;
@@ -16,7 +16,7 @@ class FakeAudioOutput implements AudioOutput {
   readonly resume = jest.fn();
   sampleRate = 48_000;
   isStreamOpen = false;
-  private readonly samples = new Float32Array(this.sampleRate / 2);
+  private readonly samples = new Float32Array(4 * this.sampleRate);
   private currentFrame = 0;
   private onClockAdvance: (() => void) | undefined;
 
@@ -114,4 +114,20 @@ it('refuses the route there during a call', async () => {
   audioOutput.status.setState({ isInterrupted: true });
   await expect(playNoteThere()).rejects.toMatchObject({ code: 'output_unavailable' });
   expect(audioOutput.isStreamOpen).toBe(false);
+});
+
+it('releases a held note when the player stops acknowledging pushed blocks', async () => {
+  const session = await playNoteThere({ release: 10 });
+  const acknowledgeAndPlay = async (callCount: number) => {
+    session.audioSocket.send(encodeRenderRequest({ startFrame: 0, frameCount: 1 }));
+    await session.flushMessages();
+    Array.from({ length: callCount }, () => audioOutput.playFrames());
+    await session.flushMessages();
+    return session.blocks.items.at(-1).peakLeft;
+  };
+
+  // Each call of playFrames plays 0.21 s.
+  await acknowledgeAndPlay(4);
+  expect(await acknowledgeAndPlay(4)).toBeGreaterThan(0.01);
+  expect(await acknowledgeAndPlay(6)).toBeLessThan(0.001);
 });

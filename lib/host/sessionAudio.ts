@@ -23,6 +23,8 @@ export class SessionAudio {
   private localOutput: LocalOutput | undefined;
   private lastRequestTime = 0;
   private requestTimer: ReturnType<typeof setTimeout> | undefined;
+  /** In the route `there`, the audio that may still be pushed before the next request is due. */
+  private remainingPushMs = Infinity;
   private isClosed = false;
 
   constructor(
@@ -72,7 +74,9 @@ export class SessionAudio {
   private answerRequest(socket: MessageSocket, bytes: Uint8Array): void {
     try {
       const request = decodeRenderRequest(bytes);
-      if (!this.localOutput) {
+      if (this.localOutput) {
+        this.remainingPushMs = REQUEST_TIMEOUT_MS;
+      } else {
         this.lastRequestTime = performance.now();
         this.requestTimer ??= setTimeout(() => this.checkRequestTimeout(), REQUEST_TIMEOUT_MS);
         socket.send(encodeAudioBlock(this.chain.renderRequest(request)));
@@ -100,6 +104,7 @@ export class SessionAudio {
   private stopRequestTimer(): void {
     clearTimeout(this.requestTimer);
     this.requestTimer = undefined;
+    this.remainingPushMs = Infinity;
   }
 
   private async openLocalOutput(): Promise<LocalOutput> {
@@ -127,6 +132,11 @@ export class SessionAudio {
 
   private pushBlock(frameCount: number): AudioBlock | undefined {
     const { renderer } = this.chain;
+    this.remainingPushMs -= (1000 * frameCount) / renderer.sampleRate;
+    if (this.remainingPushMs < 0) {
+      this.remainingPushMs = Infinity;
+      renderer.releaseNotes();
+    }
     try {
       // The frames of queued events belong to the player's clock.
       renderer.events.expediteEvents();

@@ -181,6 +181,16 @@ it('passes on pushed blocks without playing them in the route there', async () =
   expect(getReceivedSamples()).toEqual(new Float32Array(4096).fill(0.5));
 });
 
+it('acknowledges pushed blocks four times a second in the route there', async () => {
+  const { stream, host, sendBlock } = await createStream();
+  stream.setRoute('there');
+  host.requests.length = 0;
+  for (let startFrame = 0; startFrame < SAMPLE_RATE; startFrame += 480) {
+    sendBlock({ startFrame, frameCount: 480 }, true);
+  }
+  expect(host.requests).toHaveLength(4);
+});
+
 it('plays the pushed blocks of a shared channel and requests nothing', async () => {
   const { host, sendBlock, playThroughStall } = await createStream(true);
   sendBlock({ startFrame: 123_456, frameCount: 8192 }, true);

@@ -20,6 +20,8 @@ import type { BufferSize } from '../playerSession';
 const STALL_SECONDS = 0.15;
 /** More late audio in a row than the backlog of a stall can explain. */
 const OVERLOAD_SECONDS = 4;
+/** A host that plays on its own output releases held notes after 1 s of unacknowledged audio. */
+const ACKNOWLEDGEMENT_SECONDS = 0.25;
 const MUTE_FADE_SECONDS = 0.01;
 /** -80 dBFS. */
 const SILENCE_PEAK = 0.0001;
@@ -48,6 +50,7 @@ export class AudioStream {
   private writtenEndFrame = 0;
   private lastActivityFrame = 0;
   private consecutiveLateFrameCount = 0;
+  private unacknowledgedFrameCount = Infinity;
 
   /** `isShared` is true for a DAW channel, which pushes its audio in every route. */
   constructor(
@@ -139,6 +142,7 @@ export class AudioStream {
       this.driftCorrector = new DriftCorrector(sampleRate, this.buffer);
     } else if (this.route === 'there') {
       this.gain = 0;
+      this.unacknowledgedFrameCount = Infinity;
     } else {
       this.buffer.reset(currentFrame);
       const startFrame = Math.max(this.writtenEndFrame, currentFrame + this.buffer.getLeadFrameCount());
@@ -172,7 +176,18 @@ export class AudioStream {
     const samples = peak <= 1 ? block : clampSamples(block);
     this.scheduleBlock(block, samples, currentFrame, peak < SILENCE_PEAK);
     this.sendDueRequests(currentFrame);
+    if (this.route === 'there' && block.isPushed && !this.isShared) {
+      this.acknowledgeBlock(block);
+    }
     this.listener.onBlock(block, samples);
+  }
+
+  private acknowledgeBlock({ startFrame, left }: AudioBlock): void {
+    this.unacknowledgedFrameCount += left.length;
+    if (this.unacknowledgedFrameCount >= ACKNOWLEDGEMENT_SECONDS * this.output.sampleRate) {
+      this.unacknowledgedFrameCount = 0;
+      this.socket?.send(encodeRenderRequest({ startFrame, frameCount: 1 }));
+    }
   }
 
   private scheduleBlock(block: AudioBlock, samples: StereoSamples, currentFrame: number, isSilent: boolean): void {

@@ -71,6 +71,19 @@ func TestOutputTherePlaysOnTheHostAndPushesBlocks(t *testing.T) {
 	waitUntil(t, "the host plays the note", func() bool { return slices.Contains(readSamples(), 0.5) })
 }
 
+func TestOutputThereReleasesNotesWhenAcknowledgementsStop(t *testing.T) {
+	host := startHost(t)
+	readSamples := recordNullSink(t)
+	player := host.openPlugin(probeID)
+	requestReply[api.OutputBody](player, "output", api.OutputBody{Route: api.OutputRouteThere})
+	player.playNote()
+	waitUntil(t, "the host plays the note", func() bool { return slices.Contains(readSamples(), 0.5) })
+
+	player.sendRenderRequest(audiomessage.Request{FrameCount: 1})
+
+	waitUntil(t, "the host is silent", func() bool { return slices.Max(readSamples()) == 0 })
+}
+
 func TestSwitchingTheOutputFadesTheHostInAndOut(t *testing.T) {
 	host := startHost(t)
 	readSamples := recordNullSink(t)

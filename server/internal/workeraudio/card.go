@@ -36,6 +36,8 @@ type cardOutput struct {
 	gain        engine.Ramp
 	hasStarted  bool
 	blockBuffer [audiomessage.MaxBlockBytes]byte
+	// releaseFrame is where held notes end unless another acknowledgement arrives. It is 0 before the first.
+	releaseFrame int64
 }
 
 // OpenSoundCard makes the host's sound output the clock, and fades it in. Main thread only.
@@ -89,6 +91,10 @@ func (c *cardOutput) renderPeriod(frameCount int) plugin.StereoBuffer {
 
 	// The player's frame numbers do not follow this clock.
 	loop.engine.FlushEvents()
+	if c.releaseFrame != 0 && loop.engine.NextFrame() >= c.releaseFrame {
+		c.releaseFrame = 0
+		loop.engine.ReleaseNotes()
+	}
 	header, samples := loop.render(audiomessage.Request{StartFrame: loop.engine.NextFrame(), FrameCount: frameCount})
 	header.IsPushed = true
 	// If the player does not keep up, the block is dropped: the sound card must not wait for the network.

@@ -167,14 +167,19 @@ func (l *Loop) serveAudioSocket() error {
 	return nil
 }
 
-// answerMessage returns nil for a render request while the sound card is the clock.
+// answerMessage returns nil for a render request while the sound card is the clock. Such a request only
+// acknowledges the pushed blocks.
 func (l *Loop) answerMessage(message []byte) ([]byte, error) {
 	if string(message) == workerprotocol.AudioBarrier {
 		return message, nil
 	}
 	request, err := audiomessage.DecodeRequest(message)
-	if err != nil || l.card != nil {
+	if err != nil {
 		return nil, err
+	}
+	if l.card != nil {
+		l.card.releaseFrame = l.engine.NextFrame() + int64(requestTimeout.Seconds()*float64(l.engine.SampleRate()))
+		return nil, nil
 	}
 
 	audioDuration := time.Duration(request.FrameCount) * time.Second / time.Duration(l.engine.SampleRate())
