@@ -1,4 +1,5 @@
 import type { HostMessage, SnapshotRequest, SnapshotResponse } from '@lib/api';
+import { MAX_SNAPSHOT_COUNT } from '@lib/constants/protocol';
 import { PeerError } from '@lib/network/peerError';
 import type { SessionMessage } from '@lib/network/playerConnection';
 
@@ -74,6 +75,9 @@ function applySnapshotRequest(chain: PluginChain, { action, slot, sounds }: Snap
   }
   if (action !== 'export' && slot === undefined) {
     throw new PeerError('invalid_message', `snapshot action ${action} requires slot`);
+  }
+  if (Number(slot) >= MAX_SNAPSHOT_COUNT) {
+    throw new PeerError('limit_exceeded', `snapshot slot ${slot} exceeds the limit of ${MAX_SNAPSHOT_COUNT} snapshots`);
   }
   const currentSounds = action === 'delete' ? [] : chain.listInstances().map((instance) => instance.getSound());
   return { sounds: currentSounds, changes: [], problems: [] };

@@ -33,8 +33,8 @@ export function validateKnobs(knobs: Knob[]): void {
     if (knobs.findIndex((knob) => knob.slot === slot) !== index) {
       throw new PeerError('invalid_message', `knob slot ${slot} occurs twice`);
     }
-    if (min > max) {
-      throw new PeerError('invalid_message', `knob slot ${slot} has min ${min} above max ${max}`);
+    if (min > max || !Number.isFinite(max - min)) {
+      throw new PeerError('invalid_message', `knob slot ${slot} has the invalid range ${min}..${max}`);
     }
   });
 }

@@ -10,6 +10,7 @@ const (
 // Limits of docs/protocol.md. A request past one fails with ErrorCodeLimitExceeded.
 const (
 	MaxKnobCount        = 8
+	MaxSnapshotCount    = 8
 	MaxEffectCount      = 4
 	MaxSessionCount     = 64
 	MaxPluginCount      = 20_000

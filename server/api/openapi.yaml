@@ -486,7 +486,7 @@ components:
         slot:
           description: Required by `save` and `delete`. Its scope is the player's device and the session's main plugin.
           type: string
-          pattern: '^([0-7]|last|undo)$'
+          pattern: '^(0|[1-9][0-9]{0,8}|last|undo)$'
         sounds:
           description: >-
             Required by `recall`, which skips a sound unless its instanceId and pluginId match an instance. With `save`,

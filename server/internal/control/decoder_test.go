@@ -3,6 +3,7 @@ package control
 import (
 	"encoding/json"
 	"fmt"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -60,6 +61,18 @@ func TestInvalidMessageKeepsItsIDsForTheReply(t *testing.T) {
 
 	require.Error(t, err)
 	assert.Equal(t, Envelope{ID: 7, SessionID: sessionID}, envelope)
+}
+
+func TestMessageWithTooManyValuesIsRefusedWithoutDecodingThem(t *testing.T) {
+	message := []byte(formatMessage("knobs", `{"knobs":[`+strings.Repeat("{},", maxPlayerValueCount)+`{}]}`))
+
+	allocationCount := testing.AllocsPerRun(1, func() {
+		envelope, err := playerMessageDecoder.DecodeMessage(message)
+		assert.Contains(t, apitest.RequireErrorCode(t, api.ErrorCodeLimitExceeded, err).Message, "500000 JSON values")
+		assert.Equal(t, Envelope{ID: 7, SessionID: sessionID}, envelope)
+	})
+
+	assert.Less(t, allocationCount, 1000.0)
 }
 
 func TestOtherLetterCaseDoesNotBypassValidation(t *testing.T) {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"slices"
+	"strconv"
 	"time"
 
 	"plughop/server/api"
@@ -29,6 +30,8 @@ func (s *session) executeSnapshot(next task) error {
 		response, err = s.recallSounds(request, next.sequence)
 	case request.Slot == nil:
 		err = api.Errorf(api.ErrorCodeInvalidMessage, "snapshot action %s requires slot", request.Action)
+	case isPastSnapshotLimit(*request.Slot):
+		err = api.Errorf(api.ErrorCodeLimitExceeded, "snapshot slot %s exceeds the limit of %d snapshots", *request.Slot, api.MaxSnapshotCount)
 	case request.Action == api.SnapshotActionSave:
 		response.Sounds, err = s.saveSounds(s.newStateSlot(*request.Slot, request.Sounds), next.sequence)
 	default:
@@ -39,6 +42,11 @@ func (s *session) executeSnapshot(next task) error {
 	}
 	sendReply(next.connection, next.request, response)
 	return nil
+}
+
+func isPastSnapshotLimit(slotName string) bool {
+	index, err := strconv.Atoi(slotName)
+	return err == nil && index >= api.MaxSnapshotCount
 }
 
 func (s *session) exportSounds(sequence uint64) ([]api.Sound, workerprotocol.States, error) {

@@ -108,6 +108,7 @@ export function defineKnobTests(fixture: Fixture): void {
     ['a repeated slot', { slot: SLOT }, matchError('invalid_message', /slot 3/)],
     ['an unknown parameter', { index: 9999 }, matchError('invalid_message', /9999/)],
     ['min above max', { min: 1, max: 0 }, matchError('invalid_message', /slot 0/)],
+    ['an overflowing range', { min: -1e308, max: 1e308 }, matchError('invalid_message', /slot 0/)],
   ])('rejects a knob with %s by name, along with the other knobs', async (_, changes, expectedError) => {
     const session = await fixture.openSession();
     const knob = createKnob(session, 'level');

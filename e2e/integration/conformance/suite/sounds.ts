@@ -101,8 +101,13 @@ export function defineSoundTests(fixture: Fixture): void {
     expect(reply).toEqual({ sounds: [], changes: [], problems: [] });
   });
 
+  it('rejects a ninth snapshot by the name of the limit', async () => {
+    const reply = (await fixture.openSession()).sendRequest('snapshot', { action: 'save', slot: '8' });
+    await expect(reply).rejects.toMatchObject(matchError('limit_exceeded', /8 snapshots/));
+  });
+
   it.each<[string, SnapshotAction, string | undefined, RegExp]>([
-    ['a ninth snapshot', 'save', '8', /slot/],
+    ['an unknown slot', 'save', 'first', /slot/],
     ['a save without a slot', 'save', undefined, /slot/],
     ['a recall without sounds', 'recall', undefined, /sounds/],
   ])('rejects %s by name', async (_, action, slot, messagePattern) => {
