@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@lib/hooks/useTheme';
-import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII, type ColorName } from '@lib/theme/theme';
+import {
+  BUTTON_HEIGHT,
+  MAX_CONTROL_FONT_SCALE,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  type ColorName,
+} from '@lib/theme/theme';
 import type { IconComponent } from '@lib/types/icon';
 
 import { Icon } from './Icon';
@@ -55,7 +62,13 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} size={isSmall ? 18 : 20} color={foreground} />
       )}
-      <Text variant={isSmall ? 'row' : 'button'} color={foreground} align="center" style={styles.label}>
+      <Text
+        variant={isSmall ? 'row' : 'button'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={isCompact ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

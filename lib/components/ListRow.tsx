@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@lib/hooks/useIsTextLarge';
 import { MIN_TOUCH_SIZE, type ColorName } from '@lib/theme/theme';
 
 import { Text } from './Text';
@@ -9,12 +10,16 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   titleColor?: ColorName;
+  /** By default one line, and two with large text. */
+  titleLineCount?: number;
   detail?: string;
   detailColor?: ColorName;
   /** 0 shows the whole of `detail`. */
   detailLineCount?: number;
   leading?: ReactNode;
-  /** Content at the end of the row that is pressed with it, such as a badge or a chevron. */
+  /** At the end of the row, or under `detail` with large text. */
+  badge?: ReactNode;
+  /** Content at the end of the row that is pressed with it, such as a chevron. */
   trailing?: ReactNode;
   /** Controls at the end of the row. They lie outside its touch target, so a screen reader reaches them. */
   actions?: ReactNode;
@@ -24,28 +29,34 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   titleColor,
+  titleLineCount,
   detail,
   detailColor = 'secondaryText',
-  detailLineCount = 1,
+  detailLineCount,
   leading,
+  badge,
   trailing,
   actions,
   style,
   ...props
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const lineCount = isTextLarge ? 2 : 1;
   const content = (
     <>
       {leading}
       <View style={styles.labels}>
-        <Text variant="row" color={titleColor} align="left" numberOfLines={1}>
+        <Text variant="row" color={titleColor} align="left" numberOfLines={titleLineCount ?? lineCount}>
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="detail" color={detailColor} align="left" numberOfLines={detailLineCount}>
+          <Text variant="detail" color={detailColor} align="left" numberOfLines={detailLineCount ?? lineCount}>
             {detail}
           </Text>
         )}
+        {isTextLarge && <View style={styles.stackedBadge}>{badge}</View>}
       </View>
+      {!isTextLarge && badge}
       {trailing}
     </>
   );
@@ -74,4 +85,5 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   labels: { flex: 1 },
+  stackedBadge: { alignItems: 'flex-start' },
 });

@@ -3,6 +3,8 @@ import IconX from '@tabler/icons-react-native/IconX';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '@lib/theme/theme';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -21,6 +23,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       aria-label={props.placeholder}
       autoCapitalize="none"
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       leading={<Icon icon={IconSearch} size={17} color="secondaryText" />}
       trailing={
         props.value !== '' && (

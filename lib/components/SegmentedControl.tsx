@@ -66,6 +66,6 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   group: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', paddingHorizontal: 3 },
   track: { position: 'absolute', top: 2, bottom: 2, left: 0, right: 0, borderRadius: RADII.button },
-  touchTarget: { flex: 1, paddingVertical: 5 },
+  touchTarget: { minWidth: MIN_TOUCH_SIZE, flexGrow: 1, flexShrink: 1, paddingVertical: 5 },
   segment: { flex: 1, borderRadius: RADII.button - 3, alignItems: 'center', justifyContent: 'center' },
 });

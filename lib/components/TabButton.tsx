@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE } from '@lib/theme/theme';
 import type { IconComponent } from '@lib/types/icon';
 
 import { Icon } from './Icon';
@@ -9,6 +8,8 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export const TAB_BUTTON_HEIGHT = 56;
+/** Any larger, and "Parameters" does not fit a fifth of a small phone. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface TabButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconComponent;
@@ -27,7 +28,7 @@ export function TabButton({ icon, label, isSelected, style, ...props }: TabButto
         weight={isSelected ? 'medium' : 'regular'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
         {label}
       </Text>

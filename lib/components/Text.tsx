@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { useTheme } from '@lib/hooks/useTheme';
-import { FONTS, MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from '@lib/theme/theme';
+import { FONTS, MAX_FONT_SCALE, MAX_HEADING_FONT_SCALE, TYPOGRAPHY, type ColorName } from '@lib/theme/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -16,7 +16,7 @@ export function Text({ variant = 'body', color = 'text', weight, align, style, .
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' || variant === 'section' ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], textAlign: align, includeFontPadding: false },

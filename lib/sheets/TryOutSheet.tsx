@@ -11,6 +11,7 @@ import { Icon } from '@lib/components/Icon';
 import { SheetFrame } from '@lib/components/SheetFrame';
 import { Text } from '@lib/components/Text';
 import { Touchable } from '@lib/components/Touchable';
+import { useIsTextLarge } from '@lib/hooks/useIsTextLarge';
 import { useTheme } from '@lib/hooks/useTheme';
 import { useSettingsStore } from '@lib/stores/settings';
 import { SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
@@ -24,6 +25,7 @@ const OPTIONS = [
 /** Asks for the simulated latency, and returns it. */
 export function TryOutSheet(): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const sheet = useSheetRef('try-out');
   const [selectedLatencyMs, setSelectedLatencyMs] = useState(useSettingsStore.getState().tryOutLatencyMs);
   return (
@@ -31,7 +33,7 @@ export function TryOutSheet(): ReactElement {
       <Text color="secondaryText">
         Play the built-in synth as if it were on another device. Choose the delay you want to feel.
       </Text>
-      <View role="radiogroup" aria-label="Simulated delay" style={styles.options}>
+      <View role="radiogroup" aria-label="Simulated delay" style={[styles.options, !isTextLarge && styles.row]}>
         {OPTIONS.map(({ latencyMs, icon, label, detail }) => {
           const isSelected = latencyMs === selectedLatencyMs;
           return (
@@ -41,6 +43,7 @@ export function TryOutSheet(): ReactElement {
               aria-checked={isSelected}
               style={[
                 styles.option,
+                !isTextLarge && styles.rowItem,
                 { backgroundColor: colors.fill, borderColor: isSelected ? colors.accent : 'transparent' },
               ]}
               onPress={() => setSelectedLatencyMs(latencyMs)}
@@ -63,8 +66,10 @@ export function TryOutSheet(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: 10 },
-  option: { flex: 1, padding: 14, borderRadius: RADII.card, borderWidth: 1.5 },
+  options: { gap: 10 },
+  row: { flexDirection: 'row' },
+  rowItem: { flex: 1 },
+  option: { padding: 14, borderRadius: RADII.card, borderWidth: 1.5 },
   heading: {
     marginBottom: 6,
     flexDirection: 'row',

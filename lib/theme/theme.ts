@@ -115,6 +115,8 @@ export const MIN_TOUCH_SIZE = 44;
 export const DISABLED_OPACITY = 0.4;
 /** WCAG asks for 200%. Beyond it a phone's row holds too few words to be read. */
 export const MAX_FONT_SCALE = 2;
+/** Headings start larger, so they grow less, as they do in both phone systems. */
+export const MAX_HEADING_FONT_SCALE = 1.6;
 /** For text in bars and controls whose size is fixed. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
 export const FLOATING_SHADOW = '0 6px 24px rgba(0, 0, 0, 0.18)';

@@ -30,13 +30,8 @@ export const DeviceRow = memo(function DeviceRow({ device, isCardHeader }: Devic
       detailColor={versionProblem === undefined ? 'secondaryText' : 'warning'}
       detailLineCount={2}
       leading={<DeviceTile kind={device.kind} isDimmed={isLost} />}
-      trailing={
-        isDevicePlayable(device) ? (
-          !isCardHeader && <LinkChip link={device.link} latencyMs={device.latencyMs} />
-        ) : (
-          <Icon icon={IconDots} color="secondaryText" />
-        )
-      }
+      badge={isDevicePlayable(device) && !isCardHeader && <LinkChip link={device.link} latencyMs={device.latencyMs} />}
+      trailing={!isDevicePlayable(device) && <Icon icon={IconDots} color="secondaryText" />}
       onPress={isCardHeader ? undefined : () => chooseDevice(device)}
       onLongPress={() => showDeviceMenu(device)}
     />

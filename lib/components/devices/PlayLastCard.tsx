@@ -43,7 +43,7 @@ export function PlayLastCard(): ReactElement | null {
           <Artwork pluginId={plugin.id} size={60} />
           <View style={styles.labels}>
             <Text variant="detail">Play last</Text>
-            <Text variant="section" align="left" numberOfLines={1}>
+            <Text variant="section" align="left" numberOfLines={2}>
               {plugin.name}
             </Text>
             <Text variant="detail" align="left" numberOfLines={1}>

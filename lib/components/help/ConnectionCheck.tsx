@@ -52,6 +52,8 @@ export function ConnectionCheck({ deviceId }: { deviceId?: string }): ReactEleme
   const isRunning = steps.some(({ status }) => status === 'running' || status === 'pending');
   const isPermissionMissing = steps.some(({ name, status }) => name === 'permission' && status === 'failed');
 
+  const idleLabel = steps.length === 0 ? 'Check the connection' : 'Check again';
+
   const runCheck = useCallback(() => {
     checkConnection(setSteps, deviceId).then(setSteps, (error) => {
       setSteps([]);
@@ -85,7 +87,7 @@ export function ConnectionCheck({ deviceId }: { deviceId?: string }): ReactEleme
           )}
           {isPermissionMissing && <Button label="Open Settings" onPress={openSystemSettings} />}
           <Button
-            label={steps.length === 0 ? 'Check the connection' : 'Check again'}
+            label={isRunning ? 'Checking…' : idleLabel}
             variant={steps.length === 0 ? 'primary' : 'secondary'}
             icon={IconStethoscope}
             isBusy={isRunning}

@@ -104,7 +104,7 @@ export const PluginRow = memo(function PluginRow({ group }: { group: PluginGroup
       detailLineCount={failure ? 3 : 1}
       aria-busy={isBusy}
       leading={<Artwork pluginId={plugin.id} kind={plugin.kind} />}
-      trailing={plugin.needsHelper && !failure && <HelperBadge isHelperMissing={isHelperMissing} />}
+      badge={plugin.needsHelper && !failure && <HelperBadge isHelperMissing={isHelperMissing} />}
       onPress={choosePlugin}
       actions={
         <>

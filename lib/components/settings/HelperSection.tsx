@@ -27,7 +27,7 @@ export function HelperSection(): ReactElement {
             key={id}
             icon={IconDeviceDesktop}
             title={name}
-            trailing={
+            badge={
               <Badge label={helperPresent ? 'Running' : 'Not running'} tone={helperPresent ? 'good' : 'neutral'} />
             }
           />

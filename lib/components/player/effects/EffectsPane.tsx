@@ -5,6 +5,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
 import type { EffectSlot } from '@lib/api/types.gen';
+import { ControlText } from '@lib/components/controls/ControlText';
 import { EmptyState } from '@lib/components/EmptyState';
 import { Text } from '@lib/components/Text';
 import { MAX_EFFECT_COUNT } from '@lib/constants/protocol';
@@ -31,7 +32,7 @@ export const EffectsPane = memo(function EffectsPane(): ReactElement {
   const hostName = useActiveSession((active) => active.hostName);
   const chain = useActiveSession((active) => active.status.effects);
   const effects = useMemo(() => [...chain], [chain]);
-  const hasRoomForIcon = useFormFactor() === 'phone';
+  const formFactor = useFormFactor();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   // The grid keeps a dragged order by itself, so a move that the host refuses needs a new grid.
   const [refusedMoveCount, setRefusedMoveCount] = useState(0);
@@ -48,9 +49,9 @@ export const EffectsPane = memo(function EffectsPane(): ReactElement {
         <Text variant="section" role="heading">
           Effects
         </Text>
-        <Text variant="detail" color="secondaryText" align="right" numberOfLines={1} style={styles.summary}>
+        <ControlText color="secondaryText" align="right" style={styles.summary}>
           {`${effects.length} of ${MAX_EFFECT_COUNT} · running on ${hostName}`}
-        </Text>
+        </ControlText>
       </View>
       {effects.length > 0 && (
         <Sortable.Grid
@@ -58,7 +59,9 @@ export const EffectsPane = memo(function EffectsPane(): ReactElement {
           data={effects}
           keyExtractor={getEffectKey}
           renderItem={renderEffect}
+          columns={formFactor === 'phoneLandscape' ? 2 : 1}
           rowGap={CARD_GAP}
+          columnGap={CARD_GAP}
           customHandle
           dragActivationDelay={0}
           // With the default of 5 points, a finger that is already moving as it lands does not start a drag.
@@ -77,9 +80,9 @@ export const EffectsPane = memo(function EffectsPane(): ReactElement {
       <AddEffectButton />
       {effects.length === 0 && (
         <EmptyState
-          icon={hasRoomForIcon ? IconStack2 : undefined}
+          icon={formFactor === 'phone' ? IconStack2 : undefined}
           title="No effects yet"
-          message="Chain up to four, such as a delay and a reverb. They run from top to bottom."
+          message="Chain up to four, such as a delay and a reverb. They run in the order shown."
         />
       )}
     </Animated.ScrollView>

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TAB_BUTTON_HEIGHT } from '@lib/components/TabButton';
+import { clampValue } from '@lib/parameters/range';
 import { PAGE_MARGIN } from '@lib/theme/theme';
 
 import { HEADER_HEIGHT, PlayerHeader } from '../header/PlayerHeader';
@@ -21,12 +22,19 @@ import { PaneStack, RetainedPane } from './PaneStack';
 import { PaneTabs } from './PaneTabs';
 import { planPortraitLayout } from './portraitPlan';
 
-const KEYBOARD_MARGIN = 6;
+const KEYBOARD_MARGIN = 7;
+
+/** A narrow phone gives up some of its margin, so that each snapshot stays a full touch target. */
+function useMargins(): { marginHorizontal: number } {
+  const spareWidth = useWindowDimensions().width - SNAPSHOT_BAR_MIN_WIDTH;
+  return { marginHorizontal: clampValue(Math.floor(spareWidth / 2), { min: KEYBOARD_MARGIN, max: PAGE_MARGIN }) };
+}
 
 export function PortraitLayout(): ReactElement {
+  const margins = useMargins();
   return (
     <>
-      <PlayerHeader style={styles.margins}>
+      <PlayerHeader style={margins}>
         <RecordButton />
       </PlayerHeader>
       <PaneAndKeyboard />
@@ -38,14 +46,15 @@ export function PortraitLayout(): ReactElement {
 function PaneAndKeyboard(): ReactElement {
   const pane = useVisiblePane();
   const { hasKeyboard, hasToolbar } = useKeyboardParts(pane);
+  const margins = useMargins();
   const isPlayPane = pane === 'play';
   return (
     <>
-      <RetainedPane isVisible={isPlayPane} style={styles.margins}>
+      <RetainedPane isVisible={isPlayPane} style={margins}>
         <PlayPane />
       </RetainedPane>
-      <PaneStack pane={pane} style={styles.pane} />
-      <RetainedPane isVisible={hasToolbar} style={styles.margins}>
+      <PaneStack pane={pane} style={[styles.pane, margins]} />
+      <RetainedPane isVisible={hasToolbar} style={margins}>
         <KeyboardToolbar hasWheelsSwitch={isPlayPane} />
       </RetainedPane>
       <RetainedPane isVisible={hasKeyboard} style={[styles.keyboard, isPlayPane ? styles.fill : styles.shortKeyboard]}>
@@ -58,8 +67,9 @@ function PaneAndKeyboard(): ReactElement {
 const PlayPane = memo(function PlayPane(): ReactElement {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  const { marginHorizontal } = useMargins();
   const paneSize = {
-    width: width - 2 * PAGE_MARGIN,
+    width: width - 2 * marginHorizontal,
     height: height - top - bottom - HEADER_HEIGHT - TAB_BUTTON_HEIGHT,
   };
   const { knobSize, hasMorphRow, hasOutputRow } = planPortraitLayout(paneSize, useKnobLabelHeight());
@@ -75,7 +85,7 @@ const PlayPane = memo(function PlayPane(): ReactElement {
         )}
       </View>
       <KnobGrid rowCount={2} knobSize={knobSize} />
-      <View style={[styles.snapshots, { minWidth: Math.min(SNAPSHOT_BAR_MIN_WIDTH, width - 2 * KEYBOARD_MARGIN) }]}>
+      <View style={styles.snapshots}>
         <SnapshotBar />
       </View>
       {hasMorphRow && <MorphRow />}
@@ -86,10 +96,9 @@ const PlayPane = memo(function PlayPane(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  margins: { marginHorizontal: PAGE_MARGIN },
-  pane: { flex: 1, marginHorizontal: PAGE_MARGIN, marginTop: 4 },
+  pane: { flex: 1, marginTop: 4 },
   presetRow: { marginTop: 4, marginBottom: 8, flexDirection: 'row', gap: 6 },
-  snapshots: { width: '100%', marginTop: 8, alignSelf: 'center' },
+  snapshots: { marginTop: 8 },
   keyboard: { marginHorizontal: KEYBOARD_MARGIN, marginTop: 4 },
   shortKeyboard: { height: 100 },
   tabs: { marginTop: 4, paddingHorizontal: 8, flexDirection: 'row' },

@@ -1,5 +1,5 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
-import { memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { type ComponentType, memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Parameter, ParameterAddress, ParameterKind } from '@lib/api/types.gen';
@@ -9,7 +9,7 @@ import { Icon } from '@lib/components/Icon';
 import { ListRow } from '@lib/components/ListRow';
 import { SwitchRow } from '@lib/components/SwitchRow';
 import { Touchable } from '@lib/components/Touchable';
-import { useSessionControls } from '@lib/hooks/player/useActiveSession';
+import { useEditedSession } from '@lib/hooks/player/useEditedSession';
 import { useParameter } from '@lib/hooks/player/useParameter';
 import { useTheme } from '@lib/hooks/useTheme';
 import { formatParameter } from '@lib/parameters/format';
@@ -18,7 +18,6 @@ import { promptForParameterValue } from '@lib/sheets/player/parameterPrompts';
 import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
 import { describeParameterControl } from '../parameterControl';
-import { AssignKnobButton } from './AssignKnobButton';
 
 /** Every row has this height, so that the list measures nothing while it scrolls. */
 export const PARAMETER_ROW_HEIGHT = 76;
@@ -37,7 +36,16 @@ const EDITORS: Record<ParameterKind, (props: EditorProps) => ReactElement> = {
   choice: ChoiceEditor,
 };
 
-export const ParameterRow = memo(function ParameterRow(address: ParameterAddress): ReactNode {
+export interface ParameterActionProps extends ParameterAddress {
+  parameterName: string;
+}
+
+interface ParameterRowProps extends ParameterAddress {
+  /** The button at the end of the row. */
+  Action: ComponentType<ParameterActionProps>;
+}
+
+export const ParameterRow = memo(function ParameterRow({ Action, ...address }: ParameterRowProps): ReactNode {
   const { colors } = useTheme();
   const parameter = useParameter(address);
   if (!parameter) {
@@ -49,14 +57,14 @@ export const ParameterRow = memo(function ParameterRow(address: ParameterAddress
       <View style={styles.editor}>
         <Editor address={address} parameter={parameter} />
       </View>
-      <AssignKnobButton {...address} parameterName={parameter.name} />
+      <Action {...address} parameterName={parameter.name} />
     </View>
   );
 });
 
 function SliderEditor({ address, parameter }: EditorProps): ReactElement {
   const { colors } = useTheme();
-  const { session } = useSessionControls();
+  const session = useEditedSession();
   const control = describeParameterControl(parameter);
   // The list renders its first rows in one task. Deferring the sliders lets React yield to audio between them.
   const isSliderMounted = useDeferredValue(true, false);
@@ -88,10 +96,11 @@ function SliderEditor({ address, parameter }: EditorProps): ReactElement {
 }
 
 function ToggleEditor({ address, parameter }: EditorProps): ReactElement {
-  const { session } = useSessionControls();
+  const session = useEditedSession();
   return (
     <SwitchRow
       title={parameter.name}
+      titleLineCount={1}
       value={quantizeValue(parameter, parameter.value) === parameter.max}
       onChange={(isOn) => session.setParameter(address, isOn ? parameter.max : parameter.min)}
     />
@@ -100,12 +109,13 @@ function ToggleEditor({ address, parameter }: EditorProps): ReactElement {
 
 function ChoiceEditor({ address, parameter }: EditorProps): ReactElement {
   const { colors } = useTheme();
-  const { session } = useSessionControls();
+  const session = useEditedSession();
   const valueText = formatParameter(parameter);
   return (
     <ListRow
       aria-label={`${parameter.name}, ${valueText}`}
       title={parameter.name}
+      titleLineCount={1}
       trailing={
         <View style={[styles.value, styles.choice, { backgroundColor: colors.fill }]}>
           <ControlText weight="medium" style={styles.valueText}>

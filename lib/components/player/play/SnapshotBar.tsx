@@ -13,7 +13,7 @@ import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
 import { recallSnapshot, saveSnapshot } from './snapshotActions';
 
-const SLOT_GAP = 5;
+const SLOT_GAP = 6;
 /** The width at which each slot is a full touch target. */
 export const SNAPSHOT_BAR_MIN_WIDTH = MAX_SNAPSHOT_COUNT * MIN_TOUCH_SIZE - SLOT_GAP;
 
