@@ -1,0 +1,86 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+import { Command, Option } from 'commander';
+
+import { type BenchLink, startBenchLink } from '../bench/benchLink';
+import { ISOLATION_LOADS, type IsolationLoadName } from '../bench/isolationLoads';
+import { runLatencyTrial, type TrialResult } from '../bench/latencyTrial';
+import { LINK_PROFILES, type LinkProfileName } from '../bench/linkModel';
+import { PLAYER_MODELS } from '../bench/playerModel';
+import { buildServer, buildTestPlugins } from '../harness/build';
+import { type AddCleanup, createIntegerParser, runWithCleanup } from '../harness/commandLine';
+import { TEST_PLUGIN_DIRECTORY } from '../harness/paths';
+import type { TestServer } from '../harness/testServer';
+
+const MAX_SECONDS = 600;
+
+interface BenchOptions {
+  linkProfile: LinkProfileName;
+  loadNames: IsolationLoadName[];
+  seed: number;
+  durationSeconds: number;
+  warmUpSeconds: number;
+}
+
+type LoadFigures = Pick<TrialResult, 'roundTripMs' | 'dropoutBlockPercent' | 'hostCpuPercent'>;
+
+function waitUntilRunning(child: ChildProcess, server: TestServer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    child.on('exit', (exitCode) => reject(new Error(`the load's process exited with code ${exitCode}`)));
+    child.on('message', (message) => {
+      if (message === 'running') {
+        resolve();
+      } else {
+        server.takePairingCode().then((code) => child.send(code), reject);
+      }
+    });
+  });
+}
+
+async function measureUnderLoad(link: BenchLink, loadName: string, options: BenchOptions): Promise<LoadFigures> {
+  const modulePath = join(__dirname, '../bench/isolationLoadProcess.ts');
+  const child = fork(modulePath, [loadName, String(link.server.port)]);
+  await waitUntilRunning(child, link.server);
+  const result = await runLatencyTrial(link, { ...options, playerModel: PLAYER_MODELS.node, sessionCount: 1 });
+  if (!child.kill()) {
+    throw new Error(`load ${loadName} ended during its measurement`);
+  }
+  await once(child, 'exit');
+  link.player.closeSessions();
+  const { roundTripMs, dropoutBlockPercent, hostCpuPercent } = result;
+  return { roundTripMs, dropoutBlockPercent, hostCpuPercent };
+}
+
+async function runBenchmark({ loadNames, ...settings }: BenchOptions, addCleanup: AddCleanup): Promise<void> {
+  buildServer();
+  buildTestPlugins('lv2');
+  const bundlePaths = [join(TEST_PLUGIN_DIRECTORY, 'lv2/probe.lv2')];
+  const link = await startBenchLink(LINK_PROFILES[settings.linkProfile], settings.seed, { bundlePaths }, addCleanup);
+
+  const loads: Record<string, LoadFigures> = {};
+  for (const loadName of loadNames) {
+    console.error(`Measuring beside the load ${loadName}.`);
+    loads[loadName] = await measureUnderLoad(link, loadName, { loadNames, ...settings });
+  }
+  const getWorst = (name: keyof LoadFigures): number => Math.max(...Object.values(loads).map((load) => load[name]));
+  const worst = {
+    worstRoundTripMs: getWorst('roundTripMs'),
+    worstDropoutBlockPercent: getWorst('dropoutBlockPercent'),
+  };
+  const report = { ...settings, loads, ...worst };
+  console.log(JSON.stringify(report, (_, value: unknown) => (typeof value === 'number' ? +value.toFixed(3) : value)));
+}
+
+const allLoadNames = Object.keys(ISOLATION_LOADS);
+
+new Command('bench:isolation')
+  .description("Measures one player's audio while another is slow or floods the same server, and prints one JSON line.")
+  .addOption(new Option('--link-profile <name>', 'the link').choices(Object.keys(LINK_PROFILES)).default('cable'))
+  .addOption(new Option('--load-names <names...>', 'what the other does').choices(allLoadNames).default(allLoadNames))
+  .option('--seed <number>', "seeds the link's delays and the notes' times", createIntegerParser(0, 2 ** 31 - 1), 1)
+  .option('--duration-seconds <seconds>', 'the measured time per load', createIntegerParser(1, MAX_SECONDS), 10)
+  .option('--warm-up-seconds <seconds>', 'the time before it', createIntegerParser(0, MAX_SECONDS), 5)
+  .action((options: BenchOptions) => runWithCleanup((addCleanup) => runBenchmark(options, addCleanup)))
+  .parse();
