@@ -1,7 +1,7 @@
 import { copyFileSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { buildServer } from '../harness/build';
+import { buildDawPlugins, buildServer, findWorkerBuildProblem } from '../harness/build';
 import { exportBundles } from '../harness/expoExport';
 import { DISTRIBUTION_DIRECTORY, ROOT_DIRECTORY, SERVER_DIRECTORY } from '../harness/paths';
 
@@ -17,6 +17,9 @@ const BUILD_STEPS: Record<string, () => void> = {
   'the desktop window': () =>
     exportBundles(join(ROOT_DIRECTORY, 'desktop'), WINDOW_EXPORT_DIRECTORY, ['--platform=web']),
   'the programs': () => buildServer(DISTRIBUTION_DIRECTORY, ['-tags=desktopwindow', '-ldflags=-s -w']),
+  ...(findWorkerBuildProblem() === undefined && {
+    'the DAW plugins': () => buildDawPlugins('plugin', DISTRIBUTION_DIRECTORY),
+  }),
   'the launcher': copyLauncher,
 };
 

@@ -32,6 +32,12 @@ export function buildTestPlugins(target: 'lv2' | 'dpf' | 'juce'): void {
   runInServerDirectory('make', ['-s', '-C', 'testdata/plugins', `OUTPUT_DIRECTORY=${TEST_PLUGIN_DIRECTORY}`, target]);
 }
 
+/** Builds a target of daw/Makefile. `sanitizers` is a value for -fsanitize. */
+export function buildDawPlugins(target: 'plugin' | 'tests', outputDirectory: string, sanitizers = ''): void {
+  const variables = [`OUTPUT_DIRECTORY=${outputDirectory}`, `SANITIZERS=${sanitizers}`];
+  runInServerDirectory('make', ['-s', '-j', '-C', '../daw', ...variables, target]);
+}
+
 /** Sends the command's output to stderr, so that a caller's stdout holds only its own result. */
 function runInServerDirectory(command: string, commandArguments: string[]): void {
   execFileSync(command, commandArguments, { cwd: SERVER_DIRECTORY, stdio: ['ignore', 2, 2] });

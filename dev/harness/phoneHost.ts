@@ -6,6 +6,7 @@ import { startNodeEndpoint } from '../standins/node/endpoint';
 import type { PairableHost } from './pairedPlayer';
 
 export interface PhoneHost extends PairableHost {
+  deviceId: string;
   dispose(): Promise<void>;
 }
 
@@ -16,6 +17,7 @@ export async function startPhoneHost(): Promise<PhoneHost> {
   const identity = { id: deviceId, name: 'Host phone', kind: 'phone' } as const;
   const endpoint = await startNodeEndpoint({ host, identity, interfaces: 'lo' });
   return {
+    deviceId,
     port: endpoint.port,
     takePairingCode: endpoint.waitForPairingCode,
     async dispose() {

@@ -134,10 +134,11 @@ components:
     DawPlayer:
       description: The settings of a Remote or an Effect.
       type: object
-      required: [linkLatencyMs, openCount]
+      required: [linkLatencyMs, openCount, hasWarning]
       properties:
         linkLatencyMs: { type: integer }
         openCount: { type: integer, description: Grows each time the session opens or resumes. }
+        hasWarning: { type: boolean, description: 'The session is open, but the status tells of a problem.' }
         plugin: { $ref: '#/components/schemas/ChosenPlugin' }
     ChosenPlugin:
       type: object

@@ -8,7 +8,7 @@ import { TapTarget } from '@lib/components/controls/TapTarget';
 import { Icon } from '@lib/components/Icon';
 import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
 import { showErrorToast } from '@lib/feedback/toast';
-import { useInstance, useSessionControls } from '@lib/hooks/player/useActiveSession';
+import { useEditedInstance, useEditedSession } from '@lib/hooks/player/useEditedSession';
 import { useTheme } from '@lib/hooks/useTheme';
 import { searchOption } from '@lib/sheets/player/SearchSheet';
 import { RADII } from '@lib/theme/theme';
@@ -21,8 +21,8 @@ interface PresetStepperProps {
 
 export function PresetStepper({ instanceId = MAIN_INSTANCE_ID, style }: PresetStepperProps): ReactElement {
   const { colors } = useTheme();
-  const { session } = useSessionControls();
-  const instance = useInstance(instanceId);
+  const session = useEditedSession();
+  const instance = useEditedInstance(instanceId);
   // Quick presses step from the preset that is still loading, not from the one that the host last confirmed.
   const [loadingIndex, setLoadingIndex] = useState<number>();
   const presetNames = instance?.presetNames ?? [];

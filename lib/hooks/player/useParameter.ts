@@ -2,12 +2,12 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import type { Parameter, ParameterAddress } from '@lib/api/types.gen';
 
-import { useSessionControls } from './useActiveSession';
+import { useEditedSession } from './useEditedSession';
 import { scheduleListener } from './useThrottledStore';
 
 /** Returns the parameter with its base value, which modulation does not change. Renders are throttled. */
 export function useParameter(address: ParameterAddress | undefined): Parameter | undefined {
-  const { session } = useSessionControls();
+  const session = useEditedSession();
   const { instanceId, index } = address ?? {};
   const subscribe = useCallback(
     (listener: () => void) =>

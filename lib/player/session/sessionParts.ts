@@ -1,8 +1,8 @@
 import type { EffectSlot, HostMessage, PluginEntry, Sound } from '@lib/api/types.gen';
 import type { Peer } from '@lib/network/peer';
-import { PeerError } from '@lib/network/peerError';
 import type { AudioOutput } from '@lib/platform/audioOutput';
 
+import { applyPluginMessage } from '../editedSession';
 import type { BufferSize } from '../playerSession';
 import { EffectChain } from './effectChain';
 import { InstanceTable } from './instanceTable';
@@ -66,20 +66,11 @@ export function createSessionParts(options: PlayerSessionOptions): SessionParts 
   });
   audio.setBufferSize(options.bufferSize ?? 'auto');
 
-  function handleMessage({ type, body }: HostMessage): void {
-    switch (type) {
-      case 'param':
-        return editor.handlePluginChanges(body.changes);
-      case 'param-display':
-        return table.applyDisplays(body.changes);
-      case 'instance':
-        return table.updateInstances([body]);
-      case 'output':
-        return settings.handleOutputFailure(`${peer.getDevice().name} lost its sound output, so the sound plays here`);
-      case 'window-frame':
-        return store.events.emit('windowFrame', body);
-      case 'error':
-        return settings.reportRefusal(PeerError.fromBody(body));
+  function handleMessage(message: HostMessage): void {
+    if (message.type === 'output') {
+      settings.handleOutputFailure(`${peer.getDevice().name} lost its sound output, so the sound plays here`);
+    } else {
+      applyPluginMessage({ store, channel, table, unrestored, editor, settings }, message);
     }
   }
 

@@ -6,7 +6,7 @@ import { requireParameter } from '@lib/player/controls/parameterReference';
 import type { SessionControls } from '@lib/player/controls/sessionControls';
 import { setParameterFromText } from '@lib/player/controls/typedEntry';
 import type { XyAxis } from '@lib/player/controls/xyPad';
-import type { PlayerSession } from '@lib/player/playerSession';
+import type { EditedSession } from '@lib/player/editedSession';
 
 import { promptForText } from '../PromptSheet';
 import { selectOption } from '../SelectSheet';
@@ -65,7 +65,7 @@ function describeRange(parameter: Parameter): string | undefined {
 }
 
 /** Lists the values of a choice, and lets the user type the value of any other parameter. */
-export async function promptForParameterValue(session: PlayerSession, address: ParameterAddress): Promise<void> {
+export async function promptForParameterValue(session: EditedSession, address: ParameterAddress): Promise<void> {
   const parameter = requireParameter(session, address);
   const { name: title, kind, choices: options = [] } = parameter;
   if (kind !== 'choice' || options.length === 0) {

@@ -3,6 +3,7 @@
 package dawplayer
 
 import (
+	"cmp"
 	"context"
 	"crypto/sha256"
 	"log/slog"
@@ -99,7 +100,7 @@ func (p *Player) Describe(instance *dawapi.DawInstance) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	instance.State, instance.Status = p.state, p.formatStatusLocked()
-	instance.Player = &dawapi.DawPlayer{LinkLatencyMs: int(p.latency.LinkMs), OpenCount: p.openCount}
+	instance.Player = &dawapi.DawPlayer{LinkLatencyMs: int(p.latency.LinkMs), OpenCount: p.openCount, HasWarning: p.findWarningLocked() != ""}
 	if state := p.pluginState; state != nil {
 		instance.Player.Plugin = &dawapi.ChosenPlugin{
 			DeviceID:   state.HostDeviceID,
@@ -124,9 +125,17 @@ func (p *Player) reportChange() {
 }
 
 func (p *Player) formatStatusLocked() string {
+	if p.state != dawapi.DawInstanceStateOpen {
+		return p.status
+	}
+	return cmp.Or(p.findWarningLocked(), p.pluginState.PluginName+" on "+p.pluginState.HostDeviceName)
+}
+
+// findWarningLocked returns the problem of an open session, or "".
+func (p *Player) findWarningLocked() string {
 	switch {
 	case p.state != dawapi.DawInstanceStateOpen:
-		return p.status
+		return ""
 	case p.isBounceIncomplete:
 		return "The last bounce is missing sound, because the host did not answer"
 	case p.exportError != nil:
@@ -134,7 +143,7 @@ func (p *Player) formatStatusLocked() string {
 	case p.isStateRefused:
 		return "Only the parameters were restored. The saved sound is kept until you edit it."
 	default:
-		return p.pluginState.PluginName + " on " + p.pluginState.HostDeviceName
+		return ""
 	}
 }
 

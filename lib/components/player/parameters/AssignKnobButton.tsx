@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { ParameterAddress } from '@lib/api/types.gen';
 import { ControlText } from '@lib/components/controls/ControlText';
 import { IconButton } from '@lib/components/IconButton';
 import { Touchable } from '@lib/components/Touchable';
@@ -14,19 +13,17 @@ import { KNOB_LIMIT_MESSAGE } from '@lib/player/controls/knobs';
 import { showKnobEditor } from '@lib/sheets/player/showSheets';
 import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
+import type { ParameterActionProps } from './ParameterRow';
+
 export function useAreAllKnobsInUse(): boolean {
   return useStore(useSessionControls().knobs.store, (state) => !state.slots.includes(undefined));
-}
-
-interface AssignKnobButtonProps extends ParameterAddress {
-  parameterName: string;
 }
 
 /** Puts a parameter on the first free knob. Afterwards it shows that knob's number and opens its editor. */
 export const AssignKnobButton = memo(function AssignKnobButton({
   parameterName,
   ...address
-}: AssignKnobButtonProps): ReactElement {
+}: ParameterActionProps): ReactElement {
   const { colors } = useTheme();
   const { knobs } = useSessionControls();
   const slot = useStore(knobs.store, () => knobs.findSlot(address));

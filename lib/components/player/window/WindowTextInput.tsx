@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { WindowKey } from '@lib/api/types.gen';
 import { ControlChip } from '@lib/components/controls/ControlChip';
 import { InputBox } from '@lib/components/InputBox';
-import { useSessionControls } from '@lib/hooks/player/useActiveSession';
+import { useEditedSession } from '@lib/hooks/player/useEditedSession';
 import { listTextEdits } from '@lib/player/window/textEdits';
 import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
 import type { IconComponent } from '@lib/types/icon';
@@ -24,7 +24,7 @@ const EXTRA_KEYS: { key: WindowKey; label: string; icon?: IconComponent }[] = [
 
 /** Sends each edit to the plugin's window as it is typed. */
 export function WindowTextInput(): ReactElement {
-  const { session } = useSessionControls();
+  const session = useEditedSession();
   const [text, setText] = useState('');
 
   function changeText(newText: string): void {
