@@ -11,6 +11,7 @@ async function openKeyboard() {
   const { keyboard } = controls;
   setValue('release', 10);
   return {
+    controls,
     keyboard,
     tapKey(note) {
       keyboard.pressKey(note, 100);
@@ -51,6 +52,15 @@ it("silences a controller's sustained note on Panic", async () => {
   keyboard.sendMessage([0xb3, 64, 127]);
   keyboard.sendMessage([0x93, 60, 100]);
   keyboard.sendPanic();
+  expect(await isAudible()).toBe(false);
+});
+
+it('ends a sustained note although MIDI learn captures the release of the pedal', async () => {
+  const { controls, tapKey, isAudible } = await openKeyboard();
+  controls.handleMidiMessage([0xb0, 64, 127]);
+  tapKey(60);
+  controls.midiMapping.startLearn(0);
+  controls.handleMidiMessage([0xb0, 64, 0]);
   expect(await isAudible()).toBe(false);
 });
 

@@ -126,6 +126,16 @@ export class Keyboard {
     }
   }
 
+  /** Does nothing unless the control change names a pedal that is down. */
+  releasePedal([status, controller]: MidiMessage): void {
+    const release = this.soundingNotes
+      .listReleaseMessages()
+      .find((held) => held[0] === status && held[1] === controller);
+    if (release) {
+      this.sendMessage(release);
+    }
+  }
+
   isNoteSounding(note: number): boolean {
     return this.soundingNotes.hasNote(note);
   }

@@ -63,6 +63,8 @@ export class SessionControls {
   /** Takes a hardware controller's message. A bound controller moves its knob instead of reaching the plugin. */
   handleMidiMessage(message: MidiMessage): void {
     if (this.midiMapping.handleMessage(message)) {
+      // The pedal may have gone down before it was bound.
+      this.keyboard.releasePedal(message);
       return;
     }
     this.keyboard.sendMessage(message);
