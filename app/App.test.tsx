@@ -5,6 +5,7 @@ import { tryAlone } from '@lib/stores/session';
 import { storeSampleRecording } from '../dev/simulation/sampleRecordings';
 import { REMOTE_PLAYER, SimulatedNetwork } from '../dev/simulation/simulatedNetwork';
 import { advanceTime, closeApp, createTestPlatform, pressControl, renderApp, typeText } from '../dev/testing/renderApp';
+import { setWindowSize } from '../dev/testing/renderPlayer';
 import { TestPeer } from '../dev/testPeer/testPeer';
 
 // The Player has its own tests, and is most of the app's load time.
@@ -33,7 +34,8 @@ describe('start-up', () => {
   it('waits for the previous mount to stop, as when Android recreates the activity', async () => {
     const { platform } = await renderApp();
     const startNetworking = jest.spyOn(SimulatedNetwork.prototype, 'startNetworking');
-    await Promise.all([act(() => tryAlone(18)), jest.advanceTimersByTimeAsync(100)]);
+    await act(() => tryAlone(18));
+    await advanceTime(100);
     // Stopping waits a limited time for this write of the session's sound.
     jest.spyOn(platform.storage, 'setItem').mockReturnValue(new Promise(() => {}));
     screen.unmount();
@@ -149,6 +151,7 @@ describe('Settings', () => {
 
 describe('Recordings', () => {
   async function showRecordingMenu() {
+    setWindowSize({ width: 390, height: 844 });
     const platform = createTestPlatform();
     await storeSampleRecording(platform, { pluginName: 'Poly', durationSec: 1, createdAt: new Date().toISOString() });
     await renderApp({ platform });
