@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import { Command, Option } from 'commander';
@@ -7,7 +8,9 @@ import { MAX_SESSION_COUNT } from '@lib/constants/protocol';
 import { enterPlayerNamespace, readNamespaceLink, startBenchLink } from '../bench/benchLink';
 import { runLatencyTrial } from '../bench/latencyTrial';
 import { LINK_PROFILES, type LinkProfileName } from '../bench/linkModel';
+import { addPacketLoss } from '../bench/packetLoss';
 import { PLAYER_MODELS, type PlayerModelName } from '../bench/playerModel';
+import { printJsonLine } from '../bench/report/format';
 import { buildServer, buildTestPlugins } from '../harness/build';
 import { type AddCleanup, createIntegerParser, runWithCleanup } from '../harness/commandLine';
 import { TEST_PLUGIN_DIRECTORY } from '../harness/paths';
@@ -21,6 +24,8 @@ interface BenchOptions {
   warmUpSeconds: number;
   playerModel: PlayerModelName;
   sessionCount: number;
+  hostCoreCount?: number;
+  lossPerMille?: number;
 }
 
 async function runBenchmark(options: BenchOptions, addCleanup: AddCleanup): Promise<void> {
@@ -30,12 +35,16 @@ async function runBenchmark(options: BenchOptions, addCleanup: AddCleanup): Prom
   enterPlayerNamespace();
 
   const bundlePaths = [join(TEST_PLUGIN_DIRECTORY, 'lv2/probe.lv2')];
-  const link = await startBenchLink(LINK_PROFILES[options.linkProfile], options.seed, { bundlePaths }, addCleanup);
+  const commandPrefix = options.hostCoreCount ? ['taskset', '--cpu-list', `0-${options.hostCoreCount - 1}`] : [];
+  const profile = LINK_PROFILES[options.linkProfile];
+  const link = await startBenchLink(profile, options.seed, { bundlePaths, commandPrefix }, addCleanup);
+  if (options.lossPerMille) {
+    addPacketLoss(link.server.port, options.lossPerMille, addCleanup);
+  }
   console.error(`Warming up for ${options.warmUpSeconds} s, then measuring for ${options.durationSeconds} s.`);
   const result = await runLatencyTrial(link, { ...options, playerModel: PLAYER_MODELS[options.playerModel] });
 
-  const report = { ...options, link: readNamespaceLink() ? 'namespaces' : 'simulated', ...result };
-  console.log(JSON.stringify(report, (_, value: unknown) => (typeof value === 'number' ? +value.toFixed(3) : value)));
+  printJsonLine({ ...options, link: readNamespaceLink() ? 'namespaces' : 'simulated', ...result });
 }
 
 new Command('bench:latency')
@@ -53,5 +62,11 @@ new Command('bench:latency')
       .default('node'),
   )
   .option('--session-count <count>', 'concurrent sessions', createIntegerParser(1, MAX_SESSION_COUNT), 1)
+  .option(
+    '--host-core-count <count>',
+    'the cores that the host may use',
+    createIntegerParser(1, availableParallelism()),
+  )
+  .option('--loss-per-mille <count>', 'drops that many of 1,000 packets, with nftables', createIntegerParser(1, 1000))
   .action((options: BenchOptions) => runWithCleanup((addCleanup) => runBenchmark(options, addCleanup)))
   .parse();

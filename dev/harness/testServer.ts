@@ -17,6 +17,8 @@ export interface TestServerOptions {
   executablePath?: string;
   /** The network namespace to run in. */
   namespace?: string;
+  /** A command that executes the server, such as `taskset`. */
+  commandPrefix?: string[];
   /** The value of --interfaces. Default: `lo`. */
   interfaces?: string;
   /** Further arguments of `plughop serve`. */
@@ -96,8 +98,8 @@ export class TestServer {
   }
 
   private spawnServer(port: number): ServerProcess {
-    const { name = 'Studio PC', namespace, serveArguments = [] } = this.options;
-    const prefix = namespace === undefined ? [] : ['ip', 'netns', 'exec', namespace];
+    const { name = 'Studio PC', namespace, commandPrefix = [], serveArguments = [] } = this.options;
+    const prefix = namespace === undefined ? commandPrefix : ['ip', 'netns', 'exec', namespace, ...commandPrefix];
     const flags = [`--port=${port}`, `--name=${name}`, `--data-directory=${this.dataDirectory}`, '--log-format=json'];
     return new ServerProcess([...prefix, this.executablePath, 'serve', ...flags, ...serveArguments], this.environment);
   }
