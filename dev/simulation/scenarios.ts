@@ -76,7 +76,7 @@ const SCENARIOS: Record<string, Scenario> = {
 };
 
 export interface ScenarioAdapters {
-  platform: Platform;
+  platform: Platform & { midiTransport: FakeMidiTransport };
   network: SimulatedNetwork;
 }
 
@@ -86,7 +86,7 @@ export async function createScenario(name: string, basePlatform: Platform): Prom
     throw new Error(`unknown scenario "${name}"; expected one of ${Object.keys(SCENARIOS).join(', ')}`);
   }
   const { peers = [], networkState = {}, recordings = [] } = SCENARIOS[name];
-  const platform: Platform = {
+  const platform = {
     ...basePlatform,
     storage: createMemoryStorage(),
     recordingFiles: createMemoryRecordingFiles(),

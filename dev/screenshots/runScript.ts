@@ -1,0 +1,86 @@
+import type { Browser, Page } from '@playwright/test';
+
+import { getErrorMessage } from '@lib/util/errors';
+
+import { installSoundProbe } from '../../e2e/app/support/soundProbe';
+import type { AddCleanup } from '../harness/commandLine';
+import { TEST_PAIRING_CODE } from '../testPeer/testPeer';
+import { applyDisplay, type Display } from './displays';
+import { startRealHost } from './realHost';
+import { ScreenshotDriver } from './screenshotDriver';
+import type { ScreenshotScript } from './script';
+
+/** The shortest timeout that ends a visible state is a toast's. Pings and polling use shorter ones. */
+const MIN_SUSPENDED_TIMEOUT_MS = 3000;
+/** Metro may have to build the bundle first. */
+const PAGE_LOAD_TIMEOUT_MS = 180_000;
+
+export interface RunOptions {
+  browser: Browser;
+  previewUrl: string;
+  displays: Display[];
+  pixelRatio: number;
+  isSelected: (stateName: string) => boolean;
+  onState: (page: Page, stateName: string, display: Display) => Promise<void>;
+  addCleanup: AddCleanup;
+}
+
+/** Reaches each state of `script` once, and calls `onState` for the selected ones on every display. */
+export async function runScript(script: ScreenshotScript, options: RunOptions): Promise<void> {
+  const { browser, previewUrl, displays, isSelected } = options;
+  const states = Object.entries(script.states);
+  const stateCount = states.findLastIndex(([name]) => isSelected(name)) + 1;
+  if (stateCount === 0) {
+    return;
+  }
+  const { query, host } =
+    script.scenarioName === undefined
+      ? await startRealHost(previewUrl, options.addCleanup)
+      : { query: `scenario=${script.scenarioName}`, host: { takePairingCode: async () => TEST_PAIRING_CODE } };
+  const page = await browser.newPage({
+    deviceScaleFactor: options.pixelRatio,
+    hasTouch: true,
+    reducedMotion: 'reduce',
+  });
+  const pageErrors: Error[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
+  try {
+    // With Metro as PLUGHOP_PREVIEW_URL, saving a file would reload the page.
+    await page.routeWebSocket('**/hot', () => undefined);
+    if (!script.hasRealTimeouts) {
+      await page.addInitScript(suspendLongTimeouts, MIN_SUSPENDED_TIMEOUT_MS);
+    }
+    await installSoundProbe(page);
+    await page.goto(`${previewUrl}/?${query}`, { timeout: PAGE_LOAD_TIMEOUT_MS });
+    const session = await page.context().newCDPSession(page);
+    const app = new ScreenshotDriver(page, host);
+    await app.getControl('Devices', 'heading').waitFor();
+
+    for (const [name, reachState] of states.slice(0, stateCount)) {
+      await applyDisplay(page, session, { size: '390x844', theme: displays[0].theme });
+      await reachState(app).catch((cause) => {
+        throw new Error(`state "${name}" was not reached: ${getErrorMessage(cause)}`, { cause });
+      });
+      for (const display of isSelected(name) ? displays : []) {
+        await applyDisplay(page, session, display);
+        await script.waitUntilReady?.(app);
+        await options.onState(page, name, display);
+      }
+      if (pageErrors.length > 0 || (await page.getByText('Something went wrong').isVisible())) {
+        throw new Error(`the page failed in state "${name}": ${pageErrors[0]?.message ?? 'a render error'}`);
+      }
+    }
+  } finally {
+    await page.close();
+  }
+}
+
+/** Runs in the page. */
+function suspendLongTimeouts(minDelayMs: number): void {
+  const maxDelayMs = 2 ** 31 - 1;
+  window.setTimeout = new Proxy(window.setTimeout, {
+    apply(setTimeout, _, [handler, delayMs, ...handlerArguments]) {
+      return setTimeout(handler, delayMs >= minDelayMs ? maxDelayMs : delayMs, ...handlerArguments);
+    },
+  });
+}
