@@ -24,11 +24,13 @@ const TONE_ICONS = {
 
 function ToastCard({ message, detail, tone = 'neutral', action }: ToastContent): ReactElement {
   const { colors } = useTheme();
+  // Not the library's `topOffset`, which it reads only once for each toast and so misses a rotation.
+  const marginTop = useSafeAreaInsets().top;
   return (
     <Pressable
       accessible={false}
       onPress={hideToast}
-      style={[styles.card, { backgroundColor: colors.raised, borderColor: colors.border }]}
+      style={[styles.card, { marginTop, backgroundColor: colors.raised, borderColor: colors.border }]}
     >
       <Icon icon={TONE_ICONS[tone]} size={22} color={TONE_COLORS[tone].foreground} />
       <View role="status" style={styles.labels}>
@@ -60,9 +62,8 @@ const config: ToastConfig = {
 
 /** Draws the toasts of `showToast`. The app has one host, and each sheet has another, since it covers the app's. */
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
   useEffect(() => trackToastHost(), []);
-  return <Toast config={config} type="notice" topOffset={insets.top + 8} />;
+  return <Toast config={config} type="notice" topOffset={8} />;
 }
 
 const styles = StyleSheet.create({

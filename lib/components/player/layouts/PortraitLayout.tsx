@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TAB_BUTTON_HEIGHT } from '@lib/components/TabButton';
-import { clampValue } from '@lib/parameters/range';
 import { PAGE_MARGIN } from '@lib/theme/theme';
 
 import { HEADER_HEIGHT, PlayerHeader } from '../header/PlayerHeader';
@@ -24,17 +23,15 @@ import { planPortraitLayout } from './portraitPlan';
 
 const KEYBOARD_MARGIN = 7;
 
-/** A narrow phone gives up some of its margin, so that each snapshot stays a full touch target. */
-function useMargins(): { marginHorizontal: number } {
-  const spareWidth = useWindowDimensions().width - SNAPSHOT_BAR_MIN_WIDTH;
-  return { marginHorizontal: clampValue(Math.floor(spareWidth / 2), { min: KEYBOARD_MARGIN, max: PAGE_MARGIN }) };
+/** On a narrow phone the rows above the keyboard are as wide as it is, so that each snapshot is a full touch target. */
+function useLowerRowMargin(): number {
+  return useWindowDimensions().width - 2 * PAGE_MARGIN < SNAPSHOT_BAR_MIN_WIDTH ? KEYBOARD_MARGIN : PAGE_MARGIN;
 }
 
 export function PortraitLayout(): ReactElement {
-  const margins = useMargins();
   return (
     <>
-      <PlayerHeader style={margins}>
+      <PlayerHeader style={styles.margins}>
         <RecordButton />
       </PlayerHeader>
       <PaneAndKeyboard />
@@ -46,15 +43,15 @@ export function PortraitLayout(): ReactElement {
 function PaneAndKeyboard(): ReactElement {
   const pane = useVisiblePane();
   const { hasKeyboard, hasToolbar } = useKeyboardParts(pane);
-  const margins = useMargins();
+  const lowerRowMargin = useLowerRowMargin();
   const isPlayPane = pane === 'play';
   return (
     <>
-      <RetainedPane isVisible={isPlayPane} style={margins}>
+      <RetainedPane isVisible={isPlayPane}>
         <PlayPane />
       </RetainedPane>
-      <PaneStack pane={pane} style={[styles.pane, margins]} />
-      <RetainedPane isVisible={hasToolbar} style={margins}>
+      <PaneStack pane={pane} style={[styles.pane, styles.margins]} />
+      <RetainedPane isVisible={hasToolbar} style={{ marginHorizontal: lowerRowMargin }}>
         <KeyboardToolbar hasWheelsSwitch={isPlayPane} />
       </RetainedPane>
       <RetainedPane isVisible={hasKeyboard} style={[styles.keyboard, isPlayPane ? styles.fill : styles.shortKeyboard]}>
@@ -67,16 +64,16 @@ function PaneAndKeyboard(): ReactElement {
 const PlayPane = memo(function PlayPane(): ReactElement {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const { marginHorizontal } = useMargins();
+  const lowerRowMargin = useLowerRowMargin();
   const paneSize = {
-    width: width - 2 * marginHorizontal,
+    width: width - 2 * PAGE_MARGIN,
     height: height - top - bottom - HEADER_HEIGHT - TAB_BUTTON_HEIGHT,
   };
   const { knobSize, hasMorphRow, hasOutputRow } = planPortraitLayout(paneSize, useKnobLabelHeight());
 
   return (
     <>
-      <View style={styles.presetRow}>
+      <View style={[styles.presetRow, styles.margins]}>
         <PresetStepper style={styles.fill} />
         {hasOutputRow ? (
           <TempoButton />
@@ -84,21 +81,24 @@ const PlayPane = memo(function PlayPane(): ReactElement {
           <MoreButton sections={hasMorphRow ? ['output', 'tempo'] : ['morph', 'output', 'tempo']} />
         )}
       </View>
-      <KnobGrid rowCount={2} knobSize={knobSize} />
-      <View style={styles.snapshots}>
-        <SnapshotBar />
+      <View style={styles.margins}>
+        <KnobGrid rowCount={2} knobSize={knobSize} />
       </View>
-      {hasMorphRow && <MorphRow />}
-      {hasOutputRow && <OutputRow />}
+      <View style={[styles.lowerRows, { marginHorizontal: lowerRowMargin }]}>
+        <SnapshotBar />
+        {hasMorphRow && <MorphRow />}
+        {hasOutputRow && <OutputRow />}
+      </View>
     </>
   );
 });
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  margins: { marginHorizontal: PAGE_MARGIN },
   pane: { flex: 1, marginTop: 4 },
   presetRow: { marginTop: 4, marginBottom: 8, flexDirection: 'row', gap: 6 },
-  snapshots: { marginTop: 8 },
+  lowerRows: { marginTop: 8 },
   keyboard: { marginHorizontal: KEYBOARD_MARGIN, marginTop: 4 },
   shortKeyboard: { height: 100 },
   tabs: { marginTop: 4, paddingHorizontal: 8, flexDirection: 'row' },

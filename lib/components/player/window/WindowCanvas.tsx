@@ -14,6 +14,9 @@ import { getWindowMouseProps } from './getWindowMouseProps';
 import { useWindowGesture } from './useWindowGesture';
 import { WindowTiles } from './WindowTiles';
 
+/** The desktop window's browser otherwise scales each tile by itself, which leaves seams. Phones ignore it. */
+const SINGLE_LAYER_STYLE = { willChange: 'transform' };
+
 function usePictureLength(stream: WindowStream, dimension: keyof Size): number {
   return useSyncExternalStore(stream.subscribe, () => {
     const state = stream.getState();
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     transformOrigin: 'top left',
+    ...SINGLE_LAYER_STYLE,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
