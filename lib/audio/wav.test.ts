@@ -41,3 +41,11 @@ it('refuses the header of a 16-bit file', () => {
 it('refuses a truncated header', () => {
   expect(decodeWavSampleRate(encodeWavHeader(44_100, 10).subarray(0, 20))).toBeUndefined();
 });
+
+it('never reads another sample rate from a header with a corrupted byte', () => {
+  const property = fc.property(fc.nat(43), fc.nat(255), (index, byte) => {
+    const header = encodeWavHeader(48_000, 10).fill(byte, index, index + 1);
+    expect([48_000, undefined]).toContain(decodeWavSampleRate(header));
+  });
+  fc.assert(property, { seed: 1, examples: [[27, 0x80]] });
+});

@@ -16,6 +16,8 @@ const FORMAT_CHUNK_BYTES = 16;
 const PCM_FORMAT_TAG = 1;
 const SAMPLE_RATE_OFFSET = 24;
 const DATA_SIZE_OFFSET = 40;
+/** The byte rate of a higher one overflows its 32-bit field. */
+const MAX_SAMPLE_RATE = (2 ** 32 - 1) / WAV_FRAME_BYTES;
 const FULL_SCALE = 2 ** (WAV_BIT_DEPTH - 1) - 1;
 
 export function encodeWavHeader(sampleRate: number, frameCount: number): Uint8Array {
@@ -45,7 +47,7 @@ export function decodeWavSampleRate(header: Uint8Array): number | undefined {
   const sampleRate = new DataView(header.buffer, header.byteOffset).getUint32(SAMPLE_RATE_OFFSET, true);
   const expectedFormat = encodeWavHeader(sampleRate, 0).subarray(CHUNK_HEADER_BYTES, DATA_SIZE_OFFSET);
   const isKnownFormat = expectedFormat.every((byte, index) => byte === header[CHUNK_HEADER_BYTES + index]);
-  return isKnownFormat && sampleRate > 0 ? sampleRate : undefined;
+  return isKnownFormat && sampleRate > 0 && sampleRate <= MAX_SAMPLE_RATE ? sampleRate : undefined;
 }
 
 export function getWavFrameOffset(frameIndex: number): number {

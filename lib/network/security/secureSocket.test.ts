@@ -1,8 +1,11 @@
+import fc from 'fast-check';
+
 import { nodeCrypto } from '@/dev/standins/node/crypto';
 import { FakeTcpSocket } from '@/dev/testing/network/fakeTcpSocket';
 import { createPatternBytes, SocketRecorder } from '@/dev/testing/network/socketRecorder';
 import { EMPTY_BYTES } from '@lib/util/bytes';
 
+import { encodeFrame, Opcode } from '../websocket/frames';
 import { WebSocketConnection } from '../websocket/webSocketConnection';
 import { CipherState } from './noise';
 import { FRAGMENT_BYTES, SecureSocket } from './secureSocket';
@@ -84,4 +87,21 @@ it('closes with 1008 on a repeated message', async () => {
   const [write] = await captureWrites((socket) => socket.send(new Uint8Array(8)));
 
   expect(receiveWrites([write, write])).toMatchObject({ messages: { length: 1 }, closure: { status: 1008 } });
+});
+
+it('reassembles any sequence of fragments, up to the first invalid marker', () => {
+  const property = fc.property(fc.array(fc.nat(3)), (markers) => {
+    const cipher = new CipherState(nodeCrypto, new Uint8Array(32));
+    // Each fragment's payload is its marker.
+    const writes = markers.map((marker) => encodeFrame(Opcode.binary, cipher.encrypt(Uint8Array.of(marker, marker))));
+
+    const { messages, closure } = receiveWrites(writes);
+
+    const [validMarkers] = markers.join('').split('3');
+    const texts = messages.map((message) => message.join(''));
+    expect(texts.filter((text) => text === '0')).toEqual(validMarkers.match(/0/g) ?? []);
+    expect(texts.filter((text) => text !== '0')).toEqual(validMarkers.replaceAll('0', '').match(/1*2/g) ?? []);
+    expect(closure?.status).toBe(markers.includes(3) ? 1007 : undefined);
+  });
+  fc.assert(property, { seed: 1 });
 });

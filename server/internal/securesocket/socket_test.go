@@ -134,3 +134,29 @@ func TestAudioMessageAllocatesOnlyTheCipherNonces(t *testing.T) {
 
 	assert.LessOrEqual(t, allocationCount, 2.0)
 }
+
+// Each byte of markers is also the payload of its fragment.
+func FuzzFragmentsAreReassembledInOrder(f *testing.F) {
+	f.Add([]byte{markerFragment, markerWhole, markerFragment, markerLastFragment, markerLastFragment, 3})
+	f.Fuzz(func(t *testing.T, markers []byte) {
+		player, host := connectSockets(t)
+		pending := ""
+		for _, marker := range markers[:min(len(markers), 64)] {
+			require.NoError(t, player.writeFragment([]byte{marker}, marker))
+			switch marker {
+			case markerWhole:
+				require.Equal(t, "\x00", readText(t, host))
+			case markerFragment:
+				pending += "\x01"
+			case markerLastFragment:
+				require.Equal(t, pending+"\x02", readText(t, host))
+				pending = ""
+			default:
+				player.Abort()
+				_, err := host.ReadMessage()
+				require.ErrorContains(t, err, "fragment marker")
+				return
+			}
+		}
+	})
+}
