@@ -75,15 +75,16 @@ func Listen(config Config) (*Endpoint, error) {
 		players:           map[*playerConnection]struct{}{},
 	}
 	handler := api.HandlerWithOptions(routes{endpoint}, api.StdHTTPServerOptions{ErrorHandlerFunc: httpjson.RejectParameter})
+	counter := newConnectionCounter()
 	endpoint.server = &http.Server{
-		Handler:        guardRequests(config.Interfaces, httpjson.ValidateRequests(document, handler)),
+		Handler:        counter.throttleRequests(guardRequests(config.Interfaces, httpjson.ValidateRequests(document, handler))),
 		ReadTimeout:    requestReadTimeout,
 		WriteTimeout:   responseWriteTimeout,
 		IdleTimeout:    keepAliveTimeout,
 		MaxHeaderBytes: maxHeaderBytes,
 		ErrorLog:       slog.NewLogLogger(config.Logger.Handler(), slog.LevelWarn),
 	}
-	endpoint.listeners = newListenerSet(endpoint.server, config.Logger)
+	endpoint.listeners = newListenerSet(endpoint.server, counter, config.Logger)
 	list, _ := config.Interfaces.Watch()
 	return endpoint, endpoint.listeners.start(list, config.Port)
 }

@@ -4,8 +4,12 @@ import (
 	"encoding/json"
 	"fmt"
 	"net"
+	"net/http"
 	"net/netip"
 	"sync"
+	"time"
+
+	"golang.org/x/time/rate"
 
 	"plughop/server/api"
 )
@@ -14,26 +18,43 @@ const (
 	// maxConnectionCountPerSource lets one player move every session to new sockets at once.
 	maxConnectionCountPerSource = 4 * api.MaxSessionCount
 	maxConnectionCount          = 4 * maxConnectionCountPerSource
+	// requestsPerSecondPerSource is far above a recovering player's probes, and costs a few percent of a core.
+	requestsPerSecondPerSource = 200
 )
 
 // connectionCounter counts the open TCP connections of all listeners. It is safe for concurrent use.
 type connectionCounter struct {
-	mutex          sync.Mutex
-	totalCount     int
-	countsBySource map[netip.Addr]int
+	mutex      sync.Mutex
+	totalCount int
+	sources    map[netip.Addr]*sourceState
+}
+
+// sourceState exists while its address has a connection.
+type sourceState struct {
+	connectionCount int
+	requestLimiter  *rate.Limiter
+}
+
+func newConnectionCounter() *connectionCounter {
+	return &connectionCounter{sources: map[netip.Addr]*sourceState{}}
 }
 
 func (c *connectionCounter) addConnection(source netip.Addr) *api.ErrorBody {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	if c.countsBySource[source] == maxConnectionCountPerSource {
+	state := c.sources[source]
+	if state == nil {
+		state = &sourceState{requestLimiter: rate.NewLimiter(requestsPerSecondPerSource, maxConnectionCountPerSource)}
+	}
+	if state.connectionCount == maxConnectionCountPerSource {
 		return api.Errorf(api.ErrorCodeLimitExceeded, "%s is at its limit of %d connections", source, maxConnectionCountPerSource)
 	}
 	if c.totalCount == maxConnectionCount {
 		return api.Errorf(api.ErrorCodeLimitExceeded, "the host is at its limit of %d connections", maxConnectionCount)
 	}
 	c.totalCount++
-	c.countsBySource[source]++
+	state.connectionCount++
+	c.sources[source] = state
 	return nil
 }
 
@@ -41,9 +62,24 @@ func (c *connectionCounter) removeConnection(source netip.Addr) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	c.totalCount--
-	if c.countsBySource[source]--; c.countsBySource[source] == 0 {
-		delete(c.countsBySource, source)
+	state := c.sources[source]
+	if state.connectionCount--; state.connectionCount == 0 {
+		delete(c.sources, source)
 	}
+}
+
+// throttleRequests delays the requests of a source that floods, so that they take no CPU from sessions.
+func (c *connectionCounter) throttleRequests(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		c.mutex.Lock()
+		state := c.sources[getSourceAddress(request)]
+		c.mutex.Unlock()
+		// The state is gone if the connection has closed. The connection limit bounds the delay.
+		if state != nil {
+			time.Sleep(state.requestLimiter.Reserve().Delay())
+		}
+		next.ServeHTTP(writer, request)
+	})
 }
 
 // limitedListener refuses a connection past the limits before it costs a goroutine.

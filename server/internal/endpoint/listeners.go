@@ -41,11 +41,11 @@ type localAddress struct {
 	owner   interfaces.Interface
 }
 
-func newListenerSet(server *http.Server, logger *slog.Logger) *listenerSet {
+func newListenerSet(server *http.Server, counter *connectionCounter, logger *slog.Logger) *listenerSet {
 	return &listenerSet{
 		server:             server,
 		logger:             logger,
-		counter:            &connectionCounter{countsBySource: map[netip.Addr]int{}},
+		counter:            counter,
 		listenersByAddress: map[netip.Addr]net.Listener{},
 	}
 }
