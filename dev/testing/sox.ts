@@ -9,8 +9,8 @@ export interface SoundFile {
 
 /** Reads a sound file with sox, a decoder that shares no code with ours. */
 export function readWithSox(path: string): SoundFile {
-  const readProperty = (flag: string): number => Number(execFileSync('sox', ['--info', flag, path]));
-  const bytes = execFileSync('sox', [path, '--type', 'f32', '-', 'remix', '1'], { maxBuffer: Infinity });
+  const readProperty = (flag: string): number => Number(execFileSync('sox', ['--info', '-V1', flag, path]));
+  const bytes = execFileSync('sox', ['-V1', path, '--type', 'f32', '-', 'remix', '1'], { maxBuffer: Infinity });
   return {
     sampleRate: readProperty('-r'),
     bitDepth: readProperty('-b'),

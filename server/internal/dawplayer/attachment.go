@@ -3,6 +3,7 @@ package dawplayer
 import (
 	"context"
 	"encoding/json"
+	"slices"
 	"time"
 
 	"plughop/server/api"
@@ -13,6 +14,10 @@ import (
 	"plughop/server/internal/remote"
 	"plughop/server/internal/workerprotocol"
 )
+
+// latencySettleDelay keeps the project's latency until the plugin has run with its saved sound. Before that,
+// many plugins report the latency of their default sound.
+const latencySettleDelay = time.Second
 
 // attachment is a session while it is open on one connection.
 type attachment struct {
@@ -80,7 +85,11 @@ func (a *attachment) openAndStream(peer *remote.Peer) error {
 		p.state = dawapi.DawInstanceStateOpen
 		p.openCount++
 	})
-	p.forwardBlocks(stream)
+	p.forwardBlocks(stream, func() {
+		time.AfterFunc(latencySettleDelay, func() {
+			a.updatePlayer(func() { p.setPluginLatencyLocked(a.instance.LatencyFrames) })
+		})
+	})
 	sleepUnlessDone(a.ctx, reconnectDelay)
 	return errInterrupted
 }
@@ -168,13 +177,20 @@ func (a *attachment) handleNotification(message control.Envelope) {
 
 // replaceInstanceLocked takes the description of a plugin that has changed its own parameters or latency.
 func (a *attachment) replaceInstanceLocked(instance api.Instance) {
-	a.instance = instance
-	for _, parameter := range instance.Parameters {
-		a.player.pluginState.Values[parameter.ID] = parameter.Value
+	p := a.player
+	hasSameParameters := slices.EqualFunc(instance.Parameters, a.instance.Parameters, func(first, second api.Parameter) bool { return first.ID == second.ID })
+	for index := range instance.Parameters {
+		// With the same parameters, the host reports no new value here, and may lag behind the DAW's automation.
+		if parameter := &instance.Parameters[index]; hasSameParameters {
+			parameter.Value = a.instance.Parameters[index].Value
+		} else {
+			p.pluginState.Values[parameter.ID], p.isDocumentStale = parameter.Value, true
+			p.requestExport()
+		}
 	}
-	a.player.isDocumentStale = true
-	a.player.adoptInstanceLocked(instance)
-	a.player.requestExport()
+	a.instance = instance
+	p.setPluginLatencyLocked(instance.LatencyFrames)
+	p.adoptInstanceLocked(instance)
 }
 
 // updatePlayer calls update with the Player's mutex held, while a is its open attachment.

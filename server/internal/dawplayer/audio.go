@@ -140,7 +140,7 @@ func (p *Player) waitForStream() bool {
 }
 
 // forwardBlocks passes the host's answers to the DAW until the socket fails.
-func (p *Player) forwardBlocks(stream *audioStream) {
+func (p *Player) forwardBlocks(stream *audioStream, handleFirstBlock func()) {
 	for {
 		message, err := stream.socket.ReadMessage()
 		if err != nil {
@@ -151,7 +151,9 @@ func (p *Player) forwardBlocks(stream *audioStream) {
 			p.config.Logger.Warn("a DAW instance's host sent malformed audio", "error", err)
 			break
 		}
-		stream.answeredEndFrame.Store(header.StartFrame + int64(samples.FrameCount()))
+		if stream.answeredEndFrame.Swap(header.StartFrame+int64(samples.FrameCount())) == 0 {
+			handleFirstBlock()
+		}
 		p.config.Connection.WriteAudio(message)
 	}
 

@@ -86,10 +86,11 @@ func (p *Player) commitChoice(device remote.Device, sessionID api.UUID, instance
 	}
 	if p.pluginState == nil || p.pluginState.PluginID != instance.PluginID {
 		p.pluginState = dawstate.NewPluginState(instance)
+		p.setPluginLatencyLocked(instance.LatencyFrames)
 		p.requestExport()
 	}
 	p.pluginState.HostDeviceID, p.pluginState.HostDeviceName = device.ID, device.Name
-	p.isDocumentStale, p.isStateRefused, p.isBounceIncomplete = true, isStateRefused, false
+	p.isDocumentStale, p.isStateRefused, p.isBounceIncomplete, p.exportError = true, isStateRefused, false, nil
 	p.adoptInstanceLocked(instance)
 	p.startSessionLocked(sessionID)
 }

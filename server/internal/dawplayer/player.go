@@ -120,6 +120,10 @@ func (p *Player) SetLinkLatency(linkLatencyMs int) {
 	p.latency.LinkMs = uint32(linkLatencyMs)
 }
 
+func (p *Player) setPluginLatencyLocked(frameCount int) {
+	p.latency.PluginFrames = uint32(min(max(frameCount, 0), dawprotocol.MaxPluginLatencyFrames))
+}
+
 func (p *Player) reportChange() {
 	p.changes.Set(struct{}{})
 }

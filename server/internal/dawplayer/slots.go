@@ -73,7 +73,6 @@ func (p *Player) AssignSlot(slotIndex, parameterIndex int) error {
 // adoptInstanceLocked maps the slots to the parameters of instance.
 func (p *Player) adoptInstanceLocked(instance api.Instance) {
 	p.isDocumentStale = p.pluginState.AdoptInstance(instance) || p.isDocumentStale
-	p.latency.PluginFrames = uint32(min(max(instance.LatencyFrames, 0), dawprotocol.MaxPluginLatencyFrames))
 	for slotIndex := range p.slots {
 		p.refreshSlotLocked(slotIndex, dawprotocol.ValueLoaded)
 	}
