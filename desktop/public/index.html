@@ -23,6 +23,10 @@
         scrollbar-width: thin;
         scrollbar-color: #80808066 transparent;
       }
+      /* The screens behind the current one stay mounted, and Tab must not reach them. */
+      [aria-hidden='true'] :is(button, input, [tabindex]) {
+        visibility: hidden;
+      }
       button:enabled,
       [role='slider'] {
         cursor: pointer;

@@ -19,7 +19,7 @@ export function promptForDeviceAddress(): Promise<boolean> {
     title: 'Add a device by address',
     message: 'For networks where devices can’t find each other by themselves.',
     label: 'Address',
-    hint: 'A phone or tablet shows its address in Plughop’s Settings. A computer prints it when Plughop starts.',
+    hint: 'Each device shows its address in Plughop’s Settings. A computer also prints it when Plughop starts.',
     submitLabel: 'Add device',
     inputProps: { placeholder: '192.168.1.20', autoCapitalize: 'none', keyboardType: 'numbers-and-punctuation' },
     onSubmit: addDeviceByAddress,

@@ -46,7 +46,7 @@ export function PairingSheet(): ReactElement {
             <Text color="secondaryText">
               Type the six digits shown{' '}
               {kind === 'desktop'
-                ? 'on that computer, in a notification or in the terminal'
+                ? 'on that computer: in Plughop’s window, a notification or the terminal'
                 : 'at the top of its screen'}
               .
             </Text>

@@ -1,6 +1,7 @@
 import IconBrandAndroid from '@tabler/icons-react-native/IconBrandAndroid';
 import IconBrandApple from '@tabler/icons-react-native/IconBrandApple';
 import IconClockBolt from '@tabler/icons-react-native/IconClockBolt';
+import IconHandFinger from '@tabler/icons-react-native/IconHandFinger';
 import IconNetwork from '@tabler/icons-react-native/IconNetwork';
 import IconWifi from '@tabler/icons-react-native/IconWifi';
 
@@ -58,7 +59,7 @@ export const ADDRESS_GUIDE: Guide = {
   summary: 'When the network hides it',
   icon: IconNetwork,
   steps: [
-    'Find the other device’s address, such as 192.168.1.20. A phone or tablet shows it in Plughop’s Settings. A computer prints it when Plughop starts.',
+    'Find the other device’s address, such as 192.168.1.20. It shows in Plughop’s Settings there. A computer also prints it when Plughop starts.',
     'Type it in here. Plughop remembers it for next time.',
   ],
 };
@@ -72,5 +73,18 @@ export const LATENCY_GUIDE: Guide = {
     'Listen on wired headphones or the speaker. Bluetooth headphones add a long delay of their own.',
     'On Wi-Fi, choose the 5 GHz network and move closer to the router.',
     'If it still crackles, pick a larger audio buffer size in Settings.',
+  ],
+};
+
+export const PLAYING_GUIDE: Guide = {
+  title: 'Shape a sound',
+  summary: 'Knobs, snapshots and morph',
+  icon: IconHandFinger,
+  steps: [
+    'Switch on Hold and play a chord. Keys are louder toward their front edge.',
+    'Drag a knob up or down. Move sideways for fine control, or double-tap to reset it.',
+    'Tap a knob’s name to choose its range, make it move by itself, or link a MIDI controller.',
+    'Hold a numbered slot to save the sound as a snapshot. Tap it to bring the sound back.',
+    'Save a second snapshot, then slide Morph to blend the two.',
   ],
 };
