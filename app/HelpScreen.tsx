@@ -12,6 +12,7 @@ import {
   ANDROID_CABLE_GUIDE,
   IPHONE_CABLE_GUIDE,
   LATENCY_GUIDE,
+  PLAYING_GUIDE,
   WIFI_GUIDE,
 } from '@lib/components/help/guides';
 import { IconButton } from '@lib/components/IconButton';
@@ -46,6 +47,7 @@ export function HelpScreen({ navigation, route }: BottomTabScreenProps<RoutePara
                   <Button label="Type an address" variant="secondary" onPress={addDevice} />
                 </GuideRow>
                 <GuideRow guide={LATENCY_GUIDE} />
+                <GuideRow guide={PLAYING_GUIDE} />
               </Card>
             </Section>
           }

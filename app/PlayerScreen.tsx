@@ -2,7 +2,8 @@ import '@lib/sheets/player/registerSheets';
 
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Activity, type ReactElement, type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SessionAlert } from '@lib/components/player/header/SessionAlert';
@@ -12,6 +13,7 @@ import { TabletLayout } from '@lib/components/player/layouts/TabletLayout';
 import { PlayerBackdrop } from '@lib/components/player/PlayerBackdrop';
 import { SessionProgress } from '@lib/components/player/SessionProgress';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
+import { useEntranceStyle } from '@lib/hooks/player/useEntranceStyle';
 import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { isSessionActive } from '@lib/hooks/useHasActiveSession';
 import { useTheme } from '@lib/hooks/useTheme';
@@ -54,6 +56,7 @@ function hideSheetsIfEnded({ state }: SessionStatus): void {
 
 function Player({ session }: { session: PlayerSession }): ReactElement {
   const { colors } = useTheme();
+  const entranceStyle = useEntranceStyle();
   const Layout = LAYOUTS[useFormFactor()];
   const isPlayable = useActiveSession(({ status }) => status.state === 'open' || status.state === 'reconnecting');
 
@@ -62,10 +65,10 @@ function Player({ session }: { session: PlayerSession }): ReactElement {
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
       <PlayerBackdrop pluginId={session.plugin.id} />
-      <View style={styles.fill}>
+      <Animated.View style={[styles.fill, entranceStyle]}>
         {isPlayable ? <Layout /> : <SessionProgress />}
         {isPlayable && <SessionAlert />}
-      </View>
+      </Animated.View>
     </SafeAreaView>
   );
 }

@@ -4,6 +4,7 @@ import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import { useEffect, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -14,6 +15,8 @@ import { FLOATING_SHADOW, RADII, TONE_COLORS } from '@lib/theme/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+const SLIDE_DURATION_MS = 220;
 
 const TONE_ICONS = {
   neutral: IconInfoCircle,
@@ -62,8 +65,9 @@ const config: ToastConfig = {
 
 /** Draws the toasts of `showToast`. The app has one host, and each sheet has another, since it covers the app's. */
 export function ToastHost(): ReactElement {
+  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
   useEffect(() => trackToastHost(), []);
-  return <Toast config={config} type="notice" topOffset={8} />;
+  return <Toast config={config} type="notice" topOffset={8} animationConfig={{ type: 'timing', duration }} />;
 }
 
 const styles = StyleSheet.create({

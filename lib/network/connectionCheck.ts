@@ -59,7 +59,7 @@ class ConnectionCheck {
     const { name, address, port } = peer.getDevice();
     if (isPeerError(error, 'unreachable') || isPeerError(error, 'forbidden')) {
       throw new Error(
-        `${name} does not answer. Check that Plughop is open there, on the same network, and that its firewall allows port ${port}.`,
+        `No answer from ${name}. Check that Plughop is open there, on the same network, and that its firewall allows port ${port}.`,
       );
     }
     if (isPeerError(error, 'incompatible_version')) {

@@ -6,7 +6,7 @@ import { Button } from '@lib/components/Button';
 import { SheetFrame } from '@lib/components/SheetFrame';
 import { TextField } from '@lib/components/TextField';
 import { useSheetAutoFocus } from '@lib/hooks/useSheetAutoFocus';
-import { getErrorMessage } from '@lib/util/errors';
+import { describeError } from '@lib/text/errors';
 
 import { confirmAction } from './ConfirmSheet';
 import { showSheet } from './sheetStack';
@@ -52,7 +52,7 @@ export function PromptSheet(): ReactElement {
       await onSubmit(text.trim());
       sheet.current.hide(true);
     } catch (cause) {
-      setError(getErrorMessage(cause));
+      setError(describeError(cause));
       setIsBusy(false);
     }
   }

@@ -21,6 +21,12 @@ describe('describeError', () => {
     );
   });
 
+  it('keeps the meaning of a notice that starts with a lower-case plugin name', () => {
+    const notice = { code: 'plugin_restarted', message: 'synthv1 crashed and was restarted with your last sound' };
+
+    expect(describeError(notice)).toBe('The plugin crashed and was restarted with your last sound');
+  });
+
   it('drops the signal from a crash', () => {
     expect(describeError(new PeerError('plugin_crashed', 'The plugin crashed (signal: killed)'))).toBe(
       'The plugin crashed',

@@ -2,9 +2,11 @@ import { getErrorMessage } from '@lib/util/errors';
 
 const UNEXPECTED_ERROR = 'Something unexpected happened. Try again.';
 
+/** In Go and TypeScript alike, a message for programmers starts in lower case or with an IP address. */
+const TECHNICAL_PATTERN = /^([a-z[]|\d+\.\d+\.)/;
+
 /** The messages of these codes name sockets, ids and protocol fields. */
 const REPLACEMENTS: Record<string, string | undefined> = {
-  unreachable: 'Host did not respond',
   connection_closed: 'The link to the other device dropped',
   session_not_found: 'The other device has closed this plugin',
   not_paired: 'The two devices are no longer paired',
@@ -13,9 +15,14 @@ const REPLACEMENTS: Record<string, string | undefined> = {
   internal: UNEXPECTED_ERROR,
 };
 
-/** For these codes a host usually words its own reason. */
+/** The messages of these codes are usually for the user, but may start with a name in lower case. */
 const FALLBACKS: Record<string, string | undefined> = {
+  unreachable: 'Host did not respond',
   limit_exceeded: 'That is more than the other device can take at once',
+  unpaired: 'The other device has forgotten this one',
+  hosting_unavailable: 'That computer can’t run plugins. Check its Plughop installation.',
+  host_restarted: 'The other device reopened the plugin with your last sound',
+  plugin_restarted: 'The plugin crashed and was restarted with your last sound',
   plugin_not_found: 'That plugin is no longer installed',
   plugin_failed: 'The plugin wouldn’t load',
   effect_failed: 'An effect wouldn’t load',
@@ -29,6 +36,7 @@ const CODES_WITH_CAUSE = [
   'plugin_crashed',
   'plugin_failed',
   'effect_failed',
+  'state_missing',
   'output_unavailable',
   'output_failed',
   'host_error',
@@ -48,14 +56,11 @@ function getErrorCode(error: unknown): string {
   return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
 }
 
-/**
- * Returns what to show a musician for `error`. In both of Plughop's languages, a message for programmers starts in
- * lower case, and one for the user with a capital. Expo's native errors have a code that starts with `ERR_`.
- */
+/** Returns what to show a musician for `error`. Expo's native errors have a code that starts with `ERR_`. */
 export function describeError(error: unknown): string {
   const code = getErrorCode(error);
   const message = REPLACEMENTS[code] ?? getErrorMessage(error);
-  const isTechnical = /^[a-z]/.test(message) || code.startsWith('ERR_') || error instanceof TypeError;
+  const isTechnical = TECHNICAL_PATTERN.test(message) || code.startsWith('ERR_') || error instanceof TypeError;
   if (isTechnical) {
     return FALLBACKS[code] ?? UNEXPECTED_ERROR;
   }

@@ -101,7 +101,7 @@ export const PluginRow = memo(function PluginRow({ group }: { group: PluginGroup
       title={plugin.name}
       detail={failure ? describeError(failure) : getDetail()}
       detailColor={failure ? 'danger' : 'secondaryText'}
-      detailLineCount={failure ? 3 : 1}
+      detailLineCount={failure ? 3 : undefined}
       aria-busy={isBusy}
       leading={<Artwork pluginId={plugin.id} kind={plugin.kind} />}
       badge={plugin.needsHelper && !failure && <HelperBadge isHelperMissing={isHelperMissing} />}
