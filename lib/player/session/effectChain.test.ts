@@ -68,3 +68,25 @@ it('refuses to edit an effect that is gone', async () => {
   const { session } = await openChain();
   await expect(session.setEffectBypass(7, true)).rejects.toThrow('no longer in the chain');
 });
+
+it("keeps an instrument's edit that shares a message with an effect that is being removed", async () => {
+  const { session, peer, instanceIds, findAddress, readHostValue, notices } = await openChain(ECHO_ID);
+  const changes = [findAddress('feedback', instanceIds[0]), findAddress('cutoff')].map((address) => ({
+    ...address,
+    value: 43,
+  }));
+  const connection = peer.getConnection()!;
+  const request = connection.request.bind(connection);
+  jest.spyOn(connection, 'request').mockImplementation((message) => {
+    const reply = request(message);
+    if (message.type === 'effects') {
+      session.setParameters(changes);
+    }
+    return reply;
+  });
+
+  await session.removeEffect(instanceIds[0]);
+
+  expect(await readHostValue('cutoff')).toBe(43);
+  expect(notices).toEqual([]);
+});

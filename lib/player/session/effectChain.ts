@@ -1,4 +1,4 @@
-import type { EffectSlot, Instance, Sound } from '@lib/api/types.gen';
+import type { ChainUpdate, EffectSlot, Instance, Sound } from '@lib/api/types.gen';
 import { MAIN_INSTANCE_ID, MAX_EFFECT_COUNT } from '@lib/constants/protocol';
 import { PeerError } from '@lib/network/peerError';
 import { TaskQueue } from '@lib/util/taskQueue';
@@ -15,6 +15,8 @@ export class EffectChain {
   private readonly queue = new TaskQueue();
   /** Ids are not reused, so that a removed effect can return, and no knob moves to another effect. */
   private highestInstanceId = MAIN_INSTANCE_ID;
+  /** The chain of the request that the host has not answered yet. */
+  private requestedEffects: EffectSlot[] | undefined;
 
   constructor(
     private readonly store: SessionStore,
@@ -68,6 +70,11 @@ export class EffectChain {
     });
   }
 
+  /** A host refuses a whole `param` message that names an effect which it has removed. */
+  isBeingRemoved(id: number): boolean {
+    return id !== MAIN_INSTANCE_ID && this.requestedEffects?.every(({ instanceId }) => instanceId !== id) === true;
+  }
+
   /** `edit` gets a copy of the chain as it is when its turn comes. */
   private editChain<Result>(edit: (effects: EffectSlot[]) => Promise<Result>): Promise<Result> {
     return this.queue.runTask(() => {
@@ -91,7 +98,15 @@ export class EffectChain {
     if (effects.length > MAX_EFFECT_COUNT) {
       throw new PeerError('limit_exceeded', `${MAX_EFFECT_COUNT} effects in use`);
     }
-    const chain = await this.channel.request('effects', { effects, sounds });
+    this.requestedEffects = effects;
+    try {
+      this.adoptChain(await this.channel.request('effects', { effects, sounds }));
+    } finally {
+      this.requestedEffects = undefined;
+    }
+  }
+
+  private adoptChain(chain: ChainUpdate): void {
     if (chain.effects.length !== this.store.status.effects.length) {
       this.unrestored.discardEffects();
     }

@@ -9,7 +9,7 @@ import type {
 } from '@lib/network/peerConnection';
 import { PeerError } from '@lib/network/peerError';
 
-type MessageBody<Type extends PlayerMessage['type']> = Extract<PlayerMessage, { type: Type }>['body'];
+export type MessageBody<Type extends PlayerMessage['type']> = Extract<PlayerMessage, { type: Type }>['body'];
 
 /** Sends one session's control messages on whichever connection has the session open. */
 export class SessionChannel {
@@ -39,7 +39,12 @@ export class SessionChannel {
     this.connection?.send({ type, sessionId: this.sessionId, body } as PlayerNotification);
   }
 
-  async request<Type extends RequestType>(type: Type, body: MessageBody<Type>): Promise<ReplyBody<Type>> {
+  /** `beforeSend` runs immediately before the request leaves, which is later than this call if it is deferred. */
+  async request<Type extends RequestType>(
+    type: Type,
+    body: MessageBody<Type>,
+    beforeSend?: () => void,
+  ): Promise<ReplyBody<Type>> {
     const { deferredRequests, sessionId } = this;
     if (deferredRequests) {
       await new Promise<void>((resolve) => deferredRequests.push(resolve));
@@ -47,6 +52,7 @@ export class SessionChannel {
     if (!this.connection) {
       throw new PeerError('connection_closed', 'Not connected to the other device');
     }
+    beforeSend?.();
     return this.connection.request({ type, sessionId, body } as PlayerRequest) as Promise<ReplyBody<Type>>;
   }
 }

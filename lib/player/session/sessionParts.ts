@@ -48,9 +48,12 @@ export function createSessionParts(options: PlayerSessionOptions): SessionParts 
   const channel = new SessionChannel(id);
   const table = new InstanceTable(store, sounds);
   const unrestored = new UnrestoredParts();
-  const sender = new ParameterSender((changes) => channel.send('param', { frame: audio.getEventFrame(), changes }));
+  const sender = new ParameterSender((edits) => {
+    const changes = edits.filter((edit) => table.getParameter(edit) && !chain.isBeingRemoved(edit.instanceId));
+    channel.send('param', { frame: audio.getEventFrame(), changes });
+  });
   const editor = new SoundEditor(store, channel, table, unrestored, sender);
-  const chain = new EffectChain(store, channel, table, unrestored, editor);
+  const chain: EffectChain = new EffectChain(store, channel, table, unrestored, editor);
   const settings = new SessionSettings(store, channel, table);
   const audio: SessionAudio = new SessionAudio({
     peer,

@@ -64,6 +64,23 @@ it('keeps an edit that was made while a preset was loading', async () => {
   expect([session.getParameter(findAddress('cutoff'))?.value, await readHostValue('cutoff')]).toEqual([432, 432]);
 });
 
+it('agrees with the host after a preset and an edit that waited for a reconnect', async () => {
+  const { session, peer, findAddress } = await openTestPeerSession();
+  peer.dropLink();
+  await jest.advanceTimersByTimeAsync(COALESCE_INTERVAL_MS);
+  const loading = new Promise((resolve) =>
+    peer.subscribeToConnection((connection) => {
+      if (connection) {
+        resolve(session.loadPreset(0, 3));
+        session.setParameter(findAddress('cutoff'), 432);
+      }
+    }),
+  );
+  await peer.restoreLink();
+  await loading;
+  expect(session.getSounds()).toEqual(await session.saveSnapshot('last'));
+});
+
 it('recalls the values and the preset of a snapshot', async () => {
   const { session } = await openTestPeerSession();
   await session.loadPreset(0, 2);

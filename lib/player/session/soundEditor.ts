@@ -1,10 +1,11 @@
 import type { ChainUpdate, ParameterChange, SnapshotResponse, Sound } from '@lib/api/types.gen';
+import type { ReplyBody } from '@lib/network/peerConnection';
 import { PeerError, type PeerErrorCode } from '@lib/network/peerError';
 
 import type { SnapshotSlot } from '../playerSession';
 import type { InstanceTable } from './instanceTable';
 import type { ParameterSender } from './parameterSender';
-import type { SessionChannel } from './sessionChannel';
+import type { MessageBody, SessionChannel } from './sessionChannel';
 import type { SessionStore } from './sessionStore';
 import type { UnrestoredParts } from './unrestoredParts';
 
@@ -14,6 +15,7 @@ const SAVE_REFUSAL_CODES: PeerErrorCode[] = ['limit_exceeded', 'plugin_failed', 
 /** Changes parameter values, directly or through presets and snapshots, so that player and host end up equal. */
 export class SoundEditor {
   private isAutosaveRefused = false;
+  private synchronizationCount = 0;
 
   constructor(
     private readonly store: SessionStore,
@@ -36,17 +38,16 @@ export class SoundEditor {
 
   /** Adopts the host's chain after an `open`. The player's values win, since the host may have missed an edit. */
   synchronizeChain({ instances, effects, problems }: ChainUpdate): void {
-    this.sender.addChanges(this.table.copyValuesTo(instances));
+    this.synchronizationCount++;
+    const changes = this.table.copyValuesTo(instances);
     this.table.updateInstances(instances, effects);
+    this.sender.addChanges(changes);
     this.store.reportProblems(problems);
   }
 
   async loadPreset(instanceId: number, presetIndex: number): Promise<void> {
-    this.sender.flush();
-    const { editCount } = this.table;
-    const reply = await this.channel.request('preset', { instanceId, presetIndex });
+    const reply = await this.requestChanges('preset', { instanceId, presetIndex });
     this.unrestored.discardState(instanceId);
-    this.table.applyHostChanges(reply.changes, editCount);
     this.table.setPresetIndex(instanceId, reply.presetIndex);
     this.store.events.emit('stateLoad');
   }
@@ -61,14 +62,11 @@ export class SoundEditor {
   }
 
   async recallSnapshot(allSounds: Sound[]): Promise<void> {
-    this.sender.flush();
-    const { editCount } = this.table;
     const sounds = allSounds.filter((sound) => this.table.getInstance(sound.instanceId)?.pluginId === sound.pluginId);
-    const { changes, problems } = await this.channel.request('snapshot', { action: 'recall', sounds });
+    const { changes, problems } = await this.requestChanges('snapshot', { action: 'recall', sounds });
     const isRestored = (sound: Sound): boolean => problems.every(({ instanceId }) => instanceId !== sound.instanceId);
     this.table.setStateHashes(sounds.filter(isRestored));
     sounds.filter(isRestored).forEach(({ instanceId }) => this.unrestored.discardState(instanceId));
-    this.table.applyHostChanges(changes, editCount);
     sounds.forEach(({ instanceId, presetIndex }) => this.table.setPresetIndex(instanceId, presetIndex));
     this.store.reportProblems(problems);
     this.store.events.emit('stateLoad');
@@ -76,6 +74,29 @@ export class SoundEditor {
 
   async deleteSnapshot(slot: SnapshotSlot): Promise<void> {
     await this.channel.request('snapshot', { action: 'delete', slot: String(slot) });
+  }
+
+  /** Sends a request that changes values on the host, and adopts those that the player has not edited since. */
+  private async requestChanges<Type extends 'preset' | 'snapshot'>(
+    type: Type,
+    body: MessageBody<Type>,
+  ): Promise<ReplyBody<Type>> {
+    let editCount = 0;
+    let synchronizationCount = 0;
+    const reply = await this.channel.request(type, body, () => {
+      this.sender.flush();
+      editCount = this.table.editCount;
+      synchronizationCount = this.synchronizationCount;
+    });
+    const { changes } = reply as ReplyBody<'preset' | 'snapshot'>;
+    this.table.applyHostChanges(changes, editCount);
+    // A reply on the previous link can follow the resume, which has sent the host the earlier values.
+    if (synchronizationCount !== this.synchronizationCount) {
+      this.sender.addChanges(
+        changes.map((change) => ({ ...change, value: this.table.getParameter(change)?.value ?? change.value })),
+      );
+    }
+    return reply;
   }
 
   /** The user did not ask for this save, so the first of a series of refusals becomes a notice. */
