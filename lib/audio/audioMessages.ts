@@ -1,5 +1,5 @@
 /** The binary messages of the audio socket, as docs/protocol.md lays them out. */
-import { MAX_EVENT_COUNT, MAX_FRAME_COUNT, MAX_KNOB_COUNT } from '@lib/constants/protocol';
+import { MAX_EVENT_COUNT, MAX_FRAME_COUNT } from '@lib/constants/protocol';
 
 import type { StereoSamples } from './stereoSamples';
 
@@ -113,28 +113,33 @@ export function decodeAudioBlock(bytes: Uint8Array): AudioBlock {
   const view = createHeaderView(bytes, BLOCK_HEADER_BYTES);
   const kind = checkRange('kind', bytes[0], KIND.answer, KIND.pushed);
   const frameCount = readFrameCount(view);
-  const slots: number[] = [];
-  for (let slot = 0; slot < MAX_KNOB_COUNT; slot++) {
-    if (bytes[1] & (1 << slot)) {
-      slots.push(slot);
-    }
+  const modulatorMask = bytes[1];
+  let samplesOffset = BLOCK_HEADER_BYTES;
+  for (let bits = modulatorMask; bits !== 0; bits >>= 1) {
+    samplesOffset += (bits & 1) * FLOAT_BYTES;
   }
-  const samplesOffset = BLOCK_HEADER_BYTES + slots.length * FLOAT_BYTES;
   checkLength(bytes, samplesOffset + frameCount * FRAME_BYTES);
-  const modulatedValues: (number | undefined)[] = [];
-  slots.forEach((slot, index) => {
-    modulatedValues[slot] = view.getFloat32(BLOCK_HEADER_BYTES + index * FLOAT_BYTES, true);
-  });
   const { left, right } = readSamples(bytes, samplesOffset, frameCount);
   return {
     isPushed: kind === KIND.pushed,
     startFrame: readStartFrame(view),
     peakLeft: view.getFloat32(16, true),
     peakRight: view.getFloat32(20, true),
-    modulatedValues,
+    modulatedValues: readModulatedValues(view, modulatorMask),
     left,
     right,
   };
+}
+
+function readModulatedValues(view: DataView, modulatorMask: number): (number | undefined)[] {
+  const values: (number | undefined)[] = [];
+  for (let slot = 0, offset = BLOCK_HEADER_BYTES; modulatorMask >> slot !== 0; slot++) {
+    if (modulatorMask & (1 << slot)) {
+      values[slot] = view.getFloat32(offset, true);
+      offset += FLOAT_BYTES;
+    }
+  }
+  return values;
 }
 
 function checkRange(name: string, value: number, min: number, max: number): number {

@@ -4,7 +4,7 @@ import { RecentMaximum } from './recentMaximum';
 import { QUANTUM_FRAME_COUNT } from './stereoSamples';
 
 /** A request adds its length to the note delay, so it is at most this share of the lead. */
-const REQUEST_SHARE_OF_LEAD = 1 / 6;
+const REQUEST_SHARE_OF_LEAD = 1 / 5;
 const MAX_REGULAR_REQUEST_FRAME_COUNT = 512;
 /** Bounds the time for which one request occupies a phone host's JavaScript thread. */
 const MAX_CATCH_UP_REQUEST_FRAME_COUNT = 2048;

@@ -2,11 +2,9 @@ import { createNanoEvents } from 'nanoevents';
 
 import {
   applyGainRamp,
-  concatenateSamples,
   copySamples,
   createSilence,
   QUANTUM_FRAME_COUNT,
-  sliceSamples,
   type StereoSamples,
 } from '@lib/audio/stereoSamples';
 import { UnderrunFader } from '@lib/audio/underrunFader';
@@ -15,6 +13,7 @@ import type { AudioOutput, AudioOutputStatus, AudioOutputStream } from '@lib/pla
 /** QUANTUM_FRAME_COUNT frames that the output has played. */
 export interface PlayedQuantum {
   startFrame: number;
+  /** The next quantum overwrites them, because garbage collection would pause the player that is being measured. */
   samples: StereoSamples;
   /** An open stream had not written all of these frames in time. */
   isDropout: boolean;
@@ -32,12 +31,16 @@ interface StreamState {
   onClockAdvance(): void;
 }
 
+/** Played quanta, which are silent again. */
+const freeQuanta: PendingQuantum[] = [];
+
 const STATUS: AudioOutputStatus = { isInterrupted: false, isBluetooth: false };
 
 /** An output that plays into memory. A subclass supplies the clock. */
 export abstract class CapturingAudioOutput implements AudioOutput {
   protected readonly events = createNanoEvents<{ quantum(quantum: PlayedQuantum): void; streamChange(): void }>();
   private readonly streams = new Set<StreamState>();
+  private readonly mixedSamples = createSilence(QUANTUM_FRAME_COUNT);
 
   protected constructor(
     readonly sampleRate: number,
@@ -83,12 +86,15 @@ export abstract class CapturingAudioOutput implements AudioOutput {
 
   /** Resolves to the next `seconds` that the output plays, rounded up to whole quanta. */
   captureSeconds(seconds: number): Promise<StereoSamples> {
-    const parts: StereoSamples[] = [];
+    const capture = createSilence(this.countQuanta(seconds) * QUANTUM_FRAME_COUNT);
+    let frameCount = 0;
     return new Promise((resolve) => {
       const unsubscribe = this.subscribeToQuanta(({ samples }) => {
-        if (parts.push(samples) >= this.countQuanta(seconds)) {
+        copySamples(samples, capture, frameCount);
+        frameCount += QUANTUM_FRAME_COUNT;
+        if (frameCount === capture.left.length) {
           unsubscribe();
-          resolve(concatenateSamples(parts));
+          resolve(capture);
         }
       });
     });
@@ -116,36 +122,42 @@ export abstract class CapturingAudioOutput implements AudioOutput {
   }
 
   private mixQuantum(startFrame: number): PlayedQuantum {
-    const parts: StereoSamples[] = [];
+    const samples = this.mixedSamples;
+    clearSamples(samples);
     let isDropout = false;
     for (const stream of this.streams) {
-      const { samples, writtenFrameCount } = getPendingQuantum(stream, startFrame);
-      stream.quantaByStartFrame.delete(startFrame);
+      const quantum = getPendingQuantum(stream, startFrame);
       if (stream.isClosed) {
         this.streams.delete(stream);
-        parts.push(applyGainRamp(samples, 1, -1 / QUANTUM_FRAME_COUNT));
+        addSamples(applyGainRamp(quantum.samples, 1, -1 / QUANTUM_FRAME_COUNT), samples);
       } else {
-        isDropout ||= writtenFrameCount < QUANTUM_FRAME_COUNT;
-        parts.push(samples);
+        isDropout ||= quantum.writtenFrameCount < QUANTUM_FRAME_COUNT;
+        addSamples(quantum.samples, samples);
       }
+      stream.quantaByStartFrame.delete(startFrame);
+      clearSamples(quantum.samples);
+      quantum.writtenFrameCount = 0;
+      freeQuanta.push(quantum);
     }
-    const samples = parts.length > 0 ? parts.reduce(addSamples) : createSilence(QUANTUM_FRAME_COUNT);
     return { startFrame, samples, isDropout };
   }
 }
 
-function addSamples(first: StereoSamples, second: StereoSamples): StereoSamples {
-  return {
-    left: first.left.map((sample, index) => sample + second.left[index]),
-    right: first.right.map((sample, index) => sample + second.right[index]),
-  };
+function clearSamples({ left, right }: StereoSamples): void {
+  left.fill(0);
+  right.fill(0);
+}
+
+function addSamples(source: StereoSamples, target: StereoSamples): void {
+  for (let index = 0; index < QUANTUM_FRAME_COUNT; index++) {
+    target.left[index] += source.left[index];
+    target.right[index] += source.right[index];
+  }
 }
 
 function getPendingQuantum({ quantaByStartFrame }: StreamState, startFrame: number): PendingQuantum {
-  const quantum = quantaByStartFrame.get(startFrame) ?? {
-    samples: createSilence(QUANTUM_FRAME_COUNT),
-    writtenFrameCount: 0,
-  };
+  const quantum = quantaByStartFrame.get(startFrame) ??
+    freeQuanta.pop() ?? { samples: createSilence(QUANTUM_FRAME_COUNT), writtenFrameCount: 0 };
   quantaByStartFrame.set(startFrame, quantum);
   return quantum;
 }
@@ -154,9 +166,12 @@ function storeSamples(stream: StreamState, startFrame: number, samples: StereoSa
   for (let index = 0; index < samples.left.length;) {
     const quantumOffset = (startFrame + index) % QUANTUM_FRAME_COUNT;
     const quantum = getPendingQuantum(stream, startFrame + index - quantumOffset);
-    const part = sliceSamples(samples, index, index + QUANTUM_FRAME_COUNT - quantumOffset);
-    copySamples(part, quantum.samples, quantumOffset);
-    quantum.writtenFrameCount += isTail ? 0 : part.left.length;
-    index += part.left.length;
+    const frameCount = Math.min(QUANTUM_FRAME_COUNT - quantumOffset, samples.left.length - index);
+    for (let offset = 0; offset < frameCount; offset++) {
+      quantum.samples.left[quantumOffset + offset] = samples.left[index + offset];
+      quantum.samples.right[quantumOffset + offset] = samples.right[index + offset];
+    }
+    quantum.writtenFrameCount += isTail ? 0 : frameCount;
+    index += frameCount;
   }
 }

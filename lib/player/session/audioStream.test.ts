@@ -38,7 +38,7 @@ async function createStream(isShared = false) {
 
   function playSeconds(seconds: number) {
     const quanta: StereoSamples[] = [];
-    const unsubscribe = output.subscribeToQuanta(({ samples }) => quanta.push(samples));
+    const unsubscribe = output.subscribeToQuanta(({ samples }) => quanta.push(concatenateSamples([samples])));
     while (quanta.length * 128 < seconds * SAMPLE_RATE) {
       while (!host.isStalled && host.requests.length > 0) {
         sendBlock(host.requests.shift()!);

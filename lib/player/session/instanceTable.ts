@@ -7,16 +7,20 @@ import { clampValue } from '@lib/parameters/range';
 import type { ChangeOrigin } from '../playerSession';
 import type { SessionStore } from './sessionStore';
 
-export function getParameterKey({ instanceId, index }: ParameterAddress): string {
-  return `${instanceId}/${index}`;
+/** The protocol gives a parameter's index 16 bits. */
+const PARAMETER_INDEX_RANGE = 2 ** 16;
+
+/** A number, because one move of the morph slider looks up thousands of keys. */
+export function getParameterKey({ instanceId, index }: ParameterAddress): number {
+  return instanceId * PARAMETER_INDEX_RANGE + index;
 }
 
 /** The player's copy of a session's plugin instances: their parameter values and their newest state hashes. */
 export class InstanceTable {
   /** Counts the player's edits. A reply does not overwrite an edit that was made after its request. */
   editCount = 0;
-  private readonly editCountsByKey = new Map<string, number>();
-  private readonly parameterEvents = createNanoEvents<Record<string, () => void>>();
+  private readonly editCountsByKey = new Map<number, number>();
+  private readonly parameterEvents = createNanoEvents<Record<number, () => void>>();
   private readonly stateHashes = new Map<number, string | undefined>();
 
   constructor(
@@ -91,14 +95,18 @@ export class InstanceTable {
 
   /** Returns the edits that change a known parameter, clamped. Throws, before any takes effect, on a non-finite value. */
   validateEdits(edits: readonly ParameterChange[]): ParameterChange[] {
-    return edits.flatMap(({ instanceId, index, value }) => {
+    const changes: ParameterChange[] = [];
+    for (const edit of edits) {
+      const { instanceId, index, value } = edit;
       if (!Number.isFinite(value)) {
         throw new RangeError(`value ${value} of parameter ${index} of instance ${instanceId} is not finite`);
       }
-      const parameter = this.getParameter({ instanceId, index });
-      const isChange = parameter !== undefined && clampValue(value, parameter) !== parameter.value;
-      return isChange ? [{ instanceId, index, value: clampValue(value, parameter) }] : [];
-    });
+      const parameter = this.getParameter(edit);
+      if (parameter !== undefined && clampValue(value, parameter) !== parameter.value) {
+        changes.push({ instanceId, index, value: clampValue(value, parameter) });
+      }
+    }
+    return changes;
   }
 
   applyEdits(edits: readonly ParameterChange[]): void {

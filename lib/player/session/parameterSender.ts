@@ -7,7 +7,7 @@ export const COALESCE_INTERVAL_MS = 8;
 
 /** Sends a change at once, and coalesces those that follow within COALESCE_INTERVAL_MS to their newest values. */
 export class ParameterSender {
-  private readonly pendingChanges = new Map<string, ParameterChange>();
+  private readonly pendingChanges = new Map<number, ParameterChange>();
   private lastSendMs = -Infinity;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
