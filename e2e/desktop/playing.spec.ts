@@ -1,5 +1,4 @@
 import { CALF_MONOSYNTH_WINDOW } from '../../dev/testing/calfWindow';
-import { AUDIBLE_PEAK } from '../app/support/appDriver';
 import { dragMouse, getBounds, getSlider, waitForSheetToClose } from '../app/support/playerSteps';
 import { A3_FREQUENCY_HZ, A3_KEY, expect, test } from './fixtures';
 

@@ -117,7 +117,7 @@ func hasServerAnswered(err error) bool {
 }
 
 // startServerProcess starts a server that outlives this process and its terminal.
-func startServerProcess(directory datadirectory.Directory, arguments []string) (exited <-chan error, err error) {
+func startServerProcess(directory datadirectory.Directory, arguments []string) (exited <-chan struct{}, err error) {
 	executablePath, err := os.Executable()
 	if err != nil {
 		return nil, err
@@ -137,9 +137,13 @@ func startServerProcess(directory datadirectory.Directory, arguments []string) (
 	if err := command.Start(); err != nil {
 		return nil, err
 	}
-	result := make(chan error, 1)
-	go func() { result <- command.Wait() }()
-	return result, nil
+	exit := make(chan struct{})
+	go func() {
+		// The log tells more than the exit status.
+		_ = command.Wait()
+		close(exit)
+	}()
+	return exit, nil
 }
 
 // notifyLauncherUser shows a failure to a user who started Plughop from a menu, and so sees no output.
