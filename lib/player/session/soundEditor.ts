@@ -63,7 +63,7 @@ export class SoundEditor {
 
   async recallSnapshot(allSounds: Sound[]): Promise<void> {
     const sounds = allSounds.filter((sound) => this.table.getInstance(sound.instanceId)?.pluginId === sound.pluginId);
-    const { changes, problems } = await this.requestChanges('snapshot', { action: 'recall', sounds });
+    const { problems } = await this.requestChanges('snapshot', { action: 'recall', sounds });
     const isRestored = (sound: Sound): boolean => problems.every(({ instanceId }) => instanceId !== sound.instanceId);
     this.table.setStateHashes(sounds.filter(isRestored));
     sounds.filter(isRestored).forEach(({ instanceId }) => this.unrestored.discardState(instanceId));
