@@ -125,7 +125,8 @@ bool receive_bytes(Connection connection, void *bytes, size_t byte_count) {
 void launch_window(void) {
   // The shell exits at once, so the DAW is left with no child process.
   char shell[] = "/bin/sh", option[] = "-c", data_directory[PATH_MAX];
-  char script[] = "plughop open-ui --data-directory \"$0\" </dev/null &";
+  // A DAW may point LD_LIBRARY_PATH at its own libraries, which the hosted plugins must not load.
+  char script[] = "unset LD_LIBRARY_PATH; plughop open-ui --data-directory \"$0\" </dev/null &";
   get_data_directory(data_directory);
 
   // The server outlives the DAW, so it must not hold the DAW's descriptors, such as its sound card.

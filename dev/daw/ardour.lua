@@ -22,7 +22,7 @@ function create_project(directory, sample_rate)
   assert(create_session(directory, "project", sample_rate))
 end
 
-function close_project()
+local function close_project()
   collectgarbage()
   close_session()
 end
@@ -102,4 +102,7 @@ for line in io.lines() do
   local result = assert(load("return " .. line))()
   io.write('{"result":', tostring(result or "null"), "}\n")
   io.flush()
+end
+if Session then
+  close_project()
 end

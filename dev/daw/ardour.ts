@@ -35,6 +35,8 @@ export class Ardour {
       ...server.environment,
       HOME: this.homeDirectory,
       PLUGHOP_DATA_DIRECTORY: server.dataDirectory,
+      // Ardour 7.3's AVX-512 mixing routines corrupt its heap during an export.
+      ARDOUR_FPU_FLAGS: '0',
     };
     execFileSync(join(LIBRARY_DIRECTORY, 'ardour-vst3-scanner'), ['-f', bundlePath], {
       env: { ...environment, LD_LIBRARY_PATH: LIBRARY_DIRECTORY },
@@ -55,8 +57,7 @@ export class Ardour {
     return readWithSox(join(directory, readdirSync(directory)[0])).left;
   }
 
-  /** Unloads the plugins, and then skips Ardour's own shutdown, which sometimes crashes. */
-  async close(): Promise<void> {
-    await this.callFunction('close_project').finally(() => this.process.kill());
+  close(): Promise<void> {
+    return this.process.close();
   }
 }

@@ -35,11 +35,6 @@ export class LineProcess {
     });
   }
 
-  async kill(): Promise<void> {
-    this.child.kill('SIGKILL');
-    await this.closing;
-  }
-
   /** Ends the input. Rejects unless the process then exits with code 0, which a sanitizer's report prevents. */
   async close(): Promise<void> {
     this.child.stdin.end();

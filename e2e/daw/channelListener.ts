@@ -22,6 +22,10 @@ export class ChannelListener {
     this.output = new RealTimeAudioOutput(this.clock);
   }
 
+  listPluginNames(): string[] {
+    return this.player.peer.getPluginList()?.plugins.map(({ name }) => name) ?? [];
+  }
+
   waitForChannel(channelName: string): Promise<PluginEntry> {
     const { peer } = this.player;
     return waitForValue(peer, () =>

@@ -128,6 +128,19 @@ describe('the host’s session', () => {
 
     await pollUntil(listSessions, (sessions) => sessions.length === 0);
   });
+
+  it('stays closed after the host’s owner has stopped it, until the producer tries again', async () => {
+    const hostClient = await createWindowClient(fixture.studio.host);
+    const { track, id } = await fixture.studio.openTestPlugin(fixture.daw, 'probe');
+    const sessions: HostedSession[] = await hostClient.sendRequest('GET', { url: '/local/v1/sessions' });
+
+    await hostClient.sendRequest('DELETE', { url: `/local/v1/sessions/${sessions[0].id}` });
+    await track.waitForStatus('Stopped on Studio PC');
+    const stoppedLevel = await track.measureNoteLevel();
+    await fixture.studio.chooseTestPlugin(id, 'probe');
+
+    expect([stoppedLevel, await track.measureNoteLevel()]).toEqual([0, 0.5]);
+  });
 });
 
 describe('Open Plughop', () => {

@@ -9,7 +9,7 @@ import { PARAMETER_IDS, type TestTrack } from '../../dev/daw/testHost';
 import { pairDesktop } from '../../dev/harness/desktopWindow';
 import { startPhoneHost } from '../../dev/harness/phoneHost';
 import { measurePitch } from '../../dev/testing/audioAnalysis';
-import { editDocument, readDocument, setUpTestHost } from './support';
+import { editDocument, ENDLESS_FRAME_COUNT, readDocument, setUpTestHost } from './support';
 
 /** The output of `createSound`: a level of 0.25, scaled by a controller that only the plugin's state holds. */
 const SOUND_LEVEL = 0.25 * (64 / 127);
@@ -67,6 +67,19 @@ describe('a project', () => {
     await track.measureNoteLevel();
 
     expect((await track.saveState()).equals(state)).toBe(true);
+  });
+
+  it('restores a state of several megabytes', async () => {
+    const { track, id } = await createSound();
+    const stateKibibytes = 4096;
+    (await fixture.studio.client.openEditor(id)).setParameter({ instanceId: 0, index: 1 }, stateKibibytes);
+    await track.startRender('realTime', ENDLESS_FRAME_COUNT);
+    const state = await pollUntil(
+      () => track.saveState(),
+      ({ length }) => length > stateKibibytes * 1024,
+    );
+
+    expect(await (await reopenTrack(state)).measureNoteLevel()).toBeCloseTo(SOUND_LEVEL, 6);
   });
 
   it('finds a renamed device', async () => {

@@ -1,16 +1,19 @@
+import { join } from 'node:path';
+
 import type { PluginEntry } from '@lib/api';
 import { NOTE_ON } from '@lib/midi/messages';
 
 import { pollUntil } from '../../dev/daw/pollUntil';
 import type { TestTrack } from '../../dev/daw/testHost';
 import { getTestPluginId } from '../../dev/daw/studio';
+import { DISTRIBUTION_DIRECTORY } from '../../dev/harness/paths';
 import { generateSine, measureLargestStep, measurePeak, measurePitch } from '../../dev/testing/audioAnalysis';
 import { waitForSessionState } from '../../dev/testing/sessionListener';
 import { ChannelListener } from './channelListener';
 import { ENDLESS_FRAME_COUNT, findDifference, setUpTestHost } from './support';
 
 describe.each(['address', 'thread'] as const)('Plughop Share, with the %s sanitizer', (buildName) => {
-  const fixture = setUpTestHost(buildName);
+  const fixture = setUpTestHost(buildName, { bundlePaths: [join(DISTRIBUTION_DIRECTORY, 'Plughop.vst3')] });
   let listener: ChannelListener;
 
   beforeEach(async () => {
@@ -30,6 +33,13 @@ describe.each(['address', 'thread'] as const)('Plughop Share, with the %s saniti
     await after.track.waitForStatus('After the synth, shared as “Lead”');
     return [before.track, after.track];
   }
+
+  it('is the only way in which the DAW plugins appear in the catalog', async () => {
+    await shareChannel();
+    await listener.waitForChannel('Lead');
+
+    expect(listener.listPluginNames().filter((name) => !name.startsWith('Test '))).toEqual(['Lead']);
+  });
 
   it('asks for the second instance', async () => {
     const { track } = await fixture.studio.addInstance(fixture.daw, 'share');

@@ -54,7 +54,7 @@ const SliderTrack = memo(function SliderTrack({
   disabled,
   onChange,
 }: SliderTrackProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const minPosition = useSharedValue(0);
   const maxPosition = useSharedValue(1);
   const thumbStyle = useAnimatedStyle(() => ({
@@ -82,7 +82,14 @@ const SliderTrack = memo(function SliderTrack({
         </View>
       )}
       renderThumb={() => (
-        <Animated.View style={[sliderStyles.thumb, styles.thumb, { backgroundColor: colors.white }, thumbStyle]} />
+        <Animated.View
+          style={[
+            sliderStyles.thumb,
+            styles.thumb,
+            { backgroundColor: isDark ? colors.white : colors[color] },
+            thumbStyle,
+          ]}
+        />
       )}
       onValueChange={onChange}
     />
