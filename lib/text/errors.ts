@@ -43,12 +43,12 @@ const CODES_WITH_CAUSE = [
 ];
 const CAUSE_PATTERN = /( \(.*\)|: .*)$/s;
 
-const CONNECTION_ADVICE = 'Check that it’s awake, on the same Wi-Fi or cable, and has Plughop open.';
+const CONNECTION_ADVICE = 'Check that it’s awake, connected, and has Plughop open.';
 
 const ADVICE: Record<string, string | undefined> = {
   timeout: CONNECTION_ADVICE,
   unreachable: CONNECTION_ADVICE,
-  connection_lost: `Your sound is kept. ${CONNECTION_ADVICE}`,
+  connection_lost: `${CONNECTION_ADVICE} Your sound is kept.`,
   helper_required: 'Start plughop-helper on that computer, then try again.',
 };
 
@@ -69,5 +69,6 @@ export function describeError(error: unknown): string {
 
 /** Like `describeError`, followed by the next step where one is known. */
 export function describeErrorWithAdvice(error: unknown): string {
-  return [describeError(error), ADVICE[getErrorCode(error)]].filter(Boolean).join('. ');
+  const advice = ADVICE[getErrorCode(error)];
+  return advice === undefined ? describeError(error) : `${describeError(error).replace(/\.$/, '')}. ${advice}`;
 }

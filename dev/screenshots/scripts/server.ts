@@ -1,6 +1,10 @@
+import { ignoreError } from '@lib/util/errors';
+
 import { addEffect, dragMouse, getCenter, getSlider, openPane } from '../../../e2e/app/support/playerSteps';
 import type { ScreenshotDriver } from '../screenshotDriver';
 import type { ScreenshotScript } from '../script';
+
+const PING_RECOVERY_TIMEOUT_MS = 8000;
 
 /** A new layout restarts the window's stream, and its first picture arrives in many frames. */
 async function waitForWindowTiles({ page }: ScreenshotDriver): Promise<void> {
@@ -14,7 +18,16 @@ async function waitForWindowTiles({ page }: ScreenshotDriver): Promise<void> {
 }
 
 export const SERVER_SCRIPT: ScreenshotScript = {
-  waitUntilReady: waitForWindowTiles,
+  async waitUntilReady(app) {
+    await waitForWindowTiles(app);
+    // A resize delays pings. On a busy machine the warning stays, and is captured.
+    await app.page
+      .getByLabel(/high latency/)
+      .filter({ visible: true })
+      .first()
+      .waitFor({ state: 'hidden', timeout: PING_RECOVERY_TIMEOUT_MS })
+      .catch(ignoreError);
+  },
   states: {
     'server-knob-editor': async (app) => {
       // Each screenshot stalls the page, and an automatic buffer would grow to cover those stalls.

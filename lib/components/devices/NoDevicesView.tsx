@@ -50,6 +50,7 @@ export function NoDevicesView(): ReactElement {
             </EmptyState>
           )}
         </View>
+        {isDenied && <Button label="Open Settings" style={styles.settingsButton} onPress={openSystemSettings} />}
         <Button
           label="Try it alone"
           icon={IconPiano}
@@ -65,5 +66,6 @@ const styles = StyleSheet.create({
   view: { flexGrow: 1 },
   wideView: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 48 },
   wideContent: { width: 350, flexShrink: 1 },
+  settingsButton: { marginBottom: 10 },
   helpLink: { marginTop: -12 },
 });

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   logo: { width: 44, height: 44, marginBottom: 20, alignSelf: 'center' },
   tabs: { flex: 1 },
   centered: { justifyContent: 'center' },
-  miniPlayer: { position: 'absolute', width: 346, zIndex: 1, pointerEvents: 'box-none' },
+  miniPlayer: { position: 'absolute', width: 330, zIndex: 1, pointerEvents: 'box-none' },
 });

@@ -20,5 +20,6 @@ export function useEntranceStyle(): AnimatedStyle<ViewStyle> {
     offset.set(withTiming(0, TIMING));
     return () => offset.set(startOffset);
   }, [offset, startOffset]);
-  return useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  // A frame whose timestamp precedes the start of the animation extrapolates the easing.
+  return useAnimatedStyle(() => ({ transform: [{ translateY: Math.min(offset.get(), START_OFFSET) }] }));
 }
