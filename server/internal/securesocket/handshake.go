@@ -16,6 +16,7 @@ import (
 	"github.com/flynn/noise"
 
 	"plughop/server/api"
+	"plughop/server/internal/rawio"
 )
 
 // handshakeTimeout covers the Noise handshake and the player's first transport message.
@@ -32,6 +33,8 @@ type Config struct {
 	PresharedKey    []byte
 	Prologue        string
 	MaxMessageBytes int
+	// usesRawIO applies package rawio to the host's end.
+	usesRawIO bool
 }
 
 // Credentials identify the two ends of a pairing.
@@ -52,14 +55,14 @@ func NewControlConfig(credentials Credentials) Config {
 func NewAudioConfig(credentials Credentials, sessionID string, controlHash []byte) Config {
 	prologue := fmt.Sprintf("plughop/%d/audio/%s/%s/%s/%x",
 		api.ProtocolVersion, credentials.PlayerID, credentials.HostID, sessionID, controlHash)
-	return Config{PresharedKey: credentials.PresharedKey, Prologue: prologue, MaxMessageBytes: MaxAudioMessageBytes}
+	return Config{PresharedKey: credentials.PresharedKey, Prologue: prologue, MaxMessageBytes: MaxAudioMessageBytes, usesRawIO: true}
 }
 
 // Accept upgrades request and runs the host's side of the handshake. It returns only after it has
 // decrypted the player's first message, which a replayed handshake cannot produce. On failure it has
 // already answered the player.
 func Accept(writer http.ResponseWriter, request *http.Request, config Config) (socket *Socket, firstMessage []byte, err error) {
-	recorder := &hijackRecorder{ResponseWriter: writer}
+	recorder := &hijackRecorder{ResponseWriter: writer, usesRawIO: config.usesRawIO}
 	connection, err := websocket.Accept(recorder, request, nil)
 	if err != nil {
 		return nil, nil, err
@@ -161,11 +164,16 @@ func (s *Socket) respondToHandshake(config Config) error {
 // hijackRecorder exposes the TCP connection that websocket.Accept takes over.
 type hijackRecorder struct {
 	http.ResponseWriter
+	usesRawIO bool
 	transport net.Conn
 }
 
 func (r *hijackRecorder) Hijack() (net.Conn, *bufio.ReadWriter, error) {
 	transport, buffers, err := http.NewResponseController(r.ResponseWriter).Hijack()
 	r.transport = transport
+	if err == nil && r.usesRawIO {
+		transport = rawio.WrapConn(transport)
+		buffers.Writer.Reset(transport)
+	}
 	return transport, buffers, err
 }

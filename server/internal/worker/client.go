@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"plughop/server/api"
+	"plughop/server/internal/rawio"
 	"plughop/server/internal/workerprotocol"
 )
 
@@ -32,11 +33,12 @@ var errHung = api.Errorf(api.ErrorCodePluginCrashed, "The plugin stopped respond
 
 // Client is the server's end of one session worker.
 type Client struct {
-	process                *process
-	control, audio, events *net.UnixConn
-	encoder                *gob.Encoder
-	timeouts               HangTimeouts
-	isInteractive          atomic.Bool
+	process         *process
+	control, events *net.UnixConn
+	audio           net.Conn
+	encoder         *gob.Encoder
+	timeouts        HangTimeouts
+	isInteractive   atomic.Bool
 
 	// messages is closed once failure is set.
 	messages chan workerprotocol.Message
@@ -61,7 +63,7 @@ func StartClient(ctx context.Context, launcher Launcher, timeouts HangTimeouts) 
 	c := &Client{
 		process:  child,
 		control:  child.sockets[0],
-		audio:    child.sockets[1],
+		audio:    rawio.WrapConn(child.sockets[1]),
 		events:   child.sockets[2],
 		encoder:  gob.NewEncoder(child.sockets[0]),
 		timeouts: timeouts,
