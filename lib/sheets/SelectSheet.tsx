@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
 
+import type { PluginKind } from '@lib/api';
 import { Artwork } from '@lib/components/Artwork';
 import { Icon } from '@lib/components/Icon';
 import { ListRow } from '@lib/components/ListRow';
@@ -25,6 +26,7 @@ export interface SelectPayload<Value> {
   message?: string;
   /** Shows this plugin's artwork beside the title. */
   pluginId?: string;
+  pluginKind?: PluginKind;
   /** Every option is rendered, so a long list needs a sheet of its own. */
   options: readonly SelectOption<Value>[];
   /** The current choice. Without it, the sheet is a menu of actions. */
@@ -38,11 +40,15 @@ export async function selectOption<Value>(payload: SelectPayload<Value>): Promis
 }
 
 export function SelectSheet(): ReactElement {
-  const { title, message, pluginId, options, selectedValue } = useSheetPayload('select');
+  const { title, message, pluginId, pluginKind, options, selectedValue } = useSheetPayload('select');
   const sheet = useSheetRef('select');
   const isMenu = selectedValue === undefined;
   return (
-    <SheetFrame title={title} message={message} leading={pluginId !== undefined && <Artwork pluginId={pluginId} />}>
+    <SheetFrame
+      title={title}
+      message={message}
+      leading={pluginId !== undefined && <Artwork pluginId={pluginId} kind={pluginKind} />}
+    >
       <View>
         {options.map((option, index) => {
           const color = option.isDestructive ? 'danger' : 'text';

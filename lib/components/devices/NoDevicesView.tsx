@@ -32,9 +32,7 @@ export function NoDevicesView(): ReactElement {
               tone="warning"
               title="Allow local network access"
               message="Plughop needs it to find your other devices and carry their sound. Nothing leaves your network."
-            >
-              <Button label="Open Settings" onPress={openSystemSettings} />
-            </EmptyState>
+            />
           ) : (
             <EmptyState
               illustration={!isLandscape && animation}

@@ -7,6 +7,7 @@ import { Banner } from '@lib/components/Banner';
 import { LATENCY_WARNING_MS } from '@lib/components/LinkChip';
 import { ListRow } from '@lib/components/ListRow';
 import { type Segment, SegmentedControl } from '@lib/components/SegmentedControl';
+import { SheetColumns } from '@lib/components/SheetColumns';
 import { SheetFrame } from '@lib/components/SheetFrame';
 import { Text } from '@lib/components/Text';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
@@ -42,25 +43,27 @@ export function LatencySheet(): ReactElement {
     },
   ];
 
-  return (
-    <SheetFrame title={`${formatLatency(roundTripMs)} round trip`} message={joinDetails(hostName, LINK_LABELS[link])}>
-      <View>
-        <View style={styles.bar}>
-          {parts.map(({ title, durationMs, color }) => (
-            <View key={title} style={[styles.mark, { flexGrow: Math.round(durationMs), backgroundColor: color }]} />
-          ))}
-        </View>
-        {parts.map(({ title, detail, durationMs, color }) => (
-          <ListRow
-            key={title}
-            title={title}
-            detail={detail}
-            detailLineCount={0}
-            leading={<View style={[styles.mark, { backgroundColor: color }]} />}
-            trailing={<Text variant="row">{formatLatency(durationMs)}</Text>}
-          />
+  const breakdown = (
+    <View>
+      <View style={styles.bar}>
+        {parts.map(({ title, durationMs, color }) => (
+          <View key={title} style={[styles.mark, { flexGrow: Math.round(durationMs), backgroundColor: color }]} />
         ))}
       </View>
+      {parts.map(({ title, detail, durationMs, color }) => (
+        <ListRow
+          key={title}
+          title={title}
+          detail={detail}
+          detailLineCount={0}
+          leading={<View style={[styles.mark, { backgroundColor: color }]} />}
+          trailing={<Text variant="row">{formatLatency(durationMs)}</Text>}
+        />
+      ))}
+    </View>
+  );
+  const advice = (
+    <>
       {Math.round(roundTripMs) > LATENCY_WARNING_MS && (
         <Banner tone="warning" icon={IconAlertTriangle} message={link === 'wifi' ? WIFI_ADVICE : BUFFER_ADVICE} />
       )}
@@ -77,6 +80,23 @@ export function LatencySheet(): ReactElement {
             onChange={(value) => updateSettings({ tryOutLatencyMs: value })}
           />
         </View>
+      )}
+    </>
+  );
+
+  return (
+    <SheetFrame
+      hasColumns={isTryOut}
+      title={`${formatLatency(roundTripMs)} round trip`}
+      message={joinDetails(hostName, LINK_LABELS[link])}
+    >
+      {isTryOut ? (
+        <SheetColumns first={breakdown} second={advice} />
+      ) : (
+        <>
+          {breakdown}
+          {advice}
+        </>
       )}
     </SheetFrame>
   );

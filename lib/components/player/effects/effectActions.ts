@@ -45,6 +45,7 @@ export async function showEffectMenu(session: PlayerSession, instance: Instance)
   const runAction = await selectOption<() => void>({
     title: name,
     pluginId,
+    pluginKind: 'effect',
     options: [
       {
         label: 'Parameters and presets',
