@@ -26,6 +26,10 @@ type recentState struct {
 	slot    slotKey
 	hash    api.Hex32
 	content []byte
+	// isSuperseded marks the previous generation of slot.
+	isSuperseded bool
+	// isShared marks a state that another slot may refer to as well.
+	isShared bool
 }
 
 func newRecentStates(maxBytes int) *recentStates {
@@ -33,16 +37,21 @@ func newRecentStates(maxBytes int) *recentStates {
 }
 
 // addSavedStates makes the states that it supersedes the first to be evicted, so that a session that
-// saves often does not displace the last state of an idle one.
+// saves often does not displace the last state of an idle one. It drops the generation before them, which
+// slot no longer refers to.
 func (r *recentStates) addSavedStates(slot slotKey, states generation) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	var superseded, others []recentState
 	for _, entry := range r.entries {
-		if entry.slot == slot {
-			superseded = append(superseded, entry)
-		} else {
+		switch {
+		case entry.slot != slot:
 			others = append(others, entry)
+		case entry.isSuperseded && !entry.isShared:
+			r.byteCount -= len(entry.content)
+		default:
+			entry.isSuperseded = true
+			superseded = append(superseded, entry)
 		}
 	}
 	r.entries = append(superseded, others...)
@@ -72,6 +81,7 @@ func (r *recentStates) findState(deviceID string, hash api.Hex32) ([]byte, bool)
 // putEntry makes entry the most recently used one, and evicts what no longer fits.
 func (r *recentStates) putEntry(entry recentState) {
 	if index := r.findIndex(entry.slot.deviceID, entry.hash); index >= 0 {
+		entry.isShared = r.entries[index].isShared || r.entries[index].slot != entry.slot
 		r.removeEntry(index)
 	}
 	r.entries = append(r.entries, entry)

@@ -37,3 +37,14 @@ func TestFrequentSavesDoNotEvictStateOfIdleSession(t *testing.T) {
 
 	assert.ElementsMatch(t, []api.Hex32{"idle", "c", "d"}, listRecentHashes(recent))
 }
+
+func TestRepeatedSavesKeepTwoGenerationsAndSharedStates(t *testing.T) {
+	recent := newRecentStates(1 << 20)
+	recent.addSavedStates(slotKey{name: "0"}, generation{"a": {1}})
+
+	for _, hash := range []string{"a", "b", "c", "d", "e"} {
+		recent.addSavedStates(slotKey{name: "last"}, generation{hash: {1}})
+	}
+
+	assert.ElementsMatch(t, []string{"a", "d", "e"}, listRecentHashes(recent))
+}
