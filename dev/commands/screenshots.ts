@@ -7,8 +7,8 @@ import { CHROMIUM } from '../../e2e/app/support/chromium';
 import { createIntegerParser, runWithCleanup, type AddCleanup } from '../harness/commandLine';
 import { exportPreview, servePreview } from '../harness/preview';
 import { findAccessibilityProblems } from '../screenshots/accessibilityAudit';
-import { SIZES, THEMES, type SizeName, type ThemeName } from '../screenshots/displays';
-import { composeReadmeImages, getScreenshotPath } from '../screenshots/readmeImages';
+import { SIZES, THEMES, type Display, type SizeName, type ThemeName } from '../screenshots/displays';
+import { composeReadmeImages, getScreenshotPath, listReadmeDisplays } from '../screenshots/readmeImages';
 import { runScript, type RunOptions } from '../screenshots/runScript';
 import { SCRIPTS } from '../screenshots/scripts';
 
@@ -36,6 +36,14 @@ function checkNamePrefixes(prefixes: string[]): void {
   }
 }
 
+function listDisplays(stateName: string, options: ScreenshotOptions): Display[] {
+  if (options.readmeDirectory !== undefined) {
+    return listReadmeDisplays(stateName);
+  }
+  const isSelected = options.name.some((prefix) => stateName.startsWith(prefix));
+  return isSelected ? options.size.flatMap((size) => options.theme.map((theme) => ({ size, theme }))) : [];
+}
+
 async function takeScreenshots(options: ScreenshotOptions, addCleanup: AddCleanup): Promise<void> {
   const { outputDirectory, pixelRatio } = options;
   checkNamePrefixes(options.name);
@@ -45,10 +53,9 @@ async function takeScreenshots(options: ScreenshotOptions, addCleanup: AddCleanu
   const runOptions: RunOptions = {
     browser,
     previewUrl: process.env.PLUGHOP_PREVIEW_URL ?? (await startPreview(addCleanup)),
-    displays: options.size.flatMap((size) => options.theme.map((theme) => ({ size, theme }))),
     pixelRatio,
     addCleanup,
-    isSelected: (stateName) => options.name.some((prefix) => stateName.startsWith(prefix)),
+    listDisplays: (stateName) => listDisplays(stateName, options),
     async onState(page, stateName, display) {
       const path = getScreenshotPath(outputDirectory, stateName, display);
       const problems = await findAccessibilityProblems(page, await page.screenshot({ path }), pixelRatio);
@@ -81,9 +88,10 @@ new Command('screenshots')
   .addOption(new Option('--theme <themes...>', 'only these themes').choices(THEMES).default(THEMES, 'both'))
   .option('--pixel-ratio <number>', 'pixels per point', createIntegerParser(1, 3), 1)
   .addOption(
-    new Option('--readme-directory <directory>', "renders the real server's states and composes the README's images")
-      .conflicts(['name', 'size', 'theme'])
-      .implies({ name: ['server-'], size: ['390x844', '1180x820'] }),
+    new Option(
+      '--readme-directory <directory>',
+      "renders the real server's states and composes the README's images",
+    ).conflicts(['name', 'size', 'theme']),
   )
   .action((options: ScreenshotOptions) => runWithCleanup((addCleanup) => takeScreenshots(options, addCleanup)))
   .parse();

@@ -10,7 +10,7 @@ interface Panel extends Display {
 }
 
 /** Every panel shows real plugins on the real server. */
-export const README_IMAGES: Record<string, Panel[]> = {
+const README_IMAGES: Record<string, Panel[]> = {
   'phones.png': [
     { stateName: 'server-plugins', size: '390x844', theme: 'light' },
     { stateName: 'server-play', size: '390x844', theme: 'dark' },
@@ -19,6 +19,12 @@ export const README_IMAGES: Record<string, Panel[]> = {
   ],
   'tablet.png': [{ stateName: 'server-window', size: '1180x820', theme: 'dark' }],
 };
+
+export function listReadmeDisplays(stateName: string): Display[] {
+  return Object.values(README_IMAGES)
+    .flat()
+    .filter((panel) => panel.stateName === stateName);
+}
 
 export function getScreenshotPath(directory: string, stateName: string, { size, theme }: Display): string {
   return join(directory, `${stateName}.${size}.${theme}.png`);

@@ -18,18 +18,18 @@ const PAGE_LOAD_TIMEOUT_MS = 180_000;
 export interface RunOptions {
   browser: Browser;
   previewUrl: string;
-  displays: Display[];
   pixelRatio: number;
-  isSelected: (stateName: string) => boolean;
+  /** A state without displays is passed through only if a later one has some. */
+  listDisplays: (stateName: string) => Display[];
   onState: (page: Page, stateName: string, display: Display) => Promise<void>;
   addCleanup: AddCleanup;
 }
 
-/** Reaches each state of `script` once, and calls `onState` for the selected ones on every display. */
+/** Reaches each state of `script` once, and calls `onState` on each of its displays. */
 export async function runScript(script: ScreenshotScript, options: RunOptions): Promise<void> {
-  const { browser, previewUrl, displays, isSelected } = options;
+  const { browser, previewUrl, listDisplays } = options;
   const states = Object.entries(script.states);
-  const stateCount = states.findLastIndex(([name]) => isSelected(name)) + 1;
+  const stateCount = states.findLastIndex(([name]) => listDisplays(name).length > 0) + 1;
   if (stateCount === 0) {
     return;
   }
@@ -57,11 +57,11 @@ export async function runScript(script: ScreenshotScript, options: RunOptions): 
     await app.getControl('Devices', 'heading').waitFor();
 
     for (const [name, reachState] of states.slice(0, stateCount)) {
-      await applyDisplay(page, session, { size: '390x844', theme: displays[0].theme });
+      await applyDisplay(page, session, { size: '390x844', theme: 'dark' });
       await reachState(app).catch((cause) => {
         throw new Error(`state "${name}" was not reached: ${getErrorMessage(cause)}`, { cause });
       });
-      for (const display of isSelected(name) ? displays : []) {
+      for (const display of listDisplays(name)) {
         await applyDisplay(page, session, display);
         await script.waitUntilReady?.(app);
         await options.onState(page, name, display);
