@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import { SEMITONES_PER_OCTAVE } from '@lib/components/controls/keyboard/keyLayout';
 import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
+import { SEMITONES_PER_OCTAVE } from '@lib/midi/notes';
 import { clampValue } from '@lib/parameters/range';
 
 import { useSessionStore } from './session';
@@ -12,6 +12,8 @@ interface PlayerView {
   pane: PlayerPane;
   /** The instrument or effect that the Parameters and Window panes show. */
   instanceId: number;
+  /** The search text of the Parameters pane, by instance id. */
+  parameterQueries: Record<number, string | undefined>;
   /** The MIDI note of the keyboard's leftmost key. */
   firstNote: number;
   /** Undefined until the user chooses. The wheels then show wherever the screen is wide. */
@@ -29,6 +31,7 @@ export const FIRST_NOTE_RANGE = { min: 12, max: 96 };
 const INITIAL_VIEW: PlayerView = {
   pane: 'play',
   instanceId: MAIN_INSTANCE_ID,
+  parameterQueries: {},
   firstNote: C3_NOTE,
   areWheelsShown: undefined,
   isOptionalKeyboardShown: false,

@@ -80,12 +80,12 @@ export const PLAYER_SCRIPTS: ScreenshotScript[] = [
         await openPane(app.page, 'Parameters');
       },
       'parameters-knob-limit': async (app) => {
-        await app.page.getByRole('searchbox').fill('module 553');
-        await app.pressControl('Assign to knob, Module 553 Time');
-        await app.pressControl('Assign to knob, Module 553 Pan');
+        await app.page.getByRole('searchbox').fill('module 500');
+        await app.pressControl('Assign to knob, Module 500 Time');
+        await app.pressControl('Assign to knob, Module 500 Pan');
       },
       'parameters-invalid-value': async (app) => {
-        await app.pressControl(/^Module 553 Frequency, /);
+        await app.pressControl(/^Module 500 Frequency, /);
         await app.getControl('Value', 'textbox').fill('-6 dB');
         await app.pressControl('Set value');
       },
@@ -93,8 +93,8 @@ export const PLAYER_SCRIPTS: ScreenshotScript[] = [
         await app.getControl('Value', 'textbox').fill('1.2k');
         await app.pressControl('Set value');
         await waitForSheetToClose(app.page);
-        await app.page.getByRole('searchbox').fill('553 mode');
-        await app.pressControl(/^Module 553 Mode, /);
+        await app.page.getByRole('searchbox').fill('500 mode');
+        await app.pressControl(/^Module 500 Mode, /);
       },
       'parameters-no-matches': async (app) => {
         await app.closeSheet();

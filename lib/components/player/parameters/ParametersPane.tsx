@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Instance } from '@lib/api/types.gen';
@@ -8,6 +8,7 @@ import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
 import { useSelectedInstance } from '@lib/hooks/player/useActiveSession';
 import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { KNOB_LIMIT_MESSAGE } from '@lib/player/controls/knobs';
+import { updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
 import { formatCount } from '@lib/text/count';
 
 import { InstancePicker } from '../InstancePicker';
@@ -17,12 +18,13 @@ import { ParameterList } from './ParameterList';
 
 export const ParametersPane = memo(function ParametersPane(): ReactElement {
   const instance = useSelectedInstance();
-  // The key gives each plugin its own search text and scroll position.
+  // The key gives each plugin its own scroll position.
   return <InstanceParameters key={instance.instanceId} instance={instance} />;
 });
 
 function InstanceParameters({ instance: { instanceId, parameters } }: { instance: Instance }): ReactElement {
-  const [query, setQuery] = useState('');
+  const queries = usePlayerViewStore((view) => view.parameterQueries);
+  const query = queries[instanceId] ?? '';
   const columnCount = useFormFactor() === 'phoneLandscape' ? 2 : 1;
   const areAllKnobsInUse = useAreAllKnobsInUse();
 
@@ -37,7 +39,7 @@ function InstanceParameters({ instance: { instanceId, parameters } }: { instance
             placeholder={areAllKnobsInUse ? 'Search' : `Search ${formatCount(parameters.length, 'parameter')}`}
             value={query}
             style={styles.fill}
-            onChangeText={setQuery}
+            onChangeText={(text) => updatePlayerView({ parameterQueries: { ...queries, [instanceId]: text } })}
           />
           {areAllKnobsInUse && <Badge label={KNOB_LIMIT_MESSAGE} tone="warning" />}
         </View>
