@@ -54,6 +54,11 @@ describeWithRequirements('Ardour, across a jittery link', [ARDOUR, SOX], () => {
     await ardour.callFunction('append_plugin', TRACK, 'VST3', name === 'gain' ? 'Plughop Effect' : 'Plughop Remote');
     const { id } = (await fixture.studio.waitForInstances(index + 1))[index];
     await fixture.studio.chooseTestPlugin(id, name);
+    // The first slot's value arrives together with the state to save. Plughop Effect also has Bypass before it.
+    await pollUntil(
+      () => ardour.callFunction('get_parameter', TRACK, index, FIRST_SLOT_INDEX + Number(name === 'gain')),
+      (value) => value === 0.5,
+    );
     await waitUntilReady(index + 1);
     return id;
   }

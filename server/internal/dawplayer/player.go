@@ -23,8 +23,8 @@ import (
 
 const (
 	minUpdateInterval = 20 * time.Millisecond
-	// restFactor keeps the copying of a large plugin state to a fifth of the time.
-	restFactor = 4
+	// delayPerDocumentByte limits the copying of a large plugin state to 20 MB/s while a parameter is dragged.
+	delayPerDocumentByte = 50 * time.Nanosecond
 )
 
 // Config holds the dependencies of a Player.
@@ -155,7 +155,6 @@ func (p *Player) findWarningLocked() string {
 func (p *Player) sendUpdates(documentHash [sha256.Size]byte) {
 	for {
 		_, changed := p.changes.Watch()
-		startTime := time.Now()
 		update, pluginState := p.takeUpdate()
 		if pluginState != nil {
 			document, err := dawstate.Document{PluginState: pluginState}.Encode()
@@ -165,7 +164,8 @@ func (p *Player) sendUpdates(documentHash [sha256.Size]byte) {
 				update.Document, documentHash = document, hash
 			}
 		}
-		if p.config.Connection.WriteUpdate(update) != nil || !sleepUnlessDone(p.ctx, max(minUpdateInterval, restFactor*time.Since(startTime))) {
+		interval := minUpdateInterval + time.Duration(len(update.Document))*delayPerDocumentByte
+		if p.config.Connection.WriteUpdate(update) != nil || !sleepUnlessDone(p.ctx, interval) {
 			return
 		}
 		select {
