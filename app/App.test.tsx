@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { tryAlone } from '@lib/stores/session';
+import { openTryOutSession } from '@lib/stores/session';
 
 import { storeSampleRecording } from '../dev/simulation/sampleRecordings';
 import { REMOTE_PLAYER, SimulatedNetwork } from '../dev/simulation/simulatedNetwork';
@@ -34,7 +34,7 @@ describe('start-up', () => {
   it('waits for the previous mount to stop, as when Android recreates the activity', async () => {
     const { platform } = await renderApp();
     const startNetworking = jest.spyOn(SimulatedNetwork.prototype, 'startNetworking');
-    await act(() => tryAlone(18));
+    await act(() => openTryOutSession(18));
     await advanceTime(100);
     // Stopping waits a limited time for this write of the session's sound.
     jest.spyOn(platform.storage, 'setItem').mockReturnValue(new Promise(() => {}));

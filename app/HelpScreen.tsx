@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import type { ReactElement } from 'react';
 
+import { BackButton } from '@lib/components/BackButton';
 import { Button } from '@lib/components/Button';
 import { Card } from '@lib/components/Card';
 import { Columns } from '@lib/components/Columns';
@@ -15,7 +15,6 @@ import {
   PLAYING_GUIDE,
   WIFI_GUIDE,
 } from '@lib/components/help/guides';
-import { IconButton } from '@lib/components/IconButton';
 import { PageScrollView } from '@lib/components/PageScrollView';
 import { Screen } from '@lib/components/Screen';
 import { Section } from '@lib/components/Section';
@@ -30,10 +29,7 @@ export function HelpScreen({ navigation, route }: BottomTabScreenProps<RoutePara
   }
 
   return (
-    <Screen
-      title="Help"
-      leading={<IconButton icon={IconChevronLeft} label="Back" variant="filled" onPress={() => navigation.goBack()} />}
-    >
+    <Screen title="Help" leading={<BackButton />}>
       <PageScrollView>
         <Columns
           first={<ConnectionCheck deviceId={route.params?.deviceId} />}

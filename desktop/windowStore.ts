@@ -15,7 +15,7 @@ import { connectToServer, type LocalServer } from './server/localServer';
 /** Why the window does not show the app. */
 export type InactiveReason = 'connecting' | 'replaced' | 'quit' | 'disconnected' | 'forbidden' | 'storage_unavailable';
 
-export interface WindowConnection {
+interface WindowConnection {
   server: LocalServer;
   storage: ServerStorage;
 }

@@ -4,7 +4,7 @@ import { showErrorToast } from '@lib/feedback/toast';
 import { parseTypedAddress } from '@lib/network/addresses';
 import { runConnectionCheck } from '@lib/network/connectionCheck';
 import type { PreferredLink } from '@lib/network/link';
-import type { Peer } from '@lib/network/peer';
+import { comparePeerNames, type Peer } from '@lib/network/peer';
 import type { CheckStep, DirectoryState, PeerDirectory } from '@lib/network/peerDirectory';
 
 import type { AddPeerData, ForgetPeerData, PeerState, RefreshPeersData } from '../api/desktop';
@@ -26,9 +26,7 @@ export class ServerDirectory implements PeerDirectory {
   getState(): DirectoryState {
     const { server, pairedHosts } = this.server.store.getState();
     this.state ??= {
-      peers: [...this.peers.values()]
-        .filter((peer) => peer.getDevice().id !== server.deviceId)
-        .sort((first, second) => first.getDevice().name.localeCompare(second.getDevice().name)),
+      peers: [...this.peers.values()].filter((peer) => peer.getDevice().id !== server.deviceId).sort(comparePeerNames),
       pairedDevices: pairedHosts,
       localNetworkAccess: 'granted',
       isOffline: server.addresses.length === 0 && !this.hasReachablePeer(),

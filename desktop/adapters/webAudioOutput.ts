@@ -10,6 +10,7 @@ import {
   CLOSE_FADE_MS,
   CLOSE_FADE_TIME_CONSTANT_SECONDS,
 } from '@lib/platform/audioOutput';
+import { sleep } from '@lib/util/sleep';
 
 import { OUTPUT_PROCESSOR_NAME, OUTPUT_PROCESSOR_SOURCE, type ProcessorMessage } from './outputProcessor';
 
@@ -42,7 +43,7 @@ export function createWebAudioOutput(): AudioOutput {
   async function openStream(onClockAdvance: () => void): Promise<AudioOutputStream> {
     engine ??= createEngine(updateStatus);
     await engine.moduleLoading;
-    await Promise.race([engine.context.resume(), new Promise((resolve) => setTimeout(resolve, RESUME_TIMEOUT_MS))]);
+    await Promise.race([engine.context.resume(), sleep(RESUME_TIMEOUT_MS)]);
     updateStatus(engine);
     return createStream(engine, onClockAdvance, status.subscribe);
   }

@@ -3,6 +3,7 @@ import IconPlugOff from '@tabler/icons-react-native/IconPlugOff';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BackButton } from '@lib/components/BackButton';
 import { Badge } from '@lib/components/Badge';
 import { Button } from '@lib/components/Button';
 import { EmptyState } from '@lib/components/EmptyState';
@@ -11,7 +12,6 @@ import { Text } from '@lib/components/Text';
 import { usePageLayout } from '@lib/hooks/usePageLayout';
 import { joinDetails } from '@lib/text/details';
 
-import { BackButton } from './BackButton';
 import { findSelectedInstance, useDawInstances, useDawStore } from './dawStore';
 import { getInstanceTitle, KIND_NAMES, STATE_BADGES } from './dawText';
 import { PlayerView } from './PlayerView';

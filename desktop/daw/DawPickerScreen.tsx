@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useMe
 import { StyleSheet } from 'react-native';
 
 import type { PluginEntry } from '@lib/api';
+import { BackButton } from '@lib/components/BackButton';
 import { NoMatches } from '@lib/components/player/NoMatches';
 import { PluginChooserContext } from '@lib/components/plugins/pluginChooser';
 import { PluginList } from '@lib/components/plugins/PluginList';
@@ -14,7 +15,6 @@ import { useDevicesStore } from '@lib/stores/devices';
 import { useFavoritesStore } from '@lib/stores/favorites';
 
 import { useServerState } from '../windowStore';
-import { BackButton } from './BackButton';
 import { replacePlugin } from './dawFlows';
 import { findSelectedInstance, useDawStore } from './dawStore';
 

@@ -8,7 +8,7 @@ import { ControlChip } from '@lib/components/controls/ControlChip';
 import { PaneMessage } from '@lib/components/player/PaneMessage';
 import { ParameterList } from '@lib/components/player/parameters/ParameterList';
 import { PresetStepper } from '@lib/components/player/PresetStepper';
-import { StreamedWindow } from '@lib/components/player/window/WindowPane';
+import { StreamedWindow } from '@lib/components/player/window/StreamedWindow';
 import { WindowTextInput } from '@lib/components/player/window/WindowTextInput';
 import { SearchField } from '@lib/components/SearchField';
 import { SegmentedControl } from '@lib/components/SegmentedControl';

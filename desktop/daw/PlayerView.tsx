@@ -21,7 +21,7 @@ import { formatCount } from '@lib/text/count';
 import type { ChosenPlugin, DawInstance } from '../api/daw';
 import { chooseLinkLatency, openPluginOnDevice } from './dawFlows';
 import { showDawScreen } from './dawStore';
-import { formatLatency } from './dawText';
+import { formatInstanceLatency } from './dawText';
 import { InstanceEditor } from './InstanceEditor';
 import { InstanceTile } from './InstanceTile';
 
@@ -75,7 +75,7 @@ function LatencyRow({ instance }: InstanceProps): ReactElement {
   return (
     <SettingRow
       icon={IconClock}
-      title={`Latency ${formatLatency(instance)}`}
+      title={`Latency ${formatInstanceLatency(instance)}`}
       detail="Your DAW makes up for it"
       trailing={
         <>

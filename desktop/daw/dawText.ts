@@ -29,6 +29,6 @@ export function getShareName({ share, trackName }: DawInstance): string {
   return share?.name || trackName || 'DAW channel';
 }
 
-export function formatLatency({ latencyFrames, sampleRate }: DawInstance): string {
+export function formatInstanceLatency({ latencyFrames, sampleRate }: DawInstance): string {
   return `${Number(((1000 * latencyFrames) / sampleRate).toFixed(1))} ms`;
 }

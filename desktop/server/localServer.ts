@@ -19,7 +19,7 @@ export interface LocalServer {
   close(): void;
 }
 
-export interface LocalServerListener {
+interface LocalServerListener {
   /** Another window is waiting. Store what is unsaved, then call `close`. */
   onReplaced(): void;
   /** Not called after `close`. */

@@ -9,7 +9,7 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -8,12 +8,10 @@ import type { PeerDirectory } from '@lib/network/peerDirectory';
 
 import type { NodePeerDirectoryOptions } from '../standins/node/peerDirectory';
 import { waitForValue } from '../testing/network/waitForValue';
-import { defineTestPlugin } from '../testing/requirements';
+import { PROBE_BUNDLE } from '../testing/requirements';
 import { CABLE_INTERFACE, type NamespaceNetwork, WIFI_INTERFACE } from './namespaces';
 import { TestServer, type TestServerOptions } from './testServer';
 
-/** Test Probe outputs the constant `level × velocity / 127` while a note sounds. */
-export const PROBE_BUNDLE = defineTestPlugin('lv2/probe.lv2');
 const INTERFACES = `${WIFI_INTERFACE},${CABLE_INTERFACE}`;
 
 export const PHONE_OPTIONS: NodePeerDirectoryOptions = { interfaces: INTERFACES };

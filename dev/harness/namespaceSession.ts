@@ -11,7 +11,7 @@ import { HOST_WIFI_ADDRESS, type NamespaceNetwork } from './namespaces';
 import { PairedPlayer } from './pairedPlayer';
 import type { TestServer, TestServerOptions } from './testServer';
 
-export const NOTE_ON = [0x90, 60, 127];
+export const NOTE_ON_C4 = [0x90, 60, 127];
 /** A host releases held notes when a session resumes, so the note is struck again at this interval. */
 const NOTE_INTERVAL_MS = 10;
 /** Longer than the audio that is still buffered when a fault occurs. */
@@ -63,7 +63,7 @@ export class NamespaceSession {
     let lastSoundTime = performance.now();
     let steadyStartTime = Infinity;
     let finishWait = (): void => undefined;
-    const noteTimer = setInterval(() => this.session.sendMidi(NOTE_ON), NOTE_INTERVAL_MS).unref();
+    const noteTimer = setInterval(() => this.session.sendMidi(NOTE_ON_C4), NOTE_INTERVAL_MS).unref();
     const unsubscribe = this.audioOutput.subscribeToQuanta(({ startFrame, samples }) => {
       const dueTime = this.audioOutput.clock.getDueTimeMs(startFrame);
       const peak = Math.max(...samples.left);

@@ -20,7 +20,7 @@ export interface PairedPlayerOptions extends NodePeerDirectoryOptions {
   hostAddress?: string;
 }
 
-export interface PluginPreference {
+interface PluginPreference {
   kind?: 'instrument' | 'effect';
   /** Chosen if the plugin has it. */
   format?: PluginFormat;

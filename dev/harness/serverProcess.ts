@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 
 /** One line of `plughop serve --log-format json`. */
-export type LogRecord = { msg: string } & Record<string, unknown>;
+type LogRecord = { msg: string } & Record<string, unknown>;
 
 /** A running `plughop serve --log-format json`, with its log. */
 export class ServerProcess {

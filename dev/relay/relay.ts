@@ -8,7 +8,7 @@ import { LocalServices } from './localServices';
 import { PageConnection } from './pageConnection';
 
 /** Without `interfaces` or PLUGHOP_INTERFACES, the relay reaches only loopback and sends no multicast. */
-export interface RelayOptions extends Partial<InterfaceSelection> {
+interface RelayOptions extends Partial<InterfaceSelection> {
   /** 0 picks a free port. */
   port: number;
   /** The preview's origins, such as `http://localhost:8082`. Every other page is refused. */

@@ -13,7 +13,7 @@ export const MANY_PARAMETERS_ENTRY = createEntry('Modular Matrix', 'Patchwork Au
 /** Has 1,150 presets. */
 export const MANY_PRESETS_ENTRY = createEntry('Library Keys', 'Northlight', { format: 'lv2' });
 export const HELPER_ENTRY = createEntry('Concert Grand', 'Ivory Hall', { needsHelper: true });
-export const LONG_NAME_ENTRY = createEntry(
+const LONG_NAME_ENTRY = createEntry(
   'Symphonic Chamber Strings Professional Edition – Divisi Violas (Close Microphones)',
   'The Consolidated Orchestral Sampling and Restoration Company',
 );

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { runConnectionCheck } from '@lib/network/connectionCheck';
 import type { PreferredLink } from '@lib/network/link';
+import { comparePeerNames } from '@lib/network/peer';
 import type { CheckStep, DirectoryState, PeerDirectory } from '@lib/network/peerDirectory';
 import { PeerError } from '@lib/network/peerError';
 
@@ -76,9 +77,7 @@ export class TestPeerDirectory implements PeerDirectory {
   }
 
   private publishPeers(): void {
-    const peers = [...this.peers].sort((first, second) =>
-      first.getDevice().name.localeCompare(second.getDevice().name),
-    );
+    const peers = [...this.peers].sort(comparePeerNames);
     const pairedDevices = peers
       .map((peer) => peer.getDevice())
       .filter((device) => device.isPaired)

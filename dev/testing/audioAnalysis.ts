@@ -1,8 +1,8 @@
 /** Measurements of one channel of audio, for assertions in tests and commands. */
 
-export type Samples = ArrayLike<number>;
+type Samples = ArrayLike<number>;
 
-export interface Spectrum {
+interface Spectrum {
   binWidthHz: number;
   /** One amplitude per bin from 0 Hz to the Nyquist frequency. A full-scale sine at a bin's center reads 1. */
   magnitudes: Float64Array;

@@ -28,6 +28,9 @@ export const WORKER: Requirement = {
 };
 export const CALF_BUNDLE = defineLv2Bundle('calf.lv2', 'calf-plugins');
 export const MDA_BUNDLE = defineLv2Bundle('mda.lv2', 'mda-lv2');
+/** Test Probe outputs the constant `level × velocity / 127` while a note sounds. */
+export const PROBE_BUNDLE = defineTestPlugin('lv2/probe.lv2');
+export const PULSEAUDIO = defineTool('pulseaudio', 'pulseaudio');
 export const SOX = defineTool('sox', 'sox');
 
 /** Returns why a test must be skipped, or undefined. It throws the reason when CI is set, because CI allows no skip. */

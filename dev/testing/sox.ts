@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-export interface SoundFile {
+interface SoundFile {
   sampleRate: number;
   bitDepth: number;
   channelCount: number;

@@ -1,13 +1,13 @@
 import { TestPeer, type TestPeerOptions } from '../testPeer/testPeer';
 import { TestSession, type TestSessionOptions } from './testSession';
 
-export interface TestPeerSessionOptions extends Omit<TestSessionOptions, 'peer' | 'plugin'> {
+interface TestPeerSessionOptions extends Omit<TestSessionOptions, 'peer' | 'plugin'> {
   peerOptions?: TestPeerOptions;
   /** Default: the test peer's first instrument, which sounds like the built-in synth. */
   pluginId?: string;
 }
 
-export type TestPeerSession = TestSession & { peer: TestPeer };
+type TestPeerSession = TestSession & { peer: TestPeer };
 
 const startedSessions: TestPeerSession[] = [];
 

@@ -3,11 +3,11 @@ import { Studio, type StudioOptions } from '../../dev/daw/studio';
 import { TestHost } from '../../dev/daw/testHost';
 
 /** The size of StateHeader in daw/src/protocol.h. */
-export const STATE_HEADER_BYTES = 1048;
+const STATE_HEADER_BYTES = 1048;
 /** A real-time render of this length outlasts its test, which stops it. */
 export const ENDLESS_FRAME_COUNT = 48_000 * 600;
 
-export interface DawFixture {
+interface DawFixture {
   studio: Studio;
   daw: TestHost;
 }

@@ -3,12 +3,11 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { measurePeak } from '../../dev/testing/audioAnalysis';
-import { defineTool } from '../../dev/testing/requirements';
+import { defineTool, PULSEAUDIO } from '../../dev/testing/requirements';
 import { AUDIBLE_PEAK } from '../app/support/appDriver';
 import { skipWithout } from '../app/support/fixtures';
 import { A3_KEY, expect, test as windowTest, WindowDriver } from './fixtures';
 
-const PULSEAUDIO = defineTool('pulseaudio', 'pulseaudio');
 const PAREC = defineTool('parec', 'pulseaudio-utils');
 
 const test = windowTest.extend<{ soundSystem: void }>({

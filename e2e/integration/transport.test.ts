@@ -10,12 +10,11 @@ import { LockstepAudioOutput } from '@/dev/standins/node/lockstepAudioOutput';
 import { measureRms } from '@/dev/testing/audioAnalysis';
 import { type RawControlSocket, RawPlayer } from '@/dev/testing/network/rawPlayer';
 import { SocketRecorder } from '@/dev/testing/network/socketRecorder';
-import { defineTestPlugin, describeWithRequirements, WORKER } from '@/dev/testing/requirements';
+import { describeWithRequirements, PROBE_BUNDLE, WORKER } from '@/dev/testing/requirements';
 import { captureSettledAudio } from '@/dev/testing/sessionListener';
 import { NoiseHandshake } from '@lib/network/security/noise';
 import { secureWebSocket } from '@lib/network/security/secureHandshake';
 
-const PROBE_BUNDLE = defineTestPlugin('lv2/probe.lv2');
 const ATTACK_SECONDS = 0.5;
 
 type RunningHost = PairableHost & { dispose(): Promise<void> };

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 
 import { type NamespaceNetwork, ROUTER_INTERFACE, WIFI_SUBNET } from '@/dev/harness/namespaces';
-import { NamespaceSession, NOTE_ON } from '@/dev/harness/namespaceSession';
+import { NamespaceSession, NOTE_ON_C4 } from '@/dev/harness/namespaceSession';
 import { createMemoryStorage } from '@/dev/testing/memoryStorage';
 import { defineTool, describeWithRequirements } from '@/dev/testing/requirements';
 import { waitForSessionState } from '@/dev/testing/sessionListener';
@@ -66,7 +66,7 @@ describeWithRequirements('a packet capture', [defineTool('tcpdump', 'tcpdump')],
       hexadecimalKey: key,
       binaryKey: Buffer.from(key, 'hex'),
       controlMessage: '"type":',
-      note: `"data":${JSON.stringify(NOTE_ON)}`,
+      note: `"data":${JSON.stringify(NOTE_ON_C4)}`,
       audio: Buffer.from(new Float32Array(8).fill(level).buffer),
     };
     const visibleNames = Object.entries(contents).flatMap(([name, content]) =>

@@ -1,7 +1,7 @@
 import { type AddCleanup, trackDisposable } from '@/dev/harness/commandLine';
 import { NamespaceNetwork } from '@/dev/harness/namespaces';
 
-export interface NetworkFixture {
+interface NetworkFixture {
   addCleanup: AddCleanup;
   createNetwork(): Promise<NamespaceNetwork>;
 }

@@ -5,7 +5,7 @@ export const FADE_FRAME_COUNT = 128;
 /** Tails are cached at this many levels per polarity. The step from a sample to its level is below -54 dBFS. */
 const TAIL_LEVEL_COUNT = 256;
 
-export interface FadedWrite extends ScheduledSamples {
+interface FadedWrite extends ScheduledSamples {
   /** The samples continue the previous write, and so replace its tail. */
   isContinuation: boolean;
   /** Plays after `samples`, and leads from their last value to 0. It is shared, so do not change it. */

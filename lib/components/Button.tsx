@@ -26,7 +26,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?
   link: { foreground: 'accent' },
 };
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: ButtonVariant;
   icon?: IconComponent;

@@ -2,9 +2,14 @@
 
 export const PROTOCOL_VERSION = 1;
 export const DEFAULT_PORT = 24816;
+export const PAIRING_CODE_LENGTH = 6;
 
 /** The instance id of a session's main plugin. */
 export const MAIN_INSTANCE_ID = 0;
+
+export const DEFAULT_BEATS_PER_MINUTE = 120;
+/** The lowest value of `VolumeBody.gainDb`, which means silence. */
+export const SILENT_GAIN_DB = -60;
 
 export const MAX_KNOB_COUNT = 8;
 export const MAX_SNAPSHOT_COUNT = 8;

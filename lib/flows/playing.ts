@@ -5,10 +5,10 @@ import { Keyboard } from 'react-native';
 import type { PluginEntry } from '@lib/api';
 import { playHaptic } from '@lib/feedback/haptics';
 import { showErrorToast, showToast } from '@lib/feedback/toast';
-import { isSessionActive } from '@lib/hooks/useHasActiveSession';
 import { navigationRef } from '@lib/navigation/routes';
 import type { Peer } from '@lib/network/peer';
 import type { LastPlayed } from '@lib/player/controls/records';
+import { isSessionActive } from '@lib/player/playerSession';
 import { confirmAction } from '@lib/sheets/ConfirmSheet';
 import { ensurePaired } from '@lib/sheets/PairingSheet';
 import { selectOption } from '@lib/sheets/SelectSheet';
@@ -20,7 +20,7 @@ import {
   closeSession,
   findLastPlayedPeer,
   openPlugin,
-  tryAlone,
+  openTryOutSession,
   useSessionStore,
   type ActiveSession,
 } from '@lib/stores/session';
@@ -84,7 +84,7 @@ export async function openInstrument(plugin: PluginEntry): Promise<void> {
   const previousError = previousStatus?.error;
   const ignoresStoredSound =
     previousError && PLUGIN_FAULT_CODES.includes(previousError.code)
-      ? await askHowToRetry(plugin, describeError(previousError))
+      ? await promptForRetryMode(plugin, describeError(previousError))
       : false;
   const active = ignoresStoredSound === undefined ? undefined : await requestSession(peer, plugin, ignoresStoredSound);
   // A failure is in the session's status, which the row shows.
@@ -98,7 +98,7 @@ function showPlayerFromPicker(): void {
 }
 
 /** Resolves to whether the stored sound is to be ignored, or to undefined if the user cancels. */
-function askHowToRetry(plugin: PluginEntry, failureMessage: string): Promise<boolean | undefined> {
+function promptForRetryMode(plugin: PluginEntry, failureMessage: string): Promise<boolean | undefined> {
   return selectOption({
     title: plugin.name,
     message: failureMessage,
@@ -141,9 +141,9 @@ export async function playLast(lastPlayed: LastPlayed): Promise<void> {
 }
 
 export async function startTryOut(): Promise<void> {
-  const latencyMs = await showSheet('try-out');
+  const latencyMs = await showSheet('tryOut');
   if (latencyMs !== undefined && (await confirmSessionEnd())) {
-    await tryAlone(latencyMs).then(
+    await openTryOutSession(latencyMs).then(
       () => navigationRef.navigate('Player'),
       (error) => showErrorToast('Couldn’t open the synth', error),
     );

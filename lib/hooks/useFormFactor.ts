@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-export type FormFactor = 'phone' | 'phoneLandscape' | 'tablet';
+type FormFactor = 'phone' | 'phoneLandscape' | 'tablet';
 
 /** Material Design's boundary between compact and medium windows. */
 const MIN_TABLET_SIDE = 600;

@@ -12,7 +12,7 @@ const TABLET_MARGIN = 32;
 const MIN_COLUMN_WIDTH = 300;
 const MAX_CONTENT_WIDTH = 1200;
 
-export interface PageLayout {
+interface PageLayout {
   /** How many rows fit side by side. */
   columnCount: number;
   /** Keeps content clear of the notch, and from spreading across a very wide window. */

@@ -8,7 +8,7 @@ import { describeError } from '@lib/text/errors';
 export type PairingFailure =
   { step: 'expired' | 'exhausted' } | { step: 'rateLimited'; retryAt: number } | { step: 'failed'; message: string };
 
-export type PairingState =
+type PairingState =
   | { step: 'requesting' }
   /** `remainingAttemptCount` is set after a wrong code. */
   | { step: 'entering'; pairing: Pairing; remainingAttemptCount?: number }

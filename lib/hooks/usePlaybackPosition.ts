@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { clamp, Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { Recording } from '@lib/player/recording/recording';
 import { getPlaybackPositionSec, seekRecording, useRecordingsStore } from '@lib/stores/recordings';
@@ -39,7 +39,7 @@ export function usePlaybackPosition(recording: Recording): PlaybackPosition {
 
   const seekTo = useCallback(
     (newProgress: number) => {
-      seekRecording(recording, Math.max(0, Math.min(1, newProgress)) * recording.durationSec);
+      seekRecording(recording, clamp(newProgress, 0, 1) * recording.durationSec);
       readPosition();
     },
     [readPosition, recording],

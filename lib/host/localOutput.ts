@@ -7,7 +7,7 @@ const LEAD_SECONDS = 0.04;
 /** Each block is also a packet to the player, so this keeps them below 100 a second at 48 kHz. */
 const BLOCK_FRAME_COUNT = 512;
 
-export interface LocalOutputSource {
+interface LocalOutputSource {
   sampleRate: number;
   /** Returns undefined if rendering has failed. */
   renderFrames(frameCount: number): StereoSamples | undefined;

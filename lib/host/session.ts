@@ -14,7 +14,7 @@ import { SessionAudio } from './sessionAudio';
 /** The player's 30 s of reconnecting, plus the time that it needs to detect the loss. */
 const DETACHED_TIMEOUT_MS = 40_000;
 
-export interface SessionOptions {
+interface SessionOptions {
   provider: PluginProvider;
   audioOutput: AudioOutput | undefined;
   /** The session has loaded, or has gained or lost its connection. */

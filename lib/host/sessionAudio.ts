@@ -11,7 +11,7 @@ import type { PluginChain } from './pluginChain';
 /** After this long without a render request, the player may no longer be able to send its note-offs. */
 const REQUEST_TIMEOUT_MS = 1000;
 
-export interface SessionAudioListener {
+interface SessionAudioListener {
   /** The route is `here` again. */
   onOutputFailure(): void;
   onPluginFailure(error: unknown): void;

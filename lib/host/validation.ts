@@ -2,20 +2,19 @@
 import type { EffectSlot, Knob } from '@lib/api';
 import { MAIN_INSTANCE_ID, MAX_EFFECT_COUNT, MAX_KNOB_COUNT } from '@lib/constants/protocol';
 import {
-  CHANNEL_PRESSURE,
   getCommand,
+  getDataByteCount,
   MAX_DATA_VALUE,
   type MidiMessage,
   NOTE_OFF,
   PITCH_BEND,
-  PROGRAM_CHANGE,
 } from '@lib/midi/messages';
 import { PeerError } from '@lib/network/peerError';
 
 export function validateMidi(message: MidiMessage): void {
   const [status, ...dataBytes] = message;
   const command = getCommand(status);
-  const expectedByteCount = command === PROGRAM_CHANGE || command === CHANNEL_PRESSURE ? 1 : 2;
+  const expectedByteCount = getDataByteCount(status);
   const hasValidData = dataBytes.length === expectedByteCount && dataBytes.every((byte) => byte <= MAX_DATA_VALUE);
   if (command < NOTE_OFF || command > PITCH_BEND || !hasValidData) {
     throw new PeerError('invalid_message', `data [${message.join(', ')}] is not a MIDI channel message`);

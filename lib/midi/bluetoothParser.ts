@@ -1,4 +1,4 @@
-import { CHANNEL_PRESSURE, getCommand, MAX_DATA_VALUE, type MidiMessage, PROGRAM_CHANGE } from './messages';
+import { getDataByteCount, MAX_DATA_VALUE, type MidiMessage } from './messages';
 
 const SYSTEM_EXCLUSIVE = 0xf0;
 const FIRST_REAL_TIME_STATUS = 0xf8;
@@ -52,9 +52,7 @@ export class BluetoothMidiParser {
       return;
     }
     this.dataBytes.push(byte);
-    const command = getCommand(this.runningStatus);
-    const expectedLength = command === PROGRAM_CHANGE || command === CHANNEL_PRESSURE ? 1 : 2;
-    if (this.dataBytes.length === expectedLength) {
+    if (this.dataBytes.length === getDataByteCount(this.runningStatus)) {
       messages.push([this.runningStatus, ...this.dataBytes]);
       this.dataBytes = [];
     }

@@ -26,6 +26,17 @@ export function getChannel(status: number): number {
   return status & 0x0f;
 }
 
+/** Returns the number of data bytes that follow the status byte of a channel message. */
+export function getDataByteCount(status: number): number {
+  const command = getCommand(status);
+  return command === PROGRAM_CHANGE || command === CHANNEL_PRESSURE ? 1 : 2;
+}
+
+/** A note-on with a velocity of 0 is a note-off. */
+export function isNoteOn(message: Readonly<MidiMessage>): boolean {
+  return getCommand(message[0]) === NOTE_ON && message[2] > 0;
+}
+
 /** `amount` is in -1..1. */
 export function createPitchBend(amount: number, channel: number): MidiMessage {
   const value = Math.min(Math.round((amount + 1) * PITCH_BEND_CENTER), 2 * PITCH_BEND_CENTER - 1);

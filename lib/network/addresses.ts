@@ -5,7 +5,7 @@ import type { SocketAddress } from '@lib/platform/tcp';
 
 import { PeerError } from './peerError';
 
-export interface Subnet {
+interface Subnet {
   address: string;
   netmask: string;
 }

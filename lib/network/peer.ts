@@ -59,3 +59,7 @@ export interface PeerEvents {
   change(): void;
   connection(connection: PeerConnection | undefined): void;
 }
+
+export function comparePeerNames(first: Peer, second: Peer): number {
+  return first.getDevice().name.localeCompare(second.getDevice().name);
+}

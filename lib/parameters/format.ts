@@ -28,6 +28,11 @@ export function formatQuantity(value: number, unit: string): string {
   return `${roundedValue} ${unit}`.trim();
 }
 
+/** Returns text such as "38 %" for a `fraction` of 0.38. */
+export function formatPercent(fraction: number): string {
+  return formatQuantity(Math.round(fraction * 100), '%');
+}
+
 /**
  * Returns the text of `value` with its unit or label. `display` is the plugin's own text for `value`, if it has one.
  */

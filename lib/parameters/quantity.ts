@@ -1,5 +1,5 @@
 /** A typed number and the text that follows it, such as 1.2 and "kHz". */
-export interface Quantity {
+interface Quantity {
   /** The readings of the digits. There are two for "1,200", which is 1.2 or 1200 depending on the typist's locale. */
   amounts: number[];
   suffix: string;

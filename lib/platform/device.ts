@@ -1,7 +1,7 @@
 import type { DeviceKind } from '@lib/api';
 
 /** The device that the app runs on. */
-export interface LocalDevice {
+export interface PlatformDevice {
   readonly kind: DeviceKind;
   /** The name that other devices see until the user chooses one. */
   readonly defaultName: string;

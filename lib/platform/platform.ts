@@ -1,6 +1,6 @@
 import type { AudioOutput } from './audioOutput';
 import type { ComputerInput } from './computerInput';
-import type { LocalDevice } from './device';
+import type { PlatformDevice } from './device';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { MidiTransport } from './midiTransport';
@@ -8,7 +8,7 @@ import type { RecordingFiles } from './recordingFiles';
 
 /** The capabilities that every entry point provides, apart from its way to reach other devices. */
 export interface Platform {
-  device: LocalDevice;
+  device: PlatformDevice;
   storage: KeyValueStorage;
   haptics: Haptics;
   audioOutput: AudioOutput;

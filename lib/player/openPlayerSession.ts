@@ -1,4 +1,4 @@
-import { getCommand, NOTE_ON } from '@lib/midi/messages';
+import { isNoteOn } from '@lib/midi/messages';
 import { getErrorMessage } from '@lib/util/errors';
 
 import { createEditedSession } from './editedSession';
@@ -25,7 +25,7 @@ export function openPlayerSession(options: PlayerSessionOptions): PlayerSession 
     if (store.status.output !== 'there' && audioOutput.getStatus().isInterrupted) {
       audioOutput.resume();
       // Nothing is rendered now, so the host would start every such note at once afterwards.
-      if (getCommand(data[0]) === NOTE_ON && data[2] > 0) {
+      if (isNoteOn(data)) {
         return;
       }
     }

@@ -16,15 +16,21 @@ import type {
   WindowPointerBody,
 } from '@lib/api/types.gen';
 import type { StereoSamples } from '@lib/audio/stereoSamples';
+import { MAX_EFFECT_COUNT, SILENT_GAIN_DB } from '@lib/constants/protocol';
 import type { ValueRange } from '@lib/parameters/range';
 
 /** In beats per minute. */
 export const TEMPO_RANGE: ValueRange = { min: 20, max: 300 };
-/** The minimum is silence. */
-export const GAIN_DB_RANGE: ValueRange = { min: -60, max: 12 };
+export const GAIN_DB_RANGE: ValueRange = { min: SILENT_GAIN_DB, max: 12 };
+
+export const EFFECT_LIMIT_MESSAGE = `${MAX_EFFECT_COUNT} effects in use`;
 
 /** `failed` and `closed` are final. */
 export type SessionState = 'requesting' | 'loading' | 'open' | 'reconnecting' | 'failed' | 'closed';
+
+export function isSessionActive(state: SessionState | undefined): boolean {
+  return state !== undefined && state !== 'failed' && state !== 'closed';
+}
 
 export interface SessionError {
   /** The host's error code or close reason, or `timeout`, `connection_lost` or `output_unavailable`. */

@@ -26,7 +26,7 @@ const OPTIONS = [
 export function TryOutSheet(): ReactElement {
   const { colors } = useTheme();
   const isTextLarge = useIsTextLarge();
-  const sheet = useSheetRef('try-out');
+  const sheet = useSheetRef('tryOut');
   const [selectedLatencyMs, setSelectedLatencyMs] = useState(useSettingsStore.getState().tryOutLatencyMs);
   return (
     <SheetFrame title="Try it alone" leading={<Artwork pluginId={SYNTH_PLUGIN_ID} />}>

@@ -14,7 +14,7 @@ declare module 'react-native-actions-sheet' {
     select: SheetDefinition<{ payload: SelectPayload<unknown>; returnValue: { index: number } | undefined }>;
     prompt: SheetDefinition<{ payload: PromptPayload; returnValue: boolean | undefined }>;
     pairing: SheetDefinition<{ payload: PairingPayload; returnValue: boolean | undefined }>;
-    'try-out': SheetDefinition<{ returnValue: Settings['tryOutLatencyMs'] | undefined }>;
+    tryOut: SheetDefinition<{ returnValue: Settings['tryOutLatencyMs'] | undefined }>;
   }
 }
 
@@ -22,4 +22,4 @@ registerSheet('confirm', ConfirmSheet);
 registerSheet('select', SelectSheet);
 registerSheet('prompt', PromptSheet);
 registerSheet('pairing', PairingSheet);
-registerSheet('try-out', TryOutSheet);
+registerSheet('tryOut', TryOutSheet);

@@ -5,17 +5,15 @@
 
 import { getSheetStack, SheetManager } from 'react-native-actions-sheet';
 
+import { sleep } from '@lib/util/sleep';
+
 /** The library reports a close before React unmounts the modal, and an unmounted modal emits no dismissal event. */
 const DISMISSAL_DURATION_MS = 80;
-
-function waitForDismissal(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, DISMISSAL_DURATION_MS));
-}
 
 /** Resolves to the sheet's result, once the caller can present something else. */
 export const showSheet: typeof SheetManager.show = async (id, options) => {
   const result = await SheetManager.show(id, options);
-  await waitForDismissal();
+  await sleep(DISMISSAL_DURATION_MS);
   return result;
 };
 
@@ -23,6 +21,6 @@ export const showSheet: typeof SheetManager.show = async (id, options) => {
 export async function hideAllSheets(): Promise<void> {
   for (const { id, context } of getSheetStack().reverse()) {
     await SheetManager.hide(id, { context });
-    await waitForDismissal();
+    await sleep(DISMISSAL_DURATION_MS);
   }
 }

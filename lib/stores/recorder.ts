@@ -1,14 +1,14 @@
 import { create } from 'zustand';
 
 import { showErrorToast, showToast } from '@lib/feedback/toast';
-import { Recorder } from '@lib/player/recording/recorder';
+import { Recorder, type RecorderState } from '@lib/player/recording/recorder';
 
 import { getServices } from './services';
 import { useSessionStore } from './session';
 
 interface RecorderStoreState {
   recorder: Recorder | undefined;
-  state: ReturnType<Recorder['getState']>;
+  state: RecorderState;
 }
 
 export const useRecorderStore = create<RecorderStoreState>(() => ({ recorder: undefined, state: 'idle' }));

@@ -9,7 +9,12 @@ import type { Peer } from '@lib/network/peer';
 import { openSessionControls } from '@lib/player/controls/openSessionControls';
 import { LAST_PLAYED_RECORD, type LastPlayed } from '@lib/player/controls/records';
 import type { SessionControls } from '@lib/player/controls/sessionControls';
-import type { PlayerSession, SessionNotice, SessionStatus } from '@lib/player/playerSession';
+import {
+  EFFECT_LIMIT_MESSAGE,
+  type PlayerSession,
+  type SessionNotice,
+  type SessionStatus,
+} from '@lib/player/playerSession';
 import { SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
 import { TaskQueue } from '@lib/util/taskQueue';
 
@@ -83,7 +88,7 @@ export function closeSession(): Promise<void> {
   });
 }
 
-export function tryAlone(tryOutLatencyMs: Settings['tryOutLatencyMs']): Promise<ActiveSession> {
+export function openTryOutSession(tryOutLatencyMs: Settings['tryOutLatencyMs']): Promise<ActiveSession> {
   updateSettings({ tryOutLatencyMs });
   const { tryOutPeer } = getServices();
   const [synth] = tryOutPeer.getPluginList().plugins.filter(({ id }) => id === SYNTH_PLUGIN_ID);
@@ -108,7 +113,7 @@ export async function addEffect(effect: PluginEntry): Promise<void> {
     throw new Error('Built-in effects go with the built-in synth, and installed effects with installed instruments.');
   }
   if (active.status.effects.length >= MAX_EFFECT_COUNT) {
-    throw new Error(`${MAX_EFFECT_COUNT} effects in use. Remove one first.`);
+    throw new Error(`${EFFECT_LIMIT_MESSAGE}. Remove one first.`);
   }
   await active.session.addEffect(effect.id);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import type { LocalDevice } from '@lib/platform/device';
+import type { PlatformDevice } from '@lib/platform/device';
 import type { RecordStore, RecordType } from '@lib/storage/recordStore';
 
 import { getServices } from './services';
@@ -49,7 +49,7 @@ export function renameDevice(name: string): void {
 }
 
 /** Runs before `setServices`, because the services are created from the settings. */
-export async function loadSettings(recordStore: RecordStore, device: LocalDevice): Promise<Settings> {
+export async function loadSettings(recordStore: RecordStore, device: PlatformDevice): Promise<Settings> {
   const storedSettings = await recordStore.readRecord(SETTINGS_RECORD);
   const deviceName = device.currentName ?? storedSettings?.deviceName ?? device.defaultName;
   const settings = { ...DEFAULT_SETTINGS, ...storedSettings, deviceName: deviceName.slice(0, MAX_DEVICE_NAME_LENGTH) };

@@ -1,9 +1,9 @@
 import { showToast } from '@lib/feedback/toast';
-import type { LocalDevice } from '@lib/platform/device';
+import type { PlatformDevice } from '@lib/platform/device';
 
 import { expo } from '../../../app.json';
 
-export const browserDevice: LocalDevice = {
+export const browserDevice: PlatformDevice = {
   kind: 'phone',
   defaultName: 'Preview phone',
   appVersion: expo.version,

@@ -7,7 +7,7 @@ import {
 } from '../../relay/relayProtocol';
 
 export type ChannelEvent = RelayEvent | { type: 'data'; data: Uint8Array };
-export type ChannelListener = (event: ChannelEvent) => void;
+type ChannelListener = (event: ChannelEvent) => void;
 
 /** The page's end of the relay's WebSocket. It connects on first use, and again after the relay was away. */
 export class RelayClient {

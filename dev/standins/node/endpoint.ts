@@ -8,14 +8,14 @@ import { createMemoryRecordStore } from '../../testing/memoryStorage';
 import { waitForValue } from '../../testing/network/waitForValue';
 import { createNodeNetworkPlatform, type NodeNetworkOptions } from './networkPlatform';
 
-export interface NodeEndpointOptions extends NodeNetworkOptions {
+interface NodeEndpointOptions extends NodeNetworkOptions {
   host: SessionHost;
   identity: DeviceIdentity;
   /** Default: a free port. */
   port?: number;
 }
 
-export interface NodeEndpoint {
+interface NodeEndpoint {
   endpoint: Endpoint;
   port: number;
   /** Returns the newest code that the endpoint shows. */

@@ -2,7 +2,7 @@ import type { InterfaceKind } from '@lib/api';
 import type { TcpSocket, TcpSocketListener } from '@lib/platform/tcp';
 
 /** `silent` loses every packet, although both devices still see their interfaces. */
-export type LinkState = 'up' | 'silent' | 'down';
+type LinkState = 'up' | 'silent' | 'down';
 
 /** One simulated subnet. */
 export class MemoryLink {

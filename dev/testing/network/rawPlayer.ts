@@ -16,7 +16,7 @@ import { SocketRecorder } from './socketRecorder';
 
 const platform = createNodeNetworkPlatform({ interfaces: 'lo' });
 
-export interface RawWebSocket {
+interface RawWebSocket {
   tcpSocket: TcpSocket;
   webSocket: WebSocketConnection;
 }

@@ -8,13 +8,12 @@ import { LockstepAudioOutput } from '@/dev/standins/node/lockstepAudioOutput';
 import { createNodeRecordingFiles } from '@/dev/standins/node/recordingFiles';
 import { measureLargestStep, measurePeak, measurePitch } from '@/dev/testing/audioAnalysis';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
-import { defineTestPlugin, describeWithRequirements, SOX, WORKER } from '@/dev/testing/requirements';
+import { describeWithRequirements, PROBE_BUNDLE, SOX, WORKER } from '@/dev/testing/requirements';
 import { setUpServerSessions } from '@/dev/testing/serverSessions';
 import { readWithSox } from '@/dev/testing/sox';
 import { Recorder } from '@lib/player/recording/recorder';
 import { RecordingLibrary } from '@lib/player/recording/recordingLibrary';
 
-const PROBE_BUNDLE = defineTestPlugin('lv2/probe.lv2');
 const COSINE_SIGNAL = 1;
 
 describeWithRequirements('recording from the real server', [WORKER, PROBE_BUNDLE, SOX], () => {

@@ -3,7 +3,7 @@ import { setUpServerSessions } from '@/dev/testing/serverSessions';
 import { waitForSessionState } from '@/dev/testing/sessionListener';
 
 const BUNDLES = ['faults', 'state', 'crash_on_restore', 'gain'].map((name) => defineTestPlugin(`lv2/${name}.lv2`));
-const NOTE_ON = [0x90, 69, 127];
+const NOTE_ON_A4 = [0x90, 69, 127];
 
 describeWithRequirements('recovery on the real server', [WORKER, ...BUNDLES], () => {
   const { getServer, openSession } = setUpServerSessions(BUNDLES);
@@ -22,7 +22,7 @@ describeWithRequirements('recovery on the real server', [WORKER, ...BUNDLES], ()
     }
 
     await session.waitUntilOpen();
-    session.sendMidi(NOTE_ON);
+    session.sendMidi(NOTE_ON_A4);
     expect((await captureAudio()).at(-1)).toBe(0.375);
     expect(notices).toMatchObject([{ kind: 'plugin_restarted' }]);
   });
@@ -37,7 +37,7 @@ describeWithRequirements('recovery on the real server', [WORKER, ...BUNDLES], ()
     await Promise.all([getServer().stop(signal), waitForSessionState(session, 'reconnecting')]);
     await getServer().restart();
     await session.waitUntilOpen();
-    session.sendMidi(NOTE_ON);
+    session.sendMidi(NOTE_ON_A4);
     expect((await captureAudio()).at(-1)).toBeCloseTo((0.5 * 32) / 127, 6);
     expect(notices).toMatchObject([{ kind: 'host_restarted' }]);
   });
@@ -60,7 +60,7 @@ describeWithRequirements('recovery on the real server', [WORKER, ...BUNDLES], ()
     const [sound] = (await openSession('Test State')).session.getSounds();
     const sounds = [{ ...sound, values: { level: 0.25 }, stateHash: '0'.repeat(64) }];
     const { session, notices, captureAudio } = await openSession('Test State', { sounds });
-    session.sendMidi(NOTE_ON);
+    session.sendMidi(NOTE_ON_A4);
     expect((await captureAudio()).at(-1)).toBe(0.25);
     expect(notices).toMatchObject([{ kind: 'state_missing' }]);
   });

@@ -8,13 +8,10 @@ import { type ProcessGroup, startProcessGroup } from '@/dev/harness/processGroup
 import { createMemoryRecordingFiles } from '@/dev/testing/memoryRecordingFiles';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
 import { waitForValue } from '@/dev/testing/network/waitForValue';
-import { defineTestPlugin, defineTool, describeWithRequirements, WORKER } from '@/dev/testing/requirements';
+import { describeWithRequirements, PROBE_BUNDLE, PULSEAUDIO, WORKER } from '@/dev/testing/requirements';
 import { setUpServerSessions } from '@/dev/testing/serverSessions';
 import { Recorder } from '@lib/player/recording/recorder';
 import { RecordingLibrary } from '@lib/player/recording/recordingLibrary';
-
-const PROBE_BUNDLE = defineTestPlugin('lv2/probe.lv2');
-const PULSEAUDIO = defineTool('pulseaudio', 'pulseaudio');
 
 describeWithRequirements('the route there on the real server', [WORKER, PROBE_BUNDLE, PULSEAUDIO], () => {
   const socketPath = join(tmpdir(), `plughop-pulse-${randomUUID()}`);

@@ -4,14 +4,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useLayoutSize } from '@lib/hooks/useLayoutSize';
+import { useStableCallback } from '@lib/hooks/useStableCallback';
 import { useTheme } from '@lib/hooks/useTheme';
 import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
 import { type Adjustable, getAdjustableProps } from './adjustableProps';
 import { SLIDE_ACTIVATION_OFFSETS, SLIDE_FAILURE_OFFSETS, sliderStyles, THUMB_SIZE } from './sliderStyles';
 import { useControlPosition } from './useControlPosition';
-import { useLayoutSize } from './useLayoutSize';
-import { useStableCallback } from './useStableCallback';
 
 /** The smallest distance between the two positions, so that the range is never empty. */
 const MIN_GAP = 0.02;

@@ -3,13 +3,13 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Slider as AwesomeSlider } from 'react-native-awesome-slider';
 import Animated, { type SharedValue, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useStableCallback } from '@lib/hooks/useStableCallback';
 import { useTheme } from '@lib/hooks/useTheme';
 import { type ColorName, DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
 import { type Adjustable, getAdjustableProps } from './adjustableProps';
 import { SLIDE_ACTIVATION_OFFSETS, SLIDE_FAILURE_OFFSETS, sliderStyles, THUMB_SIZE } from './sliderStyles';
 import { useControlPosition } from './useControlPosition';
-import { useStableCallback } from './useStableCallback';
 
 /** Reaches the outer half of the thumb at both ends of the track. */
 const HIT_SLOP = { top: 0, bottom: 0, left: THUMB_SIZE / 2, right: THUMB_SIZE / 2 };

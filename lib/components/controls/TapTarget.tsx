@@ -4,10 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useStableCallback } from '@lib/hooks/useStableCallback';
 import { getComputerInput } from '@lib/stores/computerInput';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@lib/theme/theme';
-
-import { useStableCallback } from './useStableCallback';
 
 const PRESSED_OPACITY = 0.6;
 const LONG_PRESS_DURATION_MS = 450;

@@ -4,6 +4,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useLayoutSize } from '@lib/hooks/useLayoutSize';
+import { useStableCallback } from '@lib/hooks/useStableCallback';
 import { useTheme } from '@lib/hooks/useTheme';
 import { applyOpacity } from '@lib/theme/color';
 import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
@@ -11,8 +13,6 @@ import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 import { type Adjustable, getAdjustableProps } from './adjustableProps';
 import { ControlText } from './ControlText';
 import { useControlPosition } from './useControlPosition';
-import { useLayoutSize } from './useLayoutSize';
-import { useStableCallback } from './useStableCallback';
 
 const MARKER_HEIGHT = 5;
 

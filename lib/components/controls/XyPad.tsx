@@ -11,6 +11,8 @@ import Animated, {
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useLayoutSize } from '@lib/hooks/useLayoutSize';
+import { useStableCallback } from '@lib/hooks/useStableCallback';
 import { useTheme } from '@lib/hooks/useTheme';
 import type { Size } from '@lib/util/geometry';
 import { applyOpacity } from '@lib/theme/color';
@@ -18,8 +20,6 @@ import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
 import { type Adjustable, getAdjustableProps } from './adjustableProps';
 import { useControlPosition } from './useControlPosition';
-import { useLayoutSize } from './useLayoutSize';
-import { useStableCallback } from './useStableCallback';
 
 const HANDLE_RADIUS = MIN_TOUCH_SIZE / 2;
 const GLOW_RADIUS = 150;

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { confirmAndCloseSession } from '@lib/flows/playing';
-import { isSessionActive } from '@lib/hooks/useHasActiveSession';
 import { useTheme } from '@lib/hooks/useTheme';
 import { navigationRef } from '@lib/navigation/routes';
+import { isSessionActive } from '@lib/player/playerSession';
 import { useRecorderStore } from '@lib/stores/recorder';
 import { useSessionStore } from '@lib/stores/session';
 import { joinDetails } from '@lib/text/details';

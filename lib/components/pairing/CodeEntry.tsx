@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PAIRING_CODE_LENGTH } from '@lib/constants/protocol';
 import { useCountdown } from '@lib/hooks/useCountdown';
 import { formatDuration } from '@lib/text/time';
 
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
-import { CODE_LENGTH, CodeField } from './CodeField';
+import { CodeField } from './CodeField';
 
 interface CodeEntryProps {
   expiresAt: number;
@@ -19,7 +20,7 @@ interface CodeEntryProps {
 export function CodeEntry({ expiresAt, remainingAttemptCount, onSubmit }: CodeEntryProps): ReactElement {
   const [code, setCode] = useState('');
   const remainingSeconds = useCountdown(expiresAt);
-  const isChecking = code.length === CODE_LENGTH;
+  const isChecking = code.length === PAIRING_CODE_LENGTH;
   const isInvalid = remainingAttemptCount !== undefined && code === '';
 
   async function changeCode(newCode: string): Promise<void> {
@@ -27,7 +28,7 @@ export function CodeEntry({ expiresAt, remainingAttemptCount, onSubmit }: CodeEn
       return;
     }
     setCode(newCode);
-    if (newCode.length === CODE_LENGTH && !(await onSubmit(newCode))) {
+    if (newCode.length === PAIRING_CODE_LENGTH && !(await onSubmit(newCode))) {
       setCode('');
     }
   }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { PAIRING_CODE_LENGTH } from '@lib/constants/protocol';
 import { useSheetAutoFocus } from '@lib/hooks/useSheetAutoFocus';
 import { useTheme } from '@lib/hooks/useTheme';
 import { MAX_CONTROL_FONT_SCALE, RADII } from '@lib/theme/theme';
 
 import { Text } from '../Text';
-
-export const CODE_LENGTH = 6;
 
 interface CodeFieldProps {
   code: string;
@@ -23,12 +22,12 @@ export function CodeField({ code, isInvalid, onChange }: CodeFieldProps): ReactE
   return (
     <View>
       <View aria-hidden style={styles.boxes}>
-        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+        {Array.from({ length: PAIRING_CODE_LENGTH }, (_, index) => (
           <View
             key={index}
             style={[
               styles.box,
-              index === CODE_LENGTH / 2 && styles.secondHalf,
+              index === PAIRING_CODE_LENGTH / 2 && styles.secondHalf,
               { backgroundColor: colors.fill, borderColor: index === code.length ? colors.accent : restingColor },
             ]}
           >
@@ -48,7 +47,7 @@ export function CodeField({ code, isInvalid, onChange }: CodeFieldProps): ReactE
         keyboardAppearance={isDark ? 'dark' : 'light'}
         disableFullscreenUI
         style={[StyleSheet.absoluteFill, styles.input]}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, PAIRING_CODE_LENGTH))}
       />
     </View>
   );

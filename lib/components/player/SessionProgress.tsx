@@ -8,6 +8,7 @@ import { Button } from '@lib/components/Button';
 import { Spinner } from '@lib/components/Spinner';
 import { PLUGIN_FAULT_CODES, requestSession } from '@lib/flows/playing';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
+import { isSessionActive } from '@lib/player/playerSession';
 import { closeSession } from '@lib/stores/session';
 import { describeErrorWithAdvice } from '@lib/text/errors';
 import { PAGE_MARGIN } from '@lib/theme/theme';
@@ -17,7 +18,7 @@ import { PaneMessage } from './PaneMessage';
 
 /** The Player of a session that is not yet open, or has ended. */
 export function SessionProgress(): ReactElement {
-  const hasEnded = useActiveSession(({ status }) => status.state === 'failed' || status.state === 'closed');
+  const hasEnded = useActiveSession(({ status }) => !isSessionActive(status.state));
   return (
     <View style={styles.screen}>
       <PlayerHeader />

@@ -1,7 +1,7 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -26,14 +26,14 @@ export const Waveform = memo(function Waveform({ peaks, height, progress, onSeek
   const dragX = useSharedValue<number | null>(null);
   const path = useMemo(() => createWaveformPath(peaks, width, height), [peaks, width, height]);
   const playedStyle = useAnimatedStyle(() => ({
-    width: Math.max(0, Math.min(width, dragX.get() ?? progress.get() * width)),
+    width: clamp(dragX.get() ?? progress.get() * width, 0, width),
   }));
 
   const gesture = useMemo(() => {
     const seekToTouch = ({ x }: { x: number }, isCompleted: boolean): void => {
       'worklet';
       if (isCompleted && width > 0) {
-        const newProgress = Math.max(0, Math.min(1, x / width));
+        const newProgress = clamp(x / width, 0, 1);
         progress.set(newProgress);
         scheduleOnRN(onSeek, newProgress);
       }

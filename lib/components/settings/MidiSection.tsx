@@ -53,7 +53,7 @@ export function MidiSection(): ReactElement {
   const isBluetooth = midiInputs.transport.kind === 'bluetooth';
   const inputs = useMidiStore((state) => state.inputs);
   const isScanning = useMidiStore((state) => state.isScanning);
-  const foundNothing = useMidiStore((state) => state.access === 'granted' && state.inputs.length === 0);
+  const hasNoResults = useMidiStore((state) => state.access === 'granted' && state.inputs.length === 0);
   // A Bluetooth scan shares the radio with Wi-Fi, and so disturbs the audio.
   useFocusEffect(useCallback(() => () => midiInputs.stopScan(), [midiInputs]));
 
@@ -78,7 +78,7 @@ export function MidiSection(): ReactElement {
           <SettingRow
             icon={icon}
             title="Search for controllers"
-            detail={foundNothing ? 'None found. Check that yours is on and not connected elsewhere.' : hint}
+            detail={hasNoResults ? 'None found. Check that yours is on and not connected elsewhere.' : hint}
             onPress={() => midiInputs.startScan()}
           />
         )}

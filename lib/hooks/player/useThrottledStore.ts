@@ -2,7 +2,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand';
 
 /** Text cannot be read faster than this, and audio waits behind every render. */
-export const RENDER_INTERVAL_MS = 50;
+const RENDER_INTERVAL_MS = 50;
 
 const pendingListeners = new Set<() => void>();
 let flushTimer: ReturnType<typeof setTimeout> | undefined;

@@ -3,12 +3,13 @@ import { getServiceName, type LocalDevice } from '@lib/network/localDevice';
 import type { NetworkPlatform } from '@lib/platform/networkPlatform';
 import type { TcpServer, TcpSocket } from '@lib/platform/tcp';
 import { getErrorMessage, ignoreError } from '@lib/util/errors';
+import { sleep } from '@lib/util/sleep';
 import { TaskQueue } from '@lib/util/taskQueue';
 
 /** A phone closes a listening socket asynchronously, and does not report when the port is free. */
 const PORT_RELEASE_DELAY_MS = 200;
 
-export interface AnnouncedListenerOptions {
+interface AnnouncedListenerOptions {
   platform: Pick<NetworkPlatform, 'tcp' | 'discovery'>;
   localDevice: LocalDevice;
   preferredPort: number;
@@ -67,7 +68,7 @@ export class AnnouncedListener {
     try {
       return await platform.tcp.listen(this.preferredPort, onConnection);
     } catch {
-      await new Promise((resolve) => setTimeout(resolve, PORT_RELEASE_DELAY_MS));
+      await sleep(PORT_RELEASE_DELAY_MS);
     }
     // Another app may hold the port. The announcement carries whichever port is in use.
     return platform.tcp.listen(this.preferredPort, onConnection).catch(() => platform.tcp.listen(0, onConnection));

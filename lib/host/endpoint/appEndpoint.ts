@@ -20,7 +20,7 @@ import { routeRequest, type RouteServices } from './routes';
 /** Past this the oldest connection is dropped, so that idle connections cannot lock other players out. */
 const MAX_HTTP_CONNECTION_COUNT = 128;
 
-export interface AppEndpointOptions {
+interface AppEndpointOptions {
   platform: NetworkPlatform;
   recordStore: RecordStore;
   localDevice: LocalDevice;

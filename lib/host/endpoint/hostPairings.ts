@@ -1,15 +1,11 @@
 import { bytesToNumberLE } from '@noble/curves/utils.js';
 
 import type { DeviceIdentity, PairingOffer, PairingResult, PairingShare } from '@lib/api';
+import { PAIRING_CODE_LENGTH } from '@lib/constants/protocol';
 import { PeerError } from '@lib/network/peerError';
 import { sampleScalar } from '@lib/network/security/cpace';
 import type { KeyStore } from '@lib/network/security/keyStore';
-import {
-  isSameTag,
-  PAIRING_CODE_LENGTH,
-  type PairingSecrets,
-  startPairingAttempt,
-} from '@lib/network/security/pairingAttempt';
+import { isSameTag, type PairingSecrets, startPairingAttempt } from '@lib/network/security/pairingAttempt';
 import type { Crypto } from '@lib/platform/crypto';
 import { isSameJson } from '@lib/util/equality';
 
@@ -31,7 +27,7 @@ interface PendingPairing {
   expiryTimer: ReturnType<typeof setTimeout>;
 }
 
-export interface HostPairingsOptions {
+interface HostPairingsOptions {
   crypto: Crypto;
   keyStore: KeyStore;
   hostId: string;

@@ -1,13 +1,13 @@
-import type { ErrorBody, ErrorCode } from '@lib/api';
-import { zErrorCode } from '@lib/api/zod.gen';
+import type { ErrorCode } from '@lib/api';
 import { encodeHttpMessage, type HttpMessage, HttpMessageReader } from '@lib/network/http/httpMessage';
 import { PeerError } from '@lib/network/peerError';
 import { shutDownSocket } from '@lib/network/tcpShutdown';
 import type { WebSocketConnection } from '@lib/network/websocket/webSocketConnection';
 import { acceptWebSocket } from '@lib/network/websocket/webSocketHandshake';
 import type { TcpSocket } from '@lib/platform/tcp';
-import { getErrorMessage } from '@lib/util/errors';
 import { encodeUtf8 } from '@lib/util/utf8';
+
+import { convertToErrorBody } from '../errorReply';
 
 /** The time from one response to the end of the next. It keeps a connection alive between 2 s pings. */
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -38,7 +38,7 @@ export interface HttpRequest extends Omit<HttpMessage, 'startLine'> {
 export type HttpResult = { json: unknown } | { onUpgrade(webSocket: WebSocketConnection): void };
 
 /** Throws a PeerError to refuse the request. */
-export type HttpHandler = (request: HttpRequest) => Promise<HttpResult>;
+type HttpHandler = (request: HttpRequest) => Promise<HttpResult>;
 
 function parseRequest({ startLine, headers, body }: HttpMessage, remoteAddress: string): HttpRequest {
   const match = REQUEST_LINE_PATTERN.exec(startLine);
@@ -48,14 +48,6 @@ function parseRequest({ startLine, headers, body }: HttpMessage, remoteAddress: 
   const [, method, path, query = '', minorVersion] = match;
   const isKeepAlive = minorVersion === '1' && headers.get('connection')?.toLowerCase() !== 'close';
   return { method, path, query, headers, body, remoteAddress, isKeepAlive };
-}
-
-function convertToErrorBody(error: unknown): ErrorBody {
-  if (!(error instanceof PeerError)) {
-    return { code: 'internal', message: getErrorMessage(error) };
-  }
-  const { code, message, remainingAttemptCount, retryAfterSeconds } = error;
-  return { code: zErrorCode.catch('internal').parse(code), message, remainingAttemptCount, retryAfterSeconds };
 }
 
 /** Serves the requests of one accepted socket, one at a time, until it closes or becomes a WebSocket. */

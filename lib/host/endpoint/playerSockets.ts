@@ -22,7 +22,7 @@ const CONTROL_IDLE_TIMEOUT_MS = 8000;
 /** Lets a full host's sessions reconnect at once. Key ids cross the link in the clear, so anyone can get this far. */
 const MAX_UNAUTHENTICATED_SOCKET_COUNT = 128;
 
-export interface PlayerSocketsOptions {
+interface PlayerSocketsOptions {
   crypto: Crypto;
   keyStore: KeyStore;
   host: SessionHost;

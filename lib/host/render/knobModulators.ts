@@ -3,7 +3,7 @@ import type { Knob } from '@lib/api';
 import type { PluginInstance } from '../pluginInstance';
 import { applyModulation, Modulator } from './modulator';
 
-export interface KnobTarget {
+interface KnobTarget {
   knob: Knob;
   instance: PluginInstance;
 }

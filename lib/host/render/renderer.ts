@@ -1,7 +1,8 @@
 import type { AudioBlock } from '@lib/audio/audioMessages';
 import { copySamples, createSilence, sliceSamples, type StereoSamples } from '@lib/audio/stereoSamples';
+import { DEFAULT_BEATS_PER_MINUTE } from '@lib/constants/protocol';
 import { HeldNotes } from '@lib/midi/heldNotes';
-import { getCommand, type MidiMessage, NOTE_ON } from '@lib/midi/messages';
+import { isNoteOn, type MidiMessage } from '@lib/midi/messages';
 import { findPeak } from '@lib/synth/dsp/peak';
 import { MAX_BLOCK_FRAME_COUNT } from '@lib/synth/plugin';
 
@@ -11,13 +12,12 @@ import { EventQueue, type QueuedEvent } from './eventQueue';
 import { KnobModulators } from './knobModulators';
 import { VolumeControl } from './volumeControl';
 
-const DEFAULT_BEATS_PER_MINUTE = 120;
 /** +18 dBFS. No music reaches it, and an unstable filter passes it within milliseconds. */
 const RUNAWAY_LEVEL = 8;
 /** Turns a continuing fault into silence instead of a buzz. */
 const FAULT_MUTE_SECONDS = 0.25;
 
-export interface RenderJob {
+interface RenderJob {
   startFrame: number;
   frameCount: number;
   /** Events that came with the request. They do not wait behind queued events of later frames. */
@@ -59,7 +59,7 @@ export class Renderer {
 
   applyMidi(message: MidiMessage): void {
     this.heldNotes.trackMessage(message);
-    if (getCommand(message[0]) === NOTE_ON && message[2] > 0) {
+    if (isNoteOn(message)) {
       this.modulators.handleNoteOn();
     }
     this.mainInstance.processor.handleMidi?.(message);

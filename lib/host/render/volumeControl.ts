@@ -1,8 +1,6 @@
 import type { StereoSamples } from '@lib/audio/stereoSamples';
+import { SILENT_GAIN_DB } from '@lib/constants/protocol';
 import { Smoother } from '@lib/synth/dsp/smoother';
-
-/** The lowest value of VolumeBody.gainDb, which means silence. */
-const SILENT_GAIN_DB = -60;
 
 /** A smoothed gain that leaves the samples bit-exact at 0 dB. */
 export class VolumeControl {

@@ -28,7 +28,7 @@ interface PendingRequest {
   reject(error: PeerError): void;
 }
 
-export interface ControlClientOptions {
+interface ControlClientOptions {
   socket: MessageSocket;
   link: Link;
   connectAudioSocket(sessionId: string): Promise<MessageSocket>;

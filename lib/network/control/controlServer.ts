@@ -6,7 +6,7 @@ import type { PlayerConnection, PlayerConnectionListener, SessionHost } from '..
 import { decodePlayerMessage, type MalformedMessage, sendControlMessage } from './controlMessages';
 import { SocketGroup } from './socketGroup';
 
-export interface ControlServerOptions {
+interface ControlServerOptions {
   socket: MessageSocket;
   host: SessionHost;
   keyId: string;

@@ -10,13 +10,13 @@ import type { Route } from './route';
 /** How long a replaced connection stays open, so that its sessions play until they have resumed on the new one. */
 const HANDOVER_OVERLAP_MS = 2000;
 
-export interface ActiveConnection {
+interface ActiveConnection {
   client: ControlClient;
   route: Route;
   monitor: ConnectionMonitor;
 }
 
-export interface ConnectionManagerListener extends ConnectionMonitorListener {
+interface ConnectionManagerListener extends ConnectionMonitorListener {
   /** `active` changed. */
   onConnectionChange(): void;
   /** The host described itself on the active connection. */

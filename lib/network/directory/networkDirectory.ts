@@ -12,7 +12,7 @@ import { HostApi } from '../http/hostApi';
 import type { PreferredLink } from '../link';
 import { getIdentity, type LocalDevice } from '../localDevice';
 import { findInterfaceKind } from '../localLink';
-import type { Peer } from '../peer';
+import { comparePeerNames, type Peer } from '../peer';
 import type { CheckStep, DirectoryState, PeerDirectory } from '../peerDirectory';
 import { PeerError } from '../peerError';
 import { HOST_KEY_RECORD, KeyStore } from '../security/keyStore';
@@ -26,7 +26,7 @@ import { MAX_DEVICE_COUNT, ServiceBrowser } from './serviceBrowser';
 const REMOVAL_PING_COUNT = 15;
 const TYPED_ADDRESS_TIMEOUT_MS = 4000;
 
-export interface NetworkDirectoryOptions {
+interface NetworkDirectoryOptions {
   platform: NetworkPlatform;
   recordStore: RecordStore;
   localDevice: LocalDevice;
@@ -101,8 +101,8 @@ export class NetworkDirectory implements PeerDirectory {
   probeAddress(target: SocketAddress): void {
     this.probeTarget(target, PING_INTERVAL_MS).then((result) => {
       const deviceId = result.info.id;
-      const hasRoom = this.peers.has(deviceId) || this.peers.size < MAX_DEVICE_COUNT;
-      if (!this.isClosed && hasRoom && deviceId !== this.context.localDevice.identity.id) {
+      const hasCapacity = this.peers.has(deviceId) || this.peers.size < MAX_DEVICE_COUNT;
+      if (!this.isClosed && hasCapacity && deviceId !== this.context.localDevice.identity.id) {
         this.findOrAddPeer(target, result).handleProbeResult(target, result);
       }
     }, ignoreError);
@@ -211,7 +211,7 @@ export class NetworkDirectory implements PeerDirectory {
     // A phone's system does not report a tether, so a device that answers is the only sign of one.
     const hasReachablePeer = peers.some((peer) => peer.getDevice().status !== 'lost');
     return {
-      peers: peers.sort((first, second) => first.getDevice().name.localeCompare(second.getDevice().name)),
+      peers: peers.sort(comparePeerNames),
       pairedDevices: this.context.keyStore.listDevices(),
       localNetworkAccess: this.localNetworkAccess,
       isOffline: !this.context.localDevice.network.isConnected && !hasReachablePeer,

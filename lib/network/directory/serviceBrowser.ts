@@ -41,8 +41,8 @@ export class ServiceBrowser {
 
   private addService(service: DiscoveredService): void {
     const isOwnService = service.name === getServiceName(this.context.localDevice.identity.id);
-    const hasRoom = this.services.has(service.name) || this.services.size < MAX_DEVICE_COUNT;
-    if (!isOwnService && hasRoom) {
+    const hasCapacity = this.services.has(service.name) || this.services.size < MAX_DEVICE_COUNT;
+    if (!isOwnService && hasCapacity) {
       this.services.set(service.name, service);
       this.listLocalAddresses(service).forEach((target) => this.onAddress(target));
     }

@@ -2,6 +2,7 @@ import { createNanoEvents, type Unsubscribe } from 'nanoevents';
 
 import type { DeviceIdentity, DeviceInfo, PluginList } from '@lib/api';
 import { PROTOCOL_VERSION } from '@lib/constants/protocol';
+import { ignoreError } from '@lib/util/errors';
 
 import { ControlClient } from '../control/controlClient';
 import { ControlServer } from '../control/controlServer';
@@ -16,7 +17,7 @@ import { createSocketPair, type SocketPair } from './socketPair';
 /** The owner of the sessions that this device opens on itself. No pairing key has this id. */
 export const LOOPBACK_KEY_ID = 'loopback';
 
-export interface LoopbackPeerOptions {
+interface LoopbackPeerOptions {
   host: SessionHost;
   identity: DeviceIdentity;
   roundTripDelayMs: number;
@@ -132,7 +133,7 @@ export class LoopbackPeer implements Peer {
       }
     });
     // The reply holds nothing new, and a failure closes the socket.
-    client.request({ type: 'hello', body: this.getDeviceInfo() }).catch(() => undefined);
+    client.request({ type: 'hello', body: this.getDeviceInfo() }).catch(ignoreError);
     this.setConnection(client);
     return client;
   }

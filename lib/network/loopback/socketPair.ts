@@ -2,7 +2,7 @@ import { CloseStatus, type MessageSocket } from '../messageSocket';
 import { SocketEvents } from '../socketEvents';
 
 /** Runs `deliver` later, in the order of the calls. */
-export type DeliveryScheduler = (deliver: () => void) => void;
+type DeliveryScheduler = (deliver: () => void) => void;
 
 export interface SocketPair {
   playerSocket: MessageSocket;

@@ -13,7 +13,7 @@ import type { Role } from './noise';
 const DOMAIN_SEPARATOR = 'CPaceRistretto255';
 const SCALAR_BYTES = 32;
 
-export interface CpaceInputs {
+interface CpaceInputs {
   password: Uint8Array;
   channelId: Uint8Array;
   sessionId: Uint8Array;
@@ -21,7 +21,7 @@ export interface CpaceInputs {
   responderData: Uint8Array;
 }
 
-export interface CpaceExchange {
+interface CpaceExchange {
   share: Uint8Array;
   /** Returns the intermediate session key. Throws if `remoteShare` is not a point, or is the identity. */
   deriveSessionKey(remoteShare: Uint8Array): Uint8Array;

@@ -13,7 +13,7 @@ import type { PairedDevice } from '../peerDirectory';
 import { PeerError } from '../peerError';
 
 const keyRecordSchema = z.object({ keyId: zUuid, device: zDeviceIdentity, pairedAt: z.iso.datetime() });
-export type KeyRecord = z.infer<typeof keyRecordSchema>;
+type KeyRecord = z.infer<typeof keyRecordSchema>;
 
 /** The keys with which this device plays hosts. */
 export const HOST_KEY_RECORD: RecordType<KeyRecord> = {

@@ -13,9 +13,7 @@ import { PeerError } from '../peerError';
 import { startCpace } from './cpace';
 import type { Role } from './noise';
 
-export const PAIRING_CODE_LENGTH = 6;
-
-export interface PairingContext {
+interface PairingContext {
   code: string;
   pairingId: string;
   player: Pick<DeviceIdentity, 'id' | 'name'>;
@@ -30,7 +28,7 @@ export interface PairingSecrets {
 }
 
 /** One device's half of one attempt. Shares are hexadecimal. */
-export interface PairingAttempt {
+interface PairingAttempt {
   share: string;
   /** Throws `invalid_message` for an invalid share. */
   deriveSecrets(remoteShare: string): PairingSecrets;

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { OutputClock } from '@lib/audio/outputClock';
 import { QUANTUM_FRAME_COUNT } from '@lib/audio/stereoSamples';
+import { ignoreError } from '@lib/util/errors';
 import { TaskQueue } from '@lib/util/taskQueue';
 
 import type { AudioOutput, AudioOutputStatus, AudioOutputStream } from '../audioOutput';
@@ -108,7 +109,7 @@ class PhoneAudioOutput implements AudioOutput {
 
   /** A refusal, as during a call, leaves the status as it is, and the next event or note tries again. */
   private attemptTransition(transition: () => Promise<void>): void {
-    this.transitions.runTask(transition).catch(() => undefined);
+    this.transitions.runTask(transition).catch(ignoreError);
   }
 
   private setInterrupted(isInterrupted: boolean): void {
@@ -127,8 +128,8 @@ class PhoneAudioOutput implements AudioOutput {
   private refreshRoute(): void {
     detectBluetoothRoute().then(
       (isBluetooth) => isBluetooth !== this.getStatus().isBluetooth && this.status.setState({ isBluetooth }),
-      // The route only decides whether a note is shown, and the next poll asks again.
-      () => undefined,
+      // The route only decides whether a warning is shown, and the next poll asks again.
+      ignoreError,
     );
   }
 }

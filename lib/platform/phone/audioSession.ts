@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-api';
 
+import { ignoreError } from '@lib/util/errors';
+
 import { disableBackgroundTimers, enableBackgroundTimers } from './backgroundTimers';
 
 /** iOS port types, Android's classic profiles, and Android's numbers for hearing aids and Bluetooth LE outputs. */
@@ -15,7 +17,7 @@ export async function activateAudioSession(): Promise<void> {
   await AudioManager.setAudioSessionActivity(true);
   if (Platform.OS === 'android') {
     // Its foreground service keeps the app running in the background. The sound works without it.
-    await PlaybackNotificationManager.show({ title: 'Plughop is playing', state: 'playing' }).catch(() => undefined);
+    await PlaybackNotificationManager.show({ title: 'Plughop is playing', state: 'playing' }).catch(ignoreError);
     await enableBackgroundTimers();
   }
 }

@@ -10,7 +10,7 @@ export type CryptoModule = Pick<
   typeof NodeCrypto,
   'createCipheriv' | 'createDecipheriv' | 'createPrivateKey' | 'createPublicKey' | 'diffieHellman'
 >;
-export type RandomSource = Pick<Crypto, 'getRandomBytes' | 'createUuid'>;
+type RandomSource = Pick<Crypto, 'getRandomBytes' | 'createUuid'>;
 
 const CIPHER_NAME = 'chacha20-poly1305';
 const TAG_BYTES = 16;

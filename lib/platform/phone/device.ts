@@ -3,11 +3,11 @@ import * as Device from 'expo-device';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 
-import type { LocalDevice } from '../device';
+import type { PlatformDevice } from '../device';
 
 const KEEP_AWAKE_TAG = 'plughop-session';
 
-export function createPhoneDevice(): LocalDevice {
+export function createPhoneDevice(): PlatformDevice {
   const kind = Device.deviceType === Device.DeviceType.TABLET ? 'tablet' : 'phone';
   return {
     kind,

@@ -24,7 +24,7 @@ import type { PlayerSession } from '../playerSession';
 const SCREEN_CHANNEL = 0;
 const VELOCITY_RANGE = { min: 1, max: MAX_DATA_VALUE };
 
-export interface KeyboardState {
+interface KeyboardState {
   /** While Hold is on, a note sounds until its key is pressed again. */
   isHoldOn: boolean;
 }

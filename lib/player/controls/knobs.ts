@@ -11,6 +11,7 @@ import {
   type Taper,
   type ValueRange,
 } from '@lib/parameters/range';
+import { isSameJson } from '@lib/util/equality';
 
 import type { PlayerSession } from '../playerSession';
 import { createReference, findParameter, requireParameter, subscribeToInstances } from './parameterReference';
@@ -25,7 +26,7 @@ export interface KnobSlot {
   midiBinding: MidiBinding | undefined;
 }
 
-export interface KnobsState {
+interface KnobsState {
   /** By slot; undefined for a free slot. */
   slots: (KnobSlot | undefined)[];
 }
@@ -154,7 +155,7 @@ export class Knobs {
     const previousSlots = this.store.getState().slots;
     const slots = Array.from({ length: MAX_KNOB_COUNT }, (_, slot) => {
       const knob = this.resolveSlot(slot);
-      return JSON.stringify(knob) === JSON.stringify(previousSlots[slot]) ? previousSlots[slot] : knob;
+      return isSameJson(knob, previousSlots[slot]) ? previousSlots[slot] : knob;
     });
     this.store.setState({ slots });
     this.session.setKnobs(
@@ -185,13 +186,18 @@ export class Knobs {
   }
 }
 
+/** Returns whether the modulator's output is in -1..1 instead of 0..1. */
+export function isBipolar({ type }: Modulation): boolean {
+  'worklet';
+  return type === 'lfo' || type === 'random';
+}
+
 /** Returns the lowest and highest value that `modulation` can give a knob whose base value is `baseValue`. */
 export function getModulationExtent(baseValue: number, range: ValueRange, modulation: Modulation): ValueRange {
   'worklet';
   const amplitude = modulation.type === 'none' ? 0 : modulation.depth * (range.max - range.min);
-  const isBipolar = modulation.type === 'lfo' || modulation.type === 'random';
   return {
-    min: clampValue(isBipolar ? baseValue - amplitude : baseValue, range),
+    min: clampValue(isBipolar(modulation) ? baseValue - amplitude : baseValue, range),
     max: clampValue(baseValue + amplitude, range),
   };
 }

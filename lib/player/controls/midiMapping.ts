@@ -12,7 +12,7 @@ import {
 import type { Knobs } from './knobs';
 import type { MidiBinding } from './records';
 
-export const LEARN_TIMEOUT_MS = 10_000;
+const LEARN_TIMEOUT_MS = 10_000;
 
 /** A controller takes over when it is this close to the knob: two of its 127 steps. */
 const TAKEOVER_DISTANCE = 2 / MAX_DATA_VALUE;

@@ -4,6 +4,7 @@ import type { Parameter, ParameterSpan, Sound } from '@lib/api/types.gen';
 import { clampValue, quantizeValue } from '@lib/parameters/range';
 
 import type { PlayerSession } from '../playerSession';
+import { getParameterKey } from '../session/instanceTable';
 import { findInstance, subscribeToInstances } from './parameterReference';
 import type { MorphState } from './records';
 import type { SnapshotsState } from './snapshots';
@@ -112,9 +113,9 @@ export class Morph {
       this.spans = undefined;
       return;
     }
-    const valuesByAddress = new Map(curves.map(({ instanceId, index, values }) => [`${instanceId}/${index}`, values]));
+    const valuesByAddress = new Map(curves.map((curve) => [getParameterKey(curve), curve.values]));
     for (const span of textSpans) {
-      span.values = valuesByAddress.get(`${span.instanceId}/${span.index}`) ?? span.values;
+      span.values = valuesByAddress.get(getParameterKey(span)) ?? span.values;
     }
     this.applySpans(textSpans);
   }

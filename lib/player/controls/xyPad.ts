@@ -8,7 +8,7 @@ import { createReference, findParameter, requireParameter, subscribeToInstances 
 import type { StoredXyPad } from './records';
 
 export type XyAxis = 'x' | 'y';
-export type XyPadState = Record<XyAxis, ParameterAddress | undefined>;
+type XyPadState = Record<XyAxis, ParameterAddress | undefined>;
 
 /** Moves two parameters at once, each across its whole range. */
 export class XyPad {

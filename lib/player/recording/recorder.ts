@@ -25,7 +25,7 @@ export interface RecordingResult {
   message?: string;
 }
 
-export interface RecorderEvents {
+interface RecorderEvents {
   state(state: RecorderState): void;
   finished(result: RecordingResult): void;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { RecordType } from '@lib/storage/recordStore';
 
-export const MAX_RECORDING_NAME_LENGTH = 80;
+const MAX_RECORDING_NAME_LENGTH = 80;
 
 /** The rule for a name that the user types. */
 export const recordingNameSchema = z

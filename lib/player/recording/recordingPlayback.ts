@@ -8,7 +8,7 @@ import type { Recording } from './recording';
 import type { RecordingLibrary } from './recordingLibrary';
 import { WavStream } from './wavStream';
 
-export interface PlaybackStatus {
+interface PlaybackStatus {
   /** The recording that is playing or paused. */
   recordingId?: string;
   isPlaying: boolean;

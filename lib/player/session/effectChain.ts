@@ -1,9 +1,10 @@
 import type { ChainUpdate, EffectSlot, Instance, Sound } from '@lib/api/types.gen';
 import { MAIN_INSTANCE_ID, MAX_EFFECT_COUNT } from '@lib/constants/protocol';
 import { PeerError } from '@lib/network/peerError';
+import { ignoreError } from '@lib/util/errors';
 import { TaskQueue } from '@lib/util/taskQueue';
 
-import type { RemovedEffect } from '../playerSession';
+import { EFFECT_LIMIT_MESSAGE, type RemovedEffect } from '../playerSession';
 import type { InstanceTable } from './instanceTable';
 import type { SessionChannel } from './sessionChannel';
 import type { SessionStore } from './sessionStore';
@@ -53,7 +54,7 @@ export class EffectChain {
   removeEffect(instanceId: number): Promise<RemovedEffect> {
     return this.editChain(async (effects) => {
       // A host that cannot store the state must still remove the effect. Undo then has the values and an older state.
-      await this.editor.saveSnapshot('undo').catch(() => undefined);
+      await this.editor.saveSnapshot('undo').catch(ignoreError);
       const { position, instance } = this.findEffect(instanceId);
       const [slot] = effects.splice(position, 1);
       await this.replaceChain(effects);
@@ -96,7 +97,7 @@ export class EffectChain {
 
   private async replaceChain(effects: EffectSlot[], sounds: Sound[] = []): Promise<void> {
     if (effects.length > MAX_EFFECT_COUNT) {
-      throw new PeerError('limit_exceeded', `${MAX_EFFECT_COUNT} effects in use`);
+      throw new PeerError('limit_exceeded', EFFECT_LIMIT_MESSAGE);
     }
     this.requestedEffects = effects;
     try {

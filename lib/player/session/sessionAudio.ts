@@ -7,7 +7,7 @@ import { AudioStream, type AudioStreamListener } from './audioStream';
 import { LevelMeter } from './levelMeter';
 import type { SessionStore } from './sessionStore';
 
-export interface SessionAudioOptions extends Pick<AudioStreamListener, 'onSocketClose' | 'onMalformedBlock'> {
+interface SessionAudioOptions extends Pick<AudioStreamListener, 'onSocketClose' | 'onMalformedBlock'> {
   peer: Peer;
   audioOutput: AudioOutput;
   store: SessionStore;

@@ -3,21 +3,21 @@ import type { MessageSocket } from '@lib/network/messageSocket';
 import type { Peer } from '@lib/network/peer';
 import type { PeerConnection } from '@lib/network/peerConnection';
 import { PeerError } from '@lib/network/peerError';
-import { getErrorMessage } from '@lib/util/errors';
+import { getErrorMessage, ignoreError } from '@lib/util/errors';
 
 import type { SessionError } from '../playerSession';
 import type { SessionChannel } from './sessionChannel';
 import type { SessionStore } from './sessionStore';
 
-export const OPEN_TIMEOUT_MS = 15_000;
-export const RECONNECT_TIMEOUT_MS = 30_000;
+const OPEN_TIMEOUT_MS = 15_000;
+const RECONNECT_TIMEOUT_MS = 30_000;
 /** Also the time in which the host's reason for closing an audio socket can arrive on the control socket. */
 const RETRY_DELAY_MS = 250;
 /** A plugin that needs more restarts than this within CRASH_WINDOW_MS fails the session. */
 export const MAX_RESTART_COUNT = 3;
 const CRASH_WINDOW_MS = 60_000;
 
-export interface SessionLinkOptions {
+interface SessionLinkOptions {
   peer: Peer;
   pluginName: string;
   store: SessionStore;
@@ -54,7 +54,7 @@ export class SessionLink {
     try {
       await peer.connect();
     } catch (error) {
-      this.endSession('failed', describeError(error));
+      this.endSession('failed', convertToSessionError(error));
     }
     if (!store.hasEnded) {
       this.unsubscribeFromPeer = peer.subscribeToConnection(() => this.followConnection());
@@ -79,7 +79,7 @@ export class SessionLink {
     this.unsubscribeFromPeer?.();
     this.unsubscribeFromMessages?.();
     // If this fails, the host has no such session, or drops it after its own timeout.
-    this.connection?.request({ type: 'close', sessionId: channel.sessionId, body: {} }).catch(() => undefined);
+    this.connection?.request({ type: 'close', sessionId: channel.sessionId, body: {} }).catch(ignoreError);
     store.updateStatus({ state, error });
   }
 
@@ -101,7 +101,7 @@ export class SessionLink {
     this.unsubscribeFromMessages = connection.subscribe((message) => this.handleMessage(message));
     this.sendOpenRequest(connection, () => this.attempt === attempt).catch((error: unknown) => {
       if (this.attempt === attempt) {
-        this.handleOpenFailure(describeError(error));
+        this.handleOpenFailure(convertToSessionError(error));
       }
     });
   }
@@ -234,6 +234,6 @@ export class SessionLink {
   }
 }
 
-function describeError(error: unknown): SessionError {
+function convertToSessionError(error: unknown): SessionError {
   return { code: error instanceof PeerError ? error.code : 'internal', message: getErrorMessage(error) };
 }

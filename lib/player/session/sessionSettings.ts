@@ -1,6 +1,6 @@
 import type { Knob, OutputRoute } from '@lib/api/types.gen';
 import { MAX_KNOB_COUNT } from '@lib/constants/protocol';
-import { PeerError, type PeerErrorCode } from '@lib/network/peerError';
+import { isPeerError, PeerError, type PeerErrorCode } from '@lib/network/peerError';
 import { clampValue, type ValueRange } from '@lib/parameters/range';
 import { getErrorMessage } from '@lib/util/errors';
 
@@ -55,13 +55,13 @@ export class SessionSettings {
   }
 
   setTempo(value: number): void {
-    const beatsPerMinute = limitSetting('beatsPerMinute', value, TEMPO_RANGE);
+    const beatsPerMinute = clampSetting('beatsPerMinute', value, TEMPO_RANGE);
     this.channel.send('tempo', { beatsPerMinute });
     this.store.updateStatus({ beatsPerMinute });
   }
 
   setVolume(value: number): void {
-    const gainDb = limitSetting('gainDb', value, GAIN_DB_RANGE);
+    const gainDb = clampSetting('gainDb', value, GAIN_DB_RANGE);
     this.channel.send('volume', { gainDb });
     this.store.updateStatus({ gainDb });
   }
@@ -82,8 +82,7 @@ export class SessionSettings {
       await this.channel.request('window', { instanceId });
     } catch (error) {
       // Reopening a window that crashed its plugin would crash it again.
-      const isLinkFailure = error instanceof PeerError && error.code === 'connection_closed';
-      if (!isLinkFailure && this.windowInstanceId === instanceId) {
+      if (!isPeerError(error, 'connection_closed') && this.windowInstanceId === instanceId) {
         this.windowInstanceId = undefined;
       }
       throw error;
@@ -118,7 +117,7 @@ function isRefusal(error: unknown): boolean {
   return !(error instanceof PeerError && REOPEN_ERROR_CODES.includes(error.code));
 }
 
-function limitSetting(name: string, value: number, range: ValueRange): number {
+function clampSetting(name: string, value: number, range: ValueRange): number {
   if (Number.isNaN(value)) {
     throw new RangeError(`${name} is NaN`);
   }

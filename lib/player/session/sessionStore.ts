@@ -1,10 +1,9 @@
 import { createNanoEvents } from 'nanoevents';
 
 import type { RestoreProblem } from '@lib/api/types.gen';
+import { DEFAULT_BEATS_PER_MINUTE } from '@lib/constants/protocol';
 
-import type { SessionEvents, SessionNotice, SessionStatus } from '../playerSession';
-
-const DEFAULT_BEATS_PER_MINUTE = 120;
+import { isSessionActive, type SessionEvents, type SessionNotice, type SessionStatus } from '../playerSession';
 
 /** The status and the events that the parts of one session share. */
 export class SessionStore {
@@ -24,7 +23,7 @@ export class SessionStore {
   }
 
   get hasEnded(): boolean {
-    return this.status.state === 'failed' || this.status.state === 'closed';
+    return !isSessionActive(this.status.state);
   }
 
   /** Does nothing once the session has ended. */

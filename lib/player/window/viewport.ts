@@ -29,8 +29,8 @@ function computeFittedScale({ viewSize, windowSize }: ViewportBounds): number {
 /** Centres content that is smaller than the view, and leaves no gap beside content that is larger. */
 function constrainOffset(offset: number, contentLength: number, viewLength: number): number {
   'worklet';
-  const slack = viewLength - contentLength;
-  return slack >= 0 ? slack / 2 : Math.min(0, Math.max(slack, offset));
+  const freeLength = viewLength - contentLength;
+  return freeLength >= 0 ? freeLength / 2 : Math.min(0, Math.max(freeLength, offset));
 }
 
 /** Returns `viewport` moved by `translation` points, as far as the window's edges allow. */

@@ -6,7 +6,7 @@ import { describeError } from '@lib/text/errors';
 import type { PlayerSession } from '../playerSession';
 import { type Rectangle, type Size, subtractRectangle } from '@lib/util/geometry';
 
-export type WindowSession = Pick<PlayerSession, 'on' | 'startWindow' | 'stopWindow' | 'acknowledgeWindowFrame'>;
+type WindowSession = Pick<PlayerSession, 'on' | 'startWindow' | 'stopWindow' | 'acknowledgeWindowFrame'>;
 
 export interface PictureTile extends WindowTile {
   id: number;
@@ -17,7 +17,7 @@ export interface WindowPicture extends Size {
   tiles: readonly PictureTile[];
 }
 
-export type WindowState =
+type WindowState =
   { phase: 'opening' } | { phase: 'streaming'; picture: WindowPicture } | { phase: 'failed'; reason: string };
 
 interface StackedTile {

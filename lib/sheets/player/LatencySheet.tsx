@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@lib/components/Banner';
-import { LATENCY_WARNING_MS } from '@lib/components/LinkChip';
+import { isLatencyHigh } from '@lib/components/LinkChip';
 import { ListRow } from '@lib/components/ListRow';
 import { type Segment, SegmentedControl } from '@lib/components/SegmentedControl';
 import { SheetColumns } from '@lib/components/SheetColumns';
@@ -64,7 +64,7 @@ export function LatencySheet(): ReactElement {
   );
   const advice = (
     <>
-      {Math.round(roundTripMs) > LATENCY_WARNING_MS && (
+      {isLatencyHigh(roundTripMs) && (
         <Banner tone="warning" icon={IconAlertTriangle} message={link === 'wifi' ? WIFI_ADVICE : BUFFER_ADVICE} />
       )}
       {isBluetooth && (

@@ -20,7 +20,7 @@ export async function measureSettledRms(session: SessionDriver): Promise<number>
 }
 
 /** Sends `input` on both channels, and returns the left output. */
-export async function processInput(session: SessionDriver, input: Float32Array): Promise<Float32Array> {
+async function processInput(session: SessionDriver, input: Float32Array): Promise<Float32Array> {
   return (await session.renderBlock({ frameCount: input.length, input: { left: input, right: input } })).left;
 }
 

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useTheme } from '@lib/hooks/useTheme';
+import { formatNoteName, SEMITONES_PER_OCTAVE } from '@lib/midi/notes';
 
 import { ControlText } from '../ControlText';
-import { BLACK_KEY_LENGTH, formatNoteName, type KeyShape, SEMITONES_PER_OCTAVE } from './keyLayout';
+import { BLACK_KEY_LENGTH, type KeyShape } from './keyLayout';
 
 const KEY_GAP = 2;
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];

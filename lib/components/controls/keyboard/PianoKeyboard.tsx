@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { useLayoutSize } from '../useLayoutSize';
+import { useLayoutSize } from '@lib/hooks/useLayoutSize';
+
 import { buildKeyLayout, countWhiteKeys } from './keyLayout';
 import { PianoKey } from './PianoKey';
 import { type NoteHandlers, useKeyboardGesture } from './useKeyboardGesture';

@@ -1,3 +1,5 @@
+import { SEMITONES_PER_OCTAVE } from '@lib/midi/notes';
+
 /** One piano key. `left` and `width` are fractions of the keyboard's width. */
 export interface KeyShape {
   note: number;
@@ -6,24 +8,17 @@ export interface KeyShape {
   width: number;
 }
 
-export const SEMITONES_PER_OCTAVE = 12;
 /** The length of a black key, as a fraction of the keyboard's height. */
 export const BLACK_KEY_LENGTH = 0.58;
 
 const BLACK_KEY_WIDTH_RATIO = 0.62;
 const MIN_WHITE_KEY_WIDTH = 43;
 const WHITE_KEY_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
-const NOTE_NAMES = ['C', 'C♯', 'D', 'D♯', 'E', 'F', 'F♯', 'G', 'G♯', 'A', 'A♯', 'B'];
 
 /** The top of a key is soft, but still audible on plugins with a steep velocity curve. */
 const MIN_VELOCITY = 32;
 const MAX_VELOCITY = 127;
 const MAX_NOTE = 127;
-
-/** Returns the scientific pitch name: MIDI note 60 is C4. */
-export function formatNoteName(note: number): string {
-  return `${NOTE_NAMES[note % SEMITONES_PER_OCTAVE]}${Math.floor(note / SEMITONES_PER_OCTAVE) - 1}`;
-}
 
 /** Returns how many white keys fit in `width` points. A single D after the last C is left out. */
 export function countWhiteKeys(width: number): number {

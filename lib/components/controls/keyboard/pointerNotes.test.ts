@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { buildKeyLayout, countWhiteKeys, formatNoteName } from './keyLayout';
+import { formatNoteName } from '@lib/midi/notes';
+
+import { buildKeyLayout, countWhiteKeys } from './keyLayout';
 import { applyPointerUpdates, type NoteEvent, type PointerNotes, type PointerUpdate } from './pointerNotes';
 
 const C3 = 48;

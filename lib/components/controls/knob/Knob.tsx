@@ -4,11 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp, type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useStableCallback } from '@lib/hooks/useStableCallback';
+
 import { type Adjustable, getAdjustableProps } from '../adjustableProps';
 import { useControlPosition } from '../useControlPosition';
-import { useStableCallback } from '../useStableCallback';
 import { KnobDial } from './KnobDial';
-import { computeTurn } from './knobGeometry';
+import { computePositionChange } from './knobGeometry';
 
 /** Small enough to feel immediate, and large enough that the taps of a double-tap do not turn the knob. */
 const DRAG_THRESHOLD = 4;
@@ -56,7 +57,7 @@ const KnobTouchArea = memo(function KnobTouchArea({
       .minDistance(DRAG_THRESHOLD)
       .onBegin(() => isDragging.set(true))
       .onChange(({ changeY, translationX }) => {
-        const nextPosition = clamp(position.get() + computeTurn(changeY, translationX), 0, 1);
+        const nextPosition = clamp(position.get() + computePositionChange(changeY, translationX), 0, 1);
         if (nextPosition !== position.get()) {
           position.set(nextPosition);
           scheduleOnRN(onChange, nextPosition);

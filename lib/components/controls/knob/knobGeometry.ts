@@ -8,7 +8,7 @@ const FINE_CONTROL_THRESHOLD = 28;
 /** Each further sideways step of this many points adds one `FULL_TRAVEL` to the drag. */
 const FINE_CONTROL_STEP = 14;
 
-export interface KnobGeometry {
+interface KnobGeometry {
   center: number;
   ringRadius: number;
   trackRadius: number;
@@ -48,7 +48,7 @@ export function describeArc(center: number, radius: number, startPosition = 0, e
 }
 
 /** Returns the change of position for a vertical move of `changeY` points, `translationX` points beside the knob. */
-export function computeTurn(changeY: number, translationX: number): number {
+export function computePositionChange(changeY: number, translationX: number): number {
   'worklet';
   const fineSteps = Math.max(0, Math.abs(translationX) - FINE_CONTROL_THRESHOLD) / FINE_CONTROL_STEP;
   return -changeY / (FULL_TRAVEL * (1 + fineSteps));

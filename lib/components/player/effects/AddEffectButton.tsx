@@ -13,6 +13,7 @@ import { useActiveSession } from '@lib/hooks/player/useActiveSession';
 import { useTheme } from '@lib/hooks/useTheme';
 import type { Peer } from '@lib/network/peer';
 import { getPluginGroups, selectVariant } from '@lib/picker/pluginGroups';
+import { EFFECT_LIMIT_MESSAGE } from '@lib/player/playerSession';
 import { searchOption } from '@lib/sheets/player/SearchSheet';
 import { useFavoritesStore } from '@lib/stores/favorites';
 import { addEffect } from '@lib/stores/session';
@@ -21,8 +22,6 @@ import { FORMAT_LABELS } from '@lib/text/plugins';
 import { RADII } from '@lib/theme/theme';
 
 import { EFFECT_CARD_HEIGHT } from './EffectCard';
-
-const LIMIT_MESSAGE = `${MAX_EFFECT_COUNT} effects in use`;
 
 function chooseEffect(peer: Peer): Promise<PluginEntry | undefined> {
   const pluginList = peer.getPluginList();
@@ -74,7 +73,7 @@ export function AddEffectButton(): ReactElement {
       </Touchable>
       {isChainFull && (
         <Text variant="detail" color="secondaryText" align="center">
-          {`${LIMIT_MESSAGE}. Remove one to add another.`}
+          {`${EFFECT_LIMIT_MESSAGE}. Remove one to add another.`}
         </Text>
       )}
     </View>

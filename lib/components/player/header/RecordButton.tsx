@@ -6,7 +6,7 @@ import { TapTarget } from '@lib/components/controls/TapTarget';
 import { Spinner } from '@lib/components/Spinner';
 import { playHaptic } from '@lib/feedback/haptics';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
-import { usePolledValue } from '@lib/hooks/player/usePolledValue';
+import { usePolledValue } from '@lib/hooks/usePolledValue';
 import { useTheme } from '@lib/hooks/useTheme';
 import { toggleRecording, useRecorderStore } from '@lib/stores/recorder';
 import { formatDuration } from '@lib/text/time';

@@ -6,13 +6,13 @@ import { useStore } from 'zustand';
 
 import { CONTROL_CHIP_HEIGHT, ControlChip } from '@lib/components/controls/ControlChip';
 import { ControlText } from '@lib/components/controls/ControlText';
-import { formatNoteName } from '@lib/components/controls/keyboard/keyLayout';
 import { TapTarget } from '@lib/components/controls/TapTarget';
 import { Icon } from '@lib/components/Icon';
 import { playHaptic } from '@lib/feedback/haptics';
 import { useSessionControls } from '@lib/hooks/player/useActiveSession';
 import { useAreWheelsShown } from '@lib/hooks/player/useAreWheelsShown';
 import { useTheme } from '@lib/hooks/useTheme';
+import { formatNoteName } from '@lib/midi/notes';
 import { getComputerInput } from '@lib/stores/computerInput';
 import { FIRST_NOTE_RANGE, shiftOctave, updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
 import { RADII } from '@lib/theme/theme';

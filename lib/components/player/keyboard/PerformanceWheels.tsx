@@ -4,8 +4,7 @@ import { createStore } from 'zustand';
 import { Wheel } from '@lib/components/controls/Wheel';
 import { useSessionControls } from '@lib/hooks/player/useActiveSession';
 import { useThrottledStore } from '@lib/hooks/player/useThrottledStore';
-
-import { formatPercent } from '../formatPercent';
+import { formatPercent } from '@lib/parameters/format';
 
 const PITCH_REST_POSITION = 0.5;
 

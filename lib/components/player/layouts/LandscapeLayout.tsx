@@ -12,8 +12,9 @@ import { SnapshotBar } from '../play/SnapshotBar';
 import { PresetStepper } from '../PresetStepper';
 import { SessionLevelMeter } from '../SessionLevelMeter';
 import { useKeyboardParts, useVisiblePane } from './panes';
-import { PaneStack, RetainedPane } from './PaneStack';
+import { PaneStack } from './PaneStack';
 import { PaneTabs } from './PaneTabs';
+import { RetainedPane } from './RetainedPane';
 
 const KNOB_SIZE = 58;
 /** On a narrower screen the snapshots and the meter move to the sheet of further controls. */

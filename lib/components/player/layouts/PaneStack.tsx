@@ -1,5 +1,5 @@
-import { Activity, type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { PlayerPane } from '@lib/stores/playerView';
 
@@ -7,26 +7,7 @@ import { EffectsPane } from '../effects/EffectsPane';
 import { ParametersPane } from '../parameters/ParametersPane';
 import { WindowPane } from '../window/WindowPane';
 import { XyPadPane } from '../XyPadPane';
-
-interface RetainedPaneProps extends PropsWithChildren {
-  isVisible: boolean;
-  style?: StyleProp<ViewStyle>;
-}
-
-/** Mounts when it is first shown. While hidden it keeps its views and state, but has no effects or subscriptions. */
-export function RetainedPane({ isVisible, style, children }: RetainedPaneProps): ReactNode {
-  const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
-  if (isVisible && !hasBeenVisible) {
-    setHasBeenVisible(true);
-  }
-  return (
-    hasBeenVisible && (
-      <Activity mode={isVisible ? 'visible' : 'hidden'}>
-        <View style={style}>{children}</View>
-      </Activity>
-    )
-  );
-}
+import { RetainedPane } from './RetainedPane';
 
 interface PaneStackProps {
   pane: PlayerPane;

@@ -17,9 +17,10 @@ import { SNAPSHOT_BAR_MIN_WIDTH, SnapshotBar } from '../play/SnapshotBar';
 import { TempoButton } from '../play/TempoButton';
 import { PresetStepper } from '../PresetStepper';
 import { useKeyboardParts, useVisiblePane } from './panes';
-import { PaneStack, RetainedPane } from './PaneStack';
+import { PaneStack } from './PaneStack';
 import { PaneTabs } from './PaneTabs';
 import { planPortraitLayout } from './portraitPlan';
+import { RetainedPane } from './RetainedPane';
 
 const KEYBOARD_MARGIN = 7;
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useLayoutSize } from '@lib/components/controls/useLayoutSize';
 import { SegmentedControl } from '@lib/components/SegmentedControl';
 import { MAX_KNOB_COUNT } from '@lib/constants/protocol';
+import { useLayoutSize } from '@lib/hooks/useLayoutSize';
 import { updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
 import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
@@ -20,7 +20,8 @@ import { TempoButton } from '../play/TempoButton';
 import { PresetStepper } from '../PresetStepper';
 import { SessionLevelMeter } from '../SessionLevelMeter';
 import { PANES, useVisiblePane } from './panes';
-import { PaneStack, RetainedPane } from './PaneStack';
+import { PaneStack } from './PaneStack';
+import { RetainedPane } from './RetainedPane';
 
 /** A narrower header has no room for the tempo and the output beside the preset. */
 const MIN_FULL_HEADER_WIDTH = 1080;
@@ -34,8 +35,8 @@ const SIDE_PANES = PANES.filter(({ value }) => value !== 'play');
 
 export function TabletLayout(): ReactElement {
   const { width, height } = useWindowDimensions();
-  const isUpright = height > width;
-  const hasFullHeader = !isUpright && width >= MIN_FULL_HEADER_WIDTH;
+  const isPortrait = height > width;
+  const hasFullHeader = !isPortrait && width >= MIN_FULL_HEADER_WIDTH;
   const isWindowEnlarged = usePlayerViewStore((view) => view.pane === 'window' && view.isWindowEnlarged);
   const keyboardHeight = Math.min(height * KEYBOARD_HEIGHT_FRACTION, MAX_KEYBOARD_HEIGHT);
   const soundControls = (
@@ -50,7 +51,7 @@ export function TabletLayout(): ReactElement {
     <View style={styles.layout}>
       <PlayerHeader hasArtwork>
         {hasFullHeader && soundControls}
-        {!hasFullHeader && !isUpright && (
+        {!hasFullHeader && !isPortrait && (
           <>
             <SessionLevelMeter width={54} />
             <PresetStepper style={styles.preset} />
@@ -59,10 +60,10 @@ export function TabletLayout(): ReactElement {
         )}
         <RecordButton />
       </PlayerHeader>
-      {isUpright && <View style={styles.soundRow}>{soundControls}</View>}
-      <View style={isUpright ? styles.rows : styles.columns}>
-        <RetainedPane isVisible={!isWindowEnlarged} style={!isUpright && styles.fill}>
-          <FittedKnobGrid rowCount={isUpright ? 1 : 2} />
+      {isPortrait && <View style={styles.soundRow}>{soundControls}</View>}
+      <View style={isPortrait ? styles.rows : styles.columns}>
+        <RetainedPane isVisible={!isWindowEnlarged} style={!isPortrait && styles.fill}>
+          <FittedKnobGrid rowCount={isPortrait ? 1 : 2} />
           <SnapshotBar />
           <MorphRow />
         </RetainedPane>

@@ -13,7 +13,7 @@ const KNOB_SIZE_RANGE = { min: 54, max: 92 };
 const KNOB_ROW_COUNT = 2;
 const KNOB_COLUMN_COUNT = 4;
 
-export interface PortraitPlan {
+interface PortraitPlan {
   knobSize: number;
   hasMorphRow: boolean;
   hasOutputRow: boolean;

@@ -8,9 +8,9 @@ import { Touchable } from '@lib/components/Touchable';
 import { useSessionControls } from '@lib/hooks/player/useActiveSession';
 import { useThrottledStore } from '@lib/hooks/player/useThrottledStore';
 import { useTheme } from '@lib/hooks/useTheme';
+import { formatPercent } from '@lib/parameters/format';
 import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
-import { formatPercent } from '../formatPercent';
 import { chooseMorphEnd } from './snapshotActions';
 
 const MIDPOINT = 0.5;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { useLayoutSize } from '@lib/components/controls/useLayoutSize';
 import { useEditedSession } from '@lib/hooks/player/useEditedSession';
+import { useLayoutSize } from '@lib/hooks/useLayoutSize';
 import type { Size } from '@lib/util/geometry';
 import { INITIAL_VIEWPORT, refitViewport } from '@lib/player/window/viewport';
 import { WindowPointer } from '@lib/player/window/windowPointer';

@@ -1,20 +1,14 @@
-import IconAppWindow from '@tabler/icons-react-native/IconAppWindow';
 import IconArrowsMaximize from '@tabler/icons-react-native/IconArrowsMaximize';
 import IconKeyboard from '@tabler/icons-react-native/IconKeyboard';
 import IconMouse from '@tabler/icons-react-native/IconMouse';
-import { memo, type ReactElement, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Instance } from '@lib/api/types.gen';
-import { Button } from '@lib/components/Button';
 import { ControlChip } from '@lib/components/controls/ControlChip';
 import { ControlText } from '@lib/components/controls/ControlText';
-import { Spinner } from '@lib/components/Spinner';
 import { useActiveSession, useSelectedInstance } from '@lib/hooks/player/useActiveSession';
-import { useEditedSession } from '@lib/hooks/player/useEditedSession';
 import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
-import { WindowStream } from '@lib/player/window/windowStream';
 import { getComputerInput } from '@lib/stores/computerInput';
 import { updatePlayerView, usePlayerViewStore } from '@lib/stores/playerView';
 import { applyOpacity } from '@lib/theme/color';
@@ -22,9 +16,9 @@ import { MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
 import { InstancePicker } from '../InstancePicker';
 import { KeyboardSwitch } from '../keyboard/KeyboardSwitch';
-import { PaneMessage } from '../PaneMessage';
-import { WindowCanvas } from './WindowCanvas';
+import { StreamedWindow } from './StreamedWindow';
 import { WindowTextInput } from './WindowTextInput';
+import { WindowUnavailable } from './WindowUnavailable';
 
 const POINTER_HINT = 'Two fingers zoom and pan · Hold to right-click';
 const MOUSE_HINT = 'Ctrl + wheel zooms · The middle button pans';
@@ -109,61 +103,6 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
 
 function showParametersPane(): void {
   updatePlayerView({ pane: 'parameters' });
-}
-
-interface StreamedWindowProps {
-  instance: Instance;
-  isScrollMode: boolean;
-  onShowParameters: () => void;
-}
-
-/** The host streams only while this is mounted and visible. */
-export function StreamedWindow({ instance, isScrollMode, onShowParameters }: StreamedWindowProps): ReactElement {
-  const session = useEditedSession();
-  const stream = useMemo(() => new WindowStream(session, instance.instanceId), [session, instance.instanceId]);
-  const pendingState = useSyncExternalStore(stream.subscribe, () => {
-    const state = stream.getState();
-    return state.phase === 'streaming' ? undefined : state;
-  });
-
-  useEffect(() => {
-    stream.start();
-    return () => stream.stop();
-  }, [stream]);
-
-  if (pendingState === undefined) {
-    return <WindowCanvas stream={stream} pluginName={instance.name} isScrollMode={isScrollMode} />;
-  }
-  if (pendingState.phase === 'failed') {
-    return (
-      <WindowUnavailable
-        reason={pendingState.reason}
-        onRetry={() => stream.start()}
-        onShowParameters={onShowParameters}
-      />
-    );
-  }
-  return <PaneMessage illustration={<Spinner size="large" />} title="Opening the window…" />;
-}
-
-interface WindowUnavailableProps {
-  reason: string;
-  onRetry?: () => void;
-  onShowParameters: () => void;
-}
-
-function WindowUnavailable({ reason, onRetry, onShowParameters }: WindowUnavailableProps): ReactElement {
-  return (
-    <PaneMessage
-      icon={IconAppWindow}
-      tone={onRetry ? 'warning' : 'neutral'}
-      title="Window unavailable"
-      message={reason}
-    >
-      {onRetry && <Button label="Try again" variant="secondary" isCompact onPress={onRetry} />}
-      <Button label="Show its parameters" variant="link" onPress={onShowParameters} />
-    </PaneMessage>
-  );
 }
 
 const styles = StyleSheet.create({

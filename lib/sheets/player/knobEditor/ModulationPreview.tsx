@@ -12,7 +12,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { Modulation } from '@lib/api/types.gen';
 import { ControlText } from '@lib/components/controls/ControlText';
-import { useLayoutSize } from '@lib/components/controls/useLayoutSize';
+import { useLayoutSize } from '@lib/hooks/useLayoutSize';
 import { useTheme } from '@lib/hooks/useTheme';
 import { RADII } from '@lib/theme/theme';
 

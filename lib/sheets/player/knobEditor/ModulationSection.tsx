@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { LfoShape, Modulation, ModulationType } from '@lib/api/types.gen';
 import { Chip } from '@lib/components/Chip';
 import { LabeledSlider } from '@lib/components/controls/LabeledSlider';
-import { formatPercent } from '@lib/components/player/formatPercent';
 import { type Segment, SegmentedControl } from '@lib/components/SegmentedControl';
 import { Text } from '@lib/components/Text';
-import { formatQuantity } from '@lib/parameters/format';
+import { formatPercent, formatQuantity } from '@lib/parameters/format';
 import type { Taper } from '@lib/parameters/range';
 
 import { ModulationPreview } from './ModulationPreview';

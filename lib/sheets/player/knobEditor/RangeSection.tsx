@@ -5,10 +5,9 @@ import type { Parameter } from '@lib/api/types.gen';
 import type { Adjustable } from '@lib/components/controls/adjustableProps';
 import { ControlLabel } from '@lib/components/controls/ControlLabel';
 import { RangeSlider } from '@lib/components/controls/RangeSlider';
-import { formatPercent } from '@lib/components/player/formatPercent';
 import { describeParameterControl } from '@lib/components/player/parameterControl';
 import { useSessionControls } from '@lib/hooks/player/useActiveSession';
-import { formatValue } from '@lib/parameters/format';
+import { formatPercent, formatValue } from '@lib/parameters/format';
 import { convertPositionToValue, convertValueToPosition, getTaper, quantizeValue } from '@lib/parameters/range';
 import type { KnobSlot } from '@lib/player/controls/knobs';
 

@@ -1,6 +1,7 @@
 import type { Modulation } from '@lib/api/types.gen';
 import { Modulator } from '@lib/host/render/modulator';
 import { clampValue } from '@lib/parameters/range';
+import { isBipolar } from '@lib/player/controls/knobs';
 
 const STEP_COUNT = 200;
 /** A fixed duration makes a faster rate look faster. It stretches only where the curve would become unreadable. */
@@ -30,7 +31,6 @@ function chooseDurationSec({ type, rateHz, attackMs, releaseMs, timeMs }: Modula
 /** Runs the host's own modulator against one note, so the preview cannot differ from what is heard. */
 export function computeModulationCurve(modulation: Modulation): ModulationCurve {
   const durationSec = chooseDurationSec(modulation);
-  const isBipolar = modulation.type === 'lfo' || modulation.type === 'random';
   let randomIndex = 0;
   const modulator = new Modulator(
     modulation,
@@ -45,7 +45,7 @@ export function computeModulationCurve(modulation: Modulation): ModulationCurve 
       modulator.handleNoteOn();
     }
     modulator.advanceFrames(1, step >= noteOnStep && step < NOTE_SPAN.end * STEP_COUNT ? 1 : 0);
-    return isBipolar ? (output + 1) / 2 : output;
+    return isBipolar(modulation) ? (output + 1) / 2 : output;
   });
   return { levels, durationSec };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@lib/components/IconButton';
+import { IconButton } from './IconButton';
 
 export function BackButton(): ReactElement {
   const navigation = useNavigation();
