@@ -1,26 +1,65 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
 
 const testFiles = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
-const otherEntryPoints = {
-  regex: '(^@/|\\.\\./)(dev|desktop|e2e)/',
-  message: 'The phone app must build without dev/, desktop/ and e2e/.',
+/**
+ * The directories of lib/, from the top layer down. A directory imports only from its own layer and those below it.
+ * Code that `runsInNode` also imports neither React nor a native module.
+ */
+const LAYERS = [
+  { directories: ['components', 'sheets', 'flows', 'hooks', 'providers', 'navigation'] },
+  { directories: ['stores', 'feedback'] },
+  { directories: ['theme', 'types'] },
+  { directories: ['player', 'host', 'picker'], runsInNode: true },
+  { directories: ['network', 'audio', 'midi', 'synth'], runsInNode: true },
+  { directories: ['parameters', 'storage', 'text'], runsInNode: true },
+  { directories: ['platform', 'api', 'constants', 'util'], runsInNode: true },
+];
+
+const layeredDirectories = LAYERS.flatMap(({ directories }) => directories);
+for (const entry of readdirSync(join(__dirname, 'lib'), { withFileTypes: true })) {
+  if (entry.isDirectory() && !layeredDirectories.includes(entry.name)) {
+    throw new Error(`lib/${entry.name} has no layer: add it to LAYERS in eslint.config.js`);
+  }
+}
+
+const devTools = { regex: '(^@/|\\./)(dev|e2e)/', message: 'Product code must build without dev/ and e2e/.' };
+const desktop = { regex: '(^@/|\\./)desktop/', message: 'The phone app must build without desktop/.' };
+const screens = { regex: '(^@/|\\./)app/', message: 'lib/ must not import screens.' };
+const phoneAdapters = {
+  regex: '(platform|^\\.)/phone/',
+  message: 'Only index.ts imports a phone adapter. Use its interface in lib/platform/.',
 };
-const screens = { regex: '(^@/|\\.\\./)app/', message: 'lib/ must not import screens.' };
-const userInterface = {
-  regex:
-    '^(react|expo|@react-n|@expo|zustand$)|(^@lib/|\\.\\./)(stores|components|hooks|providers|sheets|platform/phone)',
-  message: 'Code below the stores also runs in Node, so it imports neither React nor a native module.',
-};
-const sessionRoles = {
-  regex: '(^@lib/|\\.\\./)(player|host)/',
-  message: 'player/ and host/ import this layer, not the reverse.',
+const unportablePackages = {
+  regex: '^(?!\\.|@/|@lib/|@noble/|@scure/|date-fns/|(axios|nanoevents|zod|zustand/vanilla)$)',
+  message: 'Code below the stores runs on a phone and in Node, so it imports only the packages that work in both.',
 };
 
 function restrictImports(files, patterns) {
   return { files, ignores: testFiles, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+/** Among the layers that run in Node, a type may come from a higher one, as StereoSamples does in AudioOutput. */
+function listHigherLayerPatterns(directory) {
+  const layerIndex = LAYERS.findIndex(({ directories }) => directories.includes(directory));
+  return LAYERS.slice(0, layerIndex).map(({ directories, runsInNode = false }) => ({
+    regex: `(^@/?lib/|\\.\\./)(${directories.join('|')})(/|$)`,
+    message: 'Imports point from a higher layer to a lower one. See LAYERS in eslint.config.js.',
+    allowTypeImports: runsInNode,
+  }));
+}
+
+function restrictLayerImports(layer) {
+  const patterns = [devTools, desktop, screens, phoneAdapters, ...listHigherLayerPatterns(layer.directories[0])];
+  return restrictImports(
+    layer.directories.map((directory) => `lib/${directory}/**`),
+    layer.runsInNode ? [...patterns, unportablePackages] : patterns,
+  );
 }
 
 module.exports = defineConfig([
@@ -45,11 +84,10 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  restrictImports(['index.ts', 'app/**'], [otherEntryPoints]),
-  restrictImports(['lib/**'], [otherEntryPoints, screens]),
-  restrictImports(['lib/{player,host}/**'], [otherEntryPoints, screens, userInterface]),
-  restrictImports(
-    ['lib/{network,audio,midi,synth,parameters,storage,util}/**', 'lib/platform/*.ts'],
-    [otherEntryPoints, screens, userInterface, sessionRoles],
-  ),
+  restrictImports(['index.ts'], [devTools, desktop]),
+  restrictImports(['app/**'], [devTools, desktop, phoneAdapters]),
+  restrictImports(['desktop/**'], [devTools, phoneAdapters]),
+  ...LAYERS.map(restrictLayerImports),
+  // An adapter uses native modules, and shares the code of audio/ and midi/ with the other platforms' adapters.
+  restrictImports(['lib/platform/phone/**'], [devTools, desktop, screens, ...listHigherLayerPatterns('audio')]),
 ]);
