@@ -11,6 +11,6 @@ export const TEST_PLUGIN_DIRECTORY = join(BUILD_DIRECTORY, 'test-plugins');
 
 /** Returns the path of the executable `name` on PATH, or undefined. */
 export function findExecutable(name: string): string | undefined {
-  const directories = (process.env.PATH ?? '').split(delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(delimiter);
   return directories.map((directory) => join(directory, name)).find((path) => existsSync(path));
 }

@@ -15,7 +15,7 @@ const MIN_PITCH_HZ = 25;
 const PERIODICITY_THRESHOLD = 0.1;
 const PITCH_WINDOW_FRAME_COUNT = 4096;
 
-export function concatenateSamples(chunks: readonly Samples[]): Float32Array {
+export function concatenateChunks(chunks: readonly Samples[]): Float32Array {
   const samples = new Float32Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {

@@ -5,7 +5,7 @@ import { PairedPlayer } from '../../dev/harness/pairedPlayer';
 import type { TestServer } from '../../dev/harness/testServer';
 import { RealTimeAudioOutput } from '../../dev/standins/node/realTimeAudioOutput';
 import { RealTimeClock } from '../../dev/standins/node/realTimeClock';
-import { concatenateSamples } from '../../dev/testing/audioAnalysis';
+import { concatenateChunks } from '../../dev/testing/audioAnalysis';
 import { waitForValue } from '../../dev/testing/network/waitForValue';
 
 /** The app's player, at 48 kHz on a clock of its own, as it plays a DAW's shared channel. */
@@ -48,7 +48,7 @@ export class ChannelListener {
         frameCount += left.length;
         if (frameCount >= minFrameCount) {
           unsubscribe?.();
-          resolve(concatenateSamples(blocks));
+          resolve(concatenateChunks(blocks));
         }
       });
     });

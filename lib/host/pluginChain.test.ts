@@ -3,7 +3,7 @@ import type { RenderRequest } from '@lib/audio/audioMessages';
 import type { Plugin } from '@lib/synth/plugin';
 import { DELAY_PLUGIN_ID } from '@lib/synth/pluginIds';
 
-import { concatenateSamples, findOnsetIndex, measureLargestStep, measurePeak } from '@/dev/testing/audioAnalysis';
+import { concatenateChunks, findOnsetIndex, measureLargestStep, measurePeak } from '@/dev/testing/audioAnalysis';
 
 import { BUILTIN_PROVIDER } from './builtinProvider';
 import { PluginChain } from './pluginChain';
@@ -71,7 +71,7 @@ it('reaches the last of several chain changes that interrupt each other, without
     chunks.push(renderConstant(chain, 1, { frameCount: 200 }));
     await chain.setEffects({ effects });
   }
-  const samples = concatenateSamples([...chunks, renderConstant(chain, 1)]);
+  const samples = concatenateChunks([...chunks, renderConstant(chain, 1)]);
   expect(samples.at(-1)).toBe(4);
   expect(measureLargestStep(samples)).toBeLessThan(0.02);
 });

@@ -12,10 +12,11 @@ export const MOD_WHEEL_CONTROLLER = 1;
 export const SUSTAIN_CONTROLLER = 64;
 /** This controller and those above it are channel mode messages. */
 export const ALL_SOUND_OFF_CONTROLLER = 120;
+export const RESET_ALL_CONTROLLER = 121;
 export const ALL_NOTES_OFF_CONTROLLER = 123;
 
 export const MAX_DATA_VALUE = 127;
-const PITCH_BEND_CENTER = 0x2000;
+export const PITCH_BEND_CENTER = 0x2000;
 
 export function getCommand(status: number): number {
   return status & 0xf0;

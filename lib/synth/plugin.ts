@@ -2,7 +2,7 @@ import type { Parameter } from '@lib/api';
 import type { StereoSamples } from '@lib/audio/stereoSamples';
 import type { MidiMessage } from '@lib/midi/messages';
 
-/** The most frames that one `process` call takes, so that processors allocate their buffers once. */
+/** The most frames that one `processBlock` call takes, so that processors allocate their buffers once. */
 export const MAX_BLOCK_FRAME_COUNT = 128;
 
 export type ParameterDefinition = Omit<Parameter, 'index' | 'id' | 'value' | 'display'>;

@@ -1,4 +1,4 @@
-import { concatenateSamples, findOnsetIndex, generateSine, measureWindows } from '@/dev/testing/audioAnalysis';
+import { concatenateChunks, findOnsetIndex, generateSine, measureWindows } from '@/dev/testing/audioAnalysis';
 import { PluginDriver } from '@/dev/testing/host/pluginDriver';
 import { measureNoiseDb } from '@/dev/testing/host/spectralPurity';
 
@@ -51,6 +51,6 @@ it.each([{ time: 33 }, { mix: 100 }, { feedback: 90 }, { pingPong: 0 }, { tone: 
     const earlierSamples = delay.processInput(input.subarray(0, 12_000)).left.subarray(-1000);
     Object.assign(delay.values, values);
     const laterSamples = delay.processInput(input.subarray(12_000)).left;
-    expect(measureNoiseDb(concatenateSamples([earlierSamples, laterSamples]), SAMPLE_RATE, 1500)).toBeLessThan(-65);
+    expect(measureNoiseDb(concatenateChunks([earlierSamples, laterSamples]), SAMPLE_RATE, 1500)).toBeLessThan(-65);
   },
 );

@@ -1,5 +1,5 @@
 import {
-  concatenateSamples,
+  concatenateChunks,
   convertToDecibels,
   measurePeak,
   measureRms,
@@ -66,7 +66,7 @@ it.each<[SynthParameterId, number, number]>([
     synth.values[id] = step % 2 === 0 ? endValue : startValue;
     return synth.renderSeconds(1 / 60).left;
   });
-  expect(measureNoiseDb(concatenateSamples(chunks), SAMPLE_RATE, NOISE_FREQUENCY_HZ)).toBeLessThan(MAX_NOISE_DB);
+  expect(measureNoiseDb(concatenateChunks(chunks), SAMPLE_RATE, NOISE_FREQUENCY_HZ)).toBeLessThan(MAX_NOISE_DB);
 });
 
 it('steals voices without a click', () => {
@@ -75,7 +75,7 @@ it('steals voices without a click', () => {
     synth.pressKeys([45 + index]);
     return synth.renderSeconds(0.015).left;
   });
-  expect(measureNoiseDb(concatenateSamples(chunks), SAMPLE_RATE, NOISE_FREQUENCY_HZ)).toBeLessThan(MAX_NOISE_DB);
+  expect(measureNoiseDb(concatenateChunks(chunks), SAMPLE_RATE, NOISE_FREQUENCY_HZ)).toBeLessThan(MAX_NOISE_DB);
 });
 
 describe.each(SYNTH_PLUGIN.presets)('the preset $name', ({ values }) => {

@@ -10,6 +10,8 @@ import {
   NOTE_OFF,
   NOTE_ON,
   PITCH_BEND,
+  PITCH_BEND_CENTER,
+  RESET_ALL_CONTROLLER,
   SUSTAIN_CONTROLLER,
 } from '@lib/midi/messages';
 
@@ -23,9 +25,7 @@ import { VoiceAllocator } from './voiceAllocator';
 import { VoiceControls } from './voiceControls';
 
 const PITCH_BEND_SEMITONES = 2;
-const PITCH_BEND_CENTER = 8192;
 const MODULATION_WHEEL_CENTS = 50;
-const RESET_ALL_CONTROLLER = 121;
 
 class Synth implements Processor {
   private readonly mix = new Float32Array(CONTROL_FRAME_COUNT);

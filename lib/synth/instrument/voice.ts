@@ -16,7 +16,7 @@ const KEY_TRACKING_CENTER_NOTE = 60;
 const VELOCITY_CUTOFF_OCTAVES = 2;
 
 /** `sustained` is held only by the pedal, and `fading` has been stolen. */
-export type VoiceState = 'idle' | 'held' | 'sustained' | 'released' | 'fading';
+type VoiceState = 'idle' | 'held' | 'sustained' | 'released' | 'fading';
 
 export class Voice {
   state: VoiceState = 'idle';

@@ -1,7 +1,7 @@
 import type { SynthValues } from './parameters';
 import { Voice } from './voice';
 
-export const POLYPHONY = 8;
+const POLYPHONY = 8;
 
 /** Assigns notes to voices. A stolen voice fades out while a spare one starts the new note without delay. */
 export class VoiceAllocator {

@@ -18,7 +18,7 @@ const INDEX_MASK = CYCLE_LENGTH - 1;
 const RADIANS_PER_SAMPLE = (2 * Math.PI) / CYCLE_LENGTH;
 
 /** One band-limited cycle. */
-export interface Wavetable {
+interface Wavetable {
   samples: Float32Array;
   /** The change per unit of phase from each sample to the next. */
   slopes: Float32Array;

@@ -1,7 +1,7 @@
 import type { EffectSlot } from '@lib/api';
 import { MAIN_INSTANCE_ID, MAX_EFFECT_COUNT } from '@lib/constants/protocol';
 
-import { concatenateSamples, measureLargestStep } from '@/dev/testing/audioAnalysis';
+import { concatenateChunks, measureLargestStep } from '@/dev/testing/audioAnalysis';
 
 import type { Fixture } from '../support/fixture';
 import { matchError } from '../support/matchError';
@@ -33,7 +33,7 @@ export function defineEffectTests(fixture: Fixture): void {
     expect((await session.sendRequest('effects', { effects, sounds })).effects).toEqual(effects);
     const laterSamples = await processConstant(session);
     expect(laterSamples.at(-1)).toBeCloseTo(expectedLevel, 6);
-    expect(measureLargestStep(concatenateSamples([earlierSamples, laterSamples]))).toBeLessThan(MAX_STEP);
+    expect(measureLargestStep(concatenateChunks([earlierSamples, laterSamples]))).toBeLessThan(MAX_STEP);
   });
 
   it('describes only the effects that a request loaded', async () => {

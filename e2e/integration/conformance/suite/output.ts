@@ -1,4 +1,4 @@
-import { concatenateSamples, measureLargestStep, measurePeak } from '@/dev/testing/audioAnalysis';
+import { concatenateChunks, measureLargestStep, measurePeak } from '@/dev/testing/audioAnalysis';
 
 import type { Fixture } from '../support/fixture';
 import { matchError } from '../support/matchError';
@@ -19,7 +19,7 @@ export function defineOutputTests(fixture: Fixture): void {
     const laterSamples = await processConstant(session);
     const levelChange = Math.abs(expectedGain - 1) * INPUT_LEVEL;
     expect(laterSamples.at(-1)).toBeCloseTo(expectedGain * INPUT_LEVEL, 4);
-    expect(measureLargestStep(concatenateSamples([earlierSamples, laterSamples]))).toBeLessThan(levelChange / 50);
+    expect(measureLargestStep(concatenateChunks([earlierSamples, laterSamples]))).toBeLessThan(levelChange / 50);
   });
 
   it('rejects a volume that is out of range by name', async () => {
