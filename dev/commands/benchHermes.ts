@@ -2,6 +2,7 @@ import { program } from 'commander';
 
 import { QUANTUM_FRAME_COUNT } from '@lib/audio/stereoSamples';
 
+import { printJsonLine } from '../bench/report/format';
 import { measureWorkload } from '../hermes/measureWorkload';
 import { SAMPLE_RATE } from '../hermes/workload';
 
@@ -31,6 +32,7 @@ program
 reportWorkload('8 voices', 'synth', 'createSynthWorkload');
 const synthPercent = reportWorkload('8 voices, delay and reverb', 'synth', 'createSynthWithEffectsWorkload');
 const receivePercent = reportWorkload('Receive', 'receive', 'createReceiveWorkload');
+const base64Percent = reportWorkload('  of which base64', 'receive', 'createBase64Workload');
 const recordPercent = reportWorkload('Record', 'record', 'createRecordWorkload');
 
 const synthRealTimeFactor = Number((100 / synthPercent).toFixed(1));
@@ -41,4 +43,4 @@ console.log(
 console.log(
   `Receive and record: ${receiveAndRecordPercent}% of real time (target: ${TARGET_RECEIVE_PERCENT}% or less)`,
 );
-console.log(JSON.stringify({ synthRealTimeFactor, receiveAndRecordPercent }));
+printJsonLine({ synthRealTimeFactor, receiveAndRecordPercent, base64Percent });

@@ -54,6 +54,12 @@ export const createReceiveWorkload: WorkloadFactory = async () => {
   };
 };
 
+/** The part of receiving that react-native-tcp-socket does before our code sees the bytes. */
+export const createBase64Workload: WorkloadFactory = async () => {
+  const answer = encodeAnswer(QUANTUM_FRAME_COUNT);
+  return () => Buffer.from(answer, 'base64');
+};
+
 /** Stands in for a host, and decodes base64 with the package that react-native-tcp-socket uses. */
 class AnsweringSocket implements TcpSocket {
   readonly remoteAddress = '127.0.0.1';

@@ -149,7 +149,7 @@ function clearSamples({ left, right }: StereoSamples): void {
 }
 
 function addSamples(source: StereoSamples, target: StereoSamples): void {
-  for (let index = 0; index < QUANTUM_FRAME_COUNT; index++) {
+  for (let index = 0; index < source.left.length; index++) {
     target.left[index] += source.left[index];
     target.right[index] += source.right[index];
   }
