@@ -1,6 +1,6 @@
 import { encodeWavHeader } from '@lib/audio/wav';
 import type { Platform } from '@lib/platform/platform';
-import { getRecordingFileName, recordingRecordType, type StoredRecording } from '@lib/player/recording/recording';
+import { getRecordingFileName, RECORDING_RECORD, type StoredRecording } from '@lib/player/recording/recording';
 
 import { createMemoryRecordStore } from '../testing/memoryStorage';
 
@@ -35,5 +35,5 @@ export async function storeSampleRecording(platform: Platform, sample: SampleRec
     peaks,
     isComplete: true,
   };
-  await createMemoryRecordStore(platform.storage).writeRecord(recordingRecordType, record, id);
+  await createMemoryRecordStore(platform.storage).writeRecord(RECORDING_RECORD, record, id);
 }

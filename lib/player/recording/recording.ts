@@ -33,7 +33,7 @@ export interface Recording extends StoredRecording {
   fileUri: string;
 }
 
-export const recordingRecordType: RecordType<StoredRecording> = {
+export const RECORDING_RECORD: RecordType<StoredRecording> = {
   name: 'recording',
   label: 'The details of a recording',
   version: 1,

@@ -11,7 +11,7 @@ import {
   type Recording,
   RECORDING_FILE_EXTENSION,
   recordingNameSchema,
-  recordingRecordType,
+  RECORDING_RECORD,
   type StoredRecording,
 } from './recording';
 import { recoverRecording } from './recoverRecording';
@@ -39,7 +39,7 @@ export class RecordingLibrary {
   /** Reads the index and recovers interrupted takes. If one cannot be read, it lists the others and then rejects. */
   load(): Promise<void> {
     return this.queue.runTask(async () => {
-      const records = await this.records.listRecords(recordingRecordType);
+      const records = await this.records.listRecords(RECORDING_RECORD);
       const recordsById = new Map(records.map((record) => [record.id, record]));
       const ids = (await this.files.listFileNames())
         .filter((fileName) => fileName.endsWith(RECORDING_FILE_EXTENSION))
@@ -89,7 +89,7 @@ export class RecordingLibrary {
         await file.close();
         throw error;
       }
-      await this.records.writeRecord(recordingRecordType, record, record.id);
+      await this.records.writeRecord(RECORDING_RECORD, record, record.id);
       this.activeRecordingIds.add(record.id);
       return file;
     });
@@ -132,14 +132,14 @@ export class RecordingLibrary {
 
   /** The record store reports a failed write, and the next `load` then recovers the record from the file. */
   private async storeRecording(record: StoredRecording): Promise<void> {
-    await this.records.writeRecord(recordingRecordType, record, record.id);
+    await this.records.writeRecord(RECORDING_RECORD, record, record.id);
     this.setRecordings([record, ...this.getRecordings().filter(({ id }) => id !== record.id)]);
   }
 
   private async deleteFileAndRecord(id: string): Promise<void> {
     await this.files.deleteFile(getRecordingFileName(id));
     this.setRecordings(this.getRecordings().filter((recording) => recording.id !== id));
-    await this.records.deleteRecord(recordingRecordType, id);
+    await this.records.deleteRecord(RECORDING_RECORD, id);
   }
 
   private setRecordings(records: readonly (StoredRecording | Recording)[]): void {
