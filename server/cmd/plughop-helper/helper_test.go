@@ -36,7 +36,7 @@ func newHelperInstallation(t *testing.T, serverInstallation *servertest.Installa
 }
 
 func waitForHelperPresence(player *servertest.Player, isExpected bool) {
-	for servertest.WaitForMessage[api.DeviceInfo](player, control.TypeHello).HelperPresent != isExpected {
+	for servertest.WaitForMessage[api.DeviceInfo](player, api.MessageTypeHello).HelperPresent != isExpected {
 	}
 }
 

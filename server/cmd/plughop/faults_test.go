@@ -82,8 +82,8 @@ func sendMalformedJSON(t *testing.T, server *servertest.Server) {
 
 	require.NoError(t, player.Socket.WriteMessage([]byte(`{"type":`)))
 
-	assert.Contains(t, servertest.WaitForMessage[api.ErrorBody](player, control.TypeError).Message, "not valid JSON")
-	_, err := servertest.Request[api.PluginList](player, control.Message{Type: control.TypeList, Body: api.EmptyBody{}})
+	assert.Contains(t, servertest.WaitForMessage[api.ErrorBody](player, api.MessageTypeError).Message, "not valid JSON")
+	_, err := servertest.Request[api.PluginList](player, control.Message{Type: api.MessageTypeList, Body: api.EmptyBody{}})
 	assert.NoError(t, err, "the socket stays open")
 }
 
@@ -99,13 +99,13 @@ func crashPlugin(t *testing.T, server *servertest.Server) {
 	const crashNote = 0
 	session := server.ConnectPlayer(server.PairDevice()).OpenPlugin(faultsID)
 
-	session.SendMidi(0x90, crashNote, 127)
+	session.SendMIDI(0x90, crashNote, 127)
 	require.Eventually(t, func() bool {
 		_, err := session.RenderBlock()
 		return err != nil
 	}, servertest.Timeout, time.Millisecond)
 
-	assert.Equal(t, api.ErrorCodePluginCrashed, servertest.WaitForMessage[api.ErrorBody](session.Player, control.TypeError).Code)
+	assert.Equal(t, api.ErrorCodePluginCrashed, servertest.WaitForMessage[api.ErrorBody](session.Player, api.MessageTypeError).Code)
 }
 
 func sendMalformedRenderRequest(t *testing.T, server *servertest.Server) {
@@ -121,7 +121,7 @@ func sendHelloOfAnotherDevice(t *testing.T, server *servertest.Server) {
 	player := server.ConnectPlayer(server.PairDevice())
 	otherDevice := servertest.Device{Identity: apitest.NewPhone()}
 
-	_, err := servertest.Request[api.DeviceInfo](player, control.Message{Type: control.TypeHello, Body: otherDevice.Describe()})
+	_, err := servertest.Request[api.DeviceInfo](player, control.Message{Type: api.MessageTypeHello, Body: otherDevice.Describe()})
 
 	apitest.RequireErrorCode(t, api.ErrorCodeForbidden, err)
 }
@@ -168,7 +168,7 @@ func recordFirstFrames(t *testing.T, server *servertest.Server, device servertes
 	socket, err := securesocket.Dial(t.Context(), relay.URL, securesocket.NewControlConfig(device.Credentials))
 	require.NoError(t, err)
 	defer socket.Abort()
-	message, err := json.Marshal(control.Message{Type: control.TypeHello, ID: 1, Body: device.Describe()})
+	message, err := json.Marshal(control.Message{Type: api.MessageTypeHello, ID: 1, Body: device.Describe()})
 	require.NoError(t, err)
 	require.NoError(t, socket.WriteMessage(message))
 	return <-frames, <-frames

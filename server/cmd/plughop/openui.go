@@ -9,7 +9,6 @@ import (
 	"strings"
 	"time"
 
-	"github.com/gen2brain/beeep"
 	"github.com/pkg/browser"
 	"github.com/spf13/cobra"
 	"github.com/spf13/pflag"
@@ -149,8 +148,7 @@ func startServerProcess(directory datadirectory.Directory, arguments []string) (
 // notifyLauncherUser shows a failure to a user who started Plughop from a menu, and so sees no output.
 func notifyLauncherUser(failure error) {
 	if failure != nil && !term.IsTerminal(int(os.Stderr.Fd())) && hasDesktopSession() {
-		beeep.AppName = "Plughop"
 		// The failure is printed too.
-		_ = beeep.Notify("Plughop couldn’t open", failure.Error(), "plughop")
+		_ = showNotification("Plughop couldn’t open", failure.Error())
 	}
 }

@@ -4,10 +4,8 @@ import (
 	"fmt"
 	"log/slog"
 	"os"
-	"runtime"
 	"time"
 
-	"github.com/gen2brain/beeep"
 	"golang.org/x/time/rate"
 
 	"plughop/server/internal/cli"
@@ -36,7 +34,6 @@ type pairingCodeDisplay struct {
 }
 
 func newPairingCodeDisplay(logFormat string, logger *slog.Logger) pairingCodeDisplay {
-	beeep.AppName = "Plughop"
 	limiter := rate.NewLimiter(rate.Every(notificationInterval), notificationBurstCount)
 	return pairingCodeDisplay{logFormat: logFormat, logger: logger, notificationLimiter: limiter}
 }
@@ -55,12 +52,7 @@ func (d pairingCodeDisplay) showCode(prompt pairing.Prompt) {
 func (d pairingCodeDisplay) sendNotification(groupedCode, playerName string) {
 	// The name goes in the title, because a desktop interprets markup in the body.
 	title := fmt.Sprintf("Pairing code %s for “%s”", groupedCode, playerName)
-	if err := beeep.Notify(title, "Type it on that device to let it play this computer.", "plughop"); err != nil {
+	if err := showNotification(title, "Type it on that device to let it play this computer."); err != nil {
 		d.logger.Debug("cannot show a desktop notification", "error", err)
 	}
-}
-
-// hasDesktopSession prevents the D-Bus library from launching a session bus on a headless computer.
-func hasDesktopSession() bool {
-	return runtime.GOOS != "linux" || os.Getenv("DBUS_SESSION_BUS_ADDRESS") != ""
 }

@@ -14,7 +14,6 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/api/local"
-	"plughop/server/internal/control"
 	"plughop/server/internal/httpjson"
 	"plughop/server/internal/servertest"
 )
@@ -48,7 +47,7 @@ func TestPlayerIsToldOfPluginInstalledIntoNewDirectory(t *testing.T) {
 	installation.InstallTestPlugin("lv2", "probe")
 
 	for list := (api.PluginList{}); len(list.Plugins) == 0; list = server.ListPlugins() {
-		servertest.WaitForMessage[api.DeviceInfo](player, control.TypeHello)
+		servertest.WaitForMessage[api.DeviceInfo](player, api.MessageTypeHello)
 	}
 	player.OpenPlugin(probeID).RequireNoteLevel(servertest.NoteLevel)
 }

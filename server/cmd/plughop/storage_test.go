@@ -21,7 +21,7 @@ const (
 )
 
 func saveEditedSound(session *servertest.Session) api.Sound {
-	session.SendMidi(0xb0, volumeController, editedVolume)
+	session.SendMIDI(0xb0, volumeController, editedVolume)
 	session.RequireNoteLevel(editedLevel)
 	request := api.SnapshotRequest{Action: api.SnapshotActionSave, Slot: new("last")}
 	return servertest.RequireReply[api.SnapshotResponse](session, "snapshot", request).Sounds[0]

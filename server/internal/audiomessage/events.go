@@ -1,6 +1,10 @@
 package audiomessage
 
-import "fmt"
+import (
+	"fmt"
+
+	"plughop/server/internal/plugin"
+)
 
 const eventBytes = 16
 
@@ -24,6 +28,16 @@ type Event struct {
 	InstanceID int
 	Index      int
 	Value      float64
+}
+
+// NewMIDIEvent returns the Event for message, at frame offset 0.
+func NewMIDIEvent(message plugin.MIDIEvent) Event {
+	return Event{Kind: EventMIDI, MIDILength: message.Length, MIDIData: message.Data}
+}
+
+// MIDIMessage returns the message of an EventMIDI, at frame offset 0.
+func (e Event) MIDIMessage() plugin.MIDIEvent {
+	return plugin.MIDIEvent{Length: e.MIDILength, Data: e.MIDIData}
 }
 
 // Events is a sequence of encoded events.
@@ -89,13 +103,13 @@ func validateEvent(event Event, frameCount int) error {
 
 // ValidateMIDI returns an error unless data, which is not empty, is one MIDI 1.0 channel message.
 func ValidateMIDI(data []byte) error {
-	const firstChannelStatus, programChange, channelPressure, firstSystemStatus = 0x80, 0xC0, 0xD0, 0xF0
+	const firstChannelStatus, firstSystemStatus = 0x80, 0xF0
 	status := data[0]
 	if status < firstChannelStatus || status >= firstSystemStatus {
 		return fmt.Errorf("MIDI status byte %#x is not a channel message", status)
 	}
 	expectedLength := 3
-	if command := status & 0xF0; command == programChange || command == channelPressure {
+	if command := status & 0xF0; command == plugin.MIDIProgramChange || command == plugin.MIDIChannelPressure {
 		expectedLength = 2
 	}
 	if len(data) != expectedLength {

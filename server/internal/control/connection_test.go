@@ -51,9 +51,9 @@ func newPaddedMessage(messageType string, id, paddingBytes int) Message {
 func TestOnlyPingOvertakesLargeMessageInSendQueue(t *testing.T) {
 	player, host := connectPeers(t)
 
-	player.Send(newPaddedMessage(TypeList, 1, 2<<20))
-	player.Send(newPaddedMessage(TypeList, 2, 0))
-	player.Send(newPaddedMessage(TypePing, 3, 0))
+	player.Send(newPaddedMessage(api.MessageTypeList, 1, 2<<20))
+	player.Send(newPaddedMessage(api.MessageTypeList, 2, 0))
+	player.Send(newPaddedMessage(api.MessageTypePing, 3, 0))
 
 	for _, expectedPrefix := range []string{`{"type":"ping","id":3`, `{"type":"list","id":1`, `{"type":"list","id":2`} {
 		message, err := host.socket.ReadMessage()
@@ -64,8 +64,8 @@ func TestOnlyPingOvertakesLargeMessageInSendQueue(t *testing.T) {
 
 func TestOnlyPingOvertakesLargeMessageThatIsBeingHandled(t *testing.T) {
 	player, host := connectPeers(t)
-	player.Send(newPaddedMessage(TypeList, 1, 2*maxInlineBytes))
-	player.Send(newPaddedMessage(TypeList, 2, 0))
+	player.Send(newPaddedMessage(api.MessageTypeList, 1, 2*maxInlineBytes))
+	player.Send(newPaddedMessage(api.MessageTypeList, 2, 0))
 	handled := make(chan int, 3)
 	pingHandled := make(chan struct{})
 
@@ -73,7 +73,7 @@ func TestOnlyPingOvertakesLargeMessageThatIsBeingHandled(t *testing.T) {
 		_ = host.ReadMessages(func(envelope Envelope, _ error) {
 			switch envelope.ID {
 			case 1:
-				player.Send(newPaddedMessage(TypePing, 3, 0))
+				player.Send(newPaddedMessage(api.MessageTypePing, 3, 0))
 				<-pingHandled
 			case 3:
 				defer close(pingHandled)
@@ -99,7 +99,7 @@ func TestPeerThatNeverReadsIsDisconnected(t *testing.T) {
 	_, host := connectPeers(t)
 
 	for range 5 {
-		host.Send(newPaddedMessage(TypePing, 1, maxQueuedUrgentBytes/2))
+		host.Send(newPaddedMessage(api.MessageTypePing, 1, maxQueuedUrgentBytes/2))
 	}
 
 	assert.Error(t, host.ReadMessages(func(Envelope, error) {}))

@@ -111,7 +111,7 @@ func FuzzErrorReplyIsValidHostMessage(f *testing.F) {
 	})
 }
 
-func BenchmarkDecodeMidiMessage(b *testing.B) {
+func BenchmarkDecodeMIDIMessage(b *testing.B) {
 	message := []byte(formatMessage("midi", `{"data":[144,69,100],"frame":480000}`))
 	for b.Loop() {
 		if _, err := playerMessageDecoder.DecodeMessage(message); err != nil {

@@ -7,15 +7,6 @@ import (
 	"plughop/server/api"
 )
 
-// The message types that have a meaning outside a session.
-const (
-	TypeHello = "hello"
-	TypePing  = "ping"
-	TypeList  = "list"
-	TypeMidi  = "midi"
-	TypeError = "error"
-)
-
 // Message is a control message to send.
 type Message struct {
 	Type      string        `json:"type"`
@@ -39,10 +30,10 @@ func (e Envelope) NewReply(body any) Message {
 
 // NewErrorReply returns the `error` reply to e.
 func (e Envelope) NewErrorReply(err error) Message {
-	return Message{Type: TypeError, ID: e.ID, SessionID: e.SessionID, Body: api.ToErrorBody(err)}
+	return Message{Type: api.MessageTypeError, ID: e.ID, SessionID: e.SessionID, Body: api.ToErrorBody(err)}
 }
 
 // isUrgent reports whether messageType overtakes queued messages.
 func isUrgent(messageType string) bool {
-	return messageType == TypePing || messageType == TypeMidi
+	return messageType == api.MessageTypePing || messageType == api.MessageTypeMIDI
 }

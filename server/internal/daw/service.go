@@ -112,8 +112,8 @@ func (s *Service) serveInstance(ctx context.Context, socket *net.UnixConn) error
 	defer s.removeInstance(current)
 
 	for {
-		previous := current.report.Get()
-		if previous.RequestsWindow && s.windowLimiter.Allow() {
+		latest := current.report.Get()
+		if latest.RequestsWindow && s.windowLimiter.Allow() {
 			go s.openWindow(current.id)
 		}
 		report, err := connection.ReadReport()
@@ -121,7 +121,7 @@ func (s *Service) serveInstance(ctx context.Context, socket *net.UnixConn) error
 			return err
 		}
 		current.report.Set(report)
-		if current.share != nil && report.TrackName != previous.TrackName {
+		if current.share != nil && report.TrackName != latest.TrackName {
 			current.share.SetTrackName(report.TrackName.String())
 		}
 	}

@@ -12,7 +12,6 @@ import (
 	"plughop/server/internal/dawprotocol"
 	"plughop/server/internal/engine"
 	"plughop/server/internal/remote"
-	"plughop/server/internal/workerprotocol"
 )
 
 // latencySettleDelay keeps the project's latency until the plugin has run with its saved sound. Before that,
@@ -139,19 +138,19 @@ func (a *attachment) sendSavedValuesLocked() {
 		}
 	}
 	if len(changes) > 0 {
-		a.connection.Send(a.createMessage(workerprotocol.TypeParam, api.ParamBody{Changes: changes}))
+		a.connection.Send(a.createMessage(api.MessageTypeParam, api.ParamBody{Changes: changes}))
 	}
 }
 
 func (a *attachment) handleNotification(message control.Envelope) {
 	p := a.player
 	switch message.Type {
-	case workerprotocol.TypeClose:
+	case api.MessageTypeClose:
 		if decodeBody[api.CloseBody](message).Reason == api.CloseReasonStoppedByOwner {
 			a.end(errStoppedByOwner)
 		}
 		a.end(errInterrupted)
-	case workerprotocol.TypeError:
+	case api.MessageTypeError:
 		if failure := decodeBody[api.ErrorBody](message); failure.Code == api.ErrorCodePluginCrashed {
 			a.end(&failure)
 		}
@@ -159,13 +158,13 @@ func (a *attachment) handleNotification(message control.Envelope) {
 
 	a.updatePlayer(func() {
 		switch message.Type {
-		case workerprotocol.TypeParam:
+		case api.MessageTypeParam:
 			p.recordChangesLocked(decodeBody[api.ParamBody](message).Changes, dawprotocol.ValueEdited)
-		case workerprotocol.TypeParamDisplay:
+		case api.MessageTypeParamDisplay:
 			p.recordDisplaysLocked(decodeBody[api.ParamBody](message).Changes, dawprotocol.ValueLoaded)
-		case workerprotocol.TypeInstance:
+		case api.MessageTypeInstance:
 			a.replaceInstanceLocked(decodeBody[api.Instance](message))
-		case workerprotocol.TypeWindowFrame:
+		case api.MessageTypeWindowFrame:
 			// An edit in the window can change the plugin's state without changing a parameter.
 			p.requestExport()
 		}

@@ -2,7 +2,6 @@ package dawplayer
 
 import (
 	"context"
-	"math"
 	"sync/atomic"
 	"time"
 
@@ -20,8 +19,6 @@ const (
 	bounceTimeout = 15 * time.Second
 	// stallTimeout exceeds the ordinary gaps of Wi-Fi.
 	stallTimeout = 200 * time.Millisecond
-
-	quarterNotesPerWholeNote = 4
 )
 
 // audioStream is the audio socket of an attachment.
@@ -36,15 +33,15 @@ type audioStream struct {
 
 // requestRelay holds the state of forwardRequests. It allocates nothing per block.
 type requestRelay struct {
-	player       *Player
-	heldNotes    heldnotes.Tracker
-	nextFrame    int64
-	isOffline    bool
-	hasTimedOut  bool
-	events       audiomessage.Events
-	message      []byte
-	lastAnswered int64
-	progressTime time.Time
+	player               *Player
+	heldNotes            heldnotes.Tracker
+	nextFrame            int64
+	isOffline            bool
+	hasTimedOut          bool
+	events               audiomessage.Events
+	message              []byte
+	lastAnsweredEndFrame int64
+	lastProgressTime     time.Time
 }
 
 // forwardRequests passes the DAW's blocks to the host, with each slot replaced by its parameter.
@@ -72,7 +69,8 @@ func (r *requestRelay) forwardRequest(request audiomessage.Request) {
 
 	request.Events = r.translateEvents(request)
 	if request.HasTransport {
-		alignBarStart(&request.Transport)
+		// Ardour 7 reports the start of the next bar.
+		request.Transport.AlignBarStart()
 	}
 	r.nextFrame = request.StartFrame + int64(request.FrameCount)
 	if stream := r.player.stream.Load(); (stream == nil || r.sendRequest(stream, request) != nil) && request.IsOffline {
@@ -84,15 +82,18 @@ func (r *requestRelay) translateEvents(request audiomessage.Request) audiomessag
 	r.events = r.events[:0]
 	// The DAW was reset, or blocks were dropped with their note-offs.
 	if request.StartFrame != r.nextFrame {
-		r.events = r.heldNotes.AppendReleases(r.events)
+		for release := range r.heldNotes.Releases {
+			r.events = audiomessage.AppendEvent(r.events, audiomessage.NewMIDIEvent(release))
+		}
+		r.heldNotes = heldnotes.Tracker{}
 	}
 	for index := range min(request.Events.Len(), api.MaxEventCount-r.events.Len()) {
 		event, isForwarded := request.Events.At(index), true
 		if event.Kind == audiomessage.EventParameter {
 			event.Index, event.Value, isForwarded = r.player.recordDawPosition(event.Index, event.Value)
 		} else {
-			r.heldNotes.RecordEvent(event)
-			if canChangeState(event) {
+			r.heldNotes.RecordEvent(event.MIDIMessage())
+			if canChangeState(event.MIDIMessage()) {
 				r.player.requestExport()
 			}
 		}
@@ -104,14 +105,8 @@ func (r *requestRelay) translateEvents(request audiomessage.Request) audiomessag
 }
 
 // canChangeState reports a controller that a plugin, such as an organ, may keep outside its parameters.
-func canChangeState(event audiomessage.Event) bool {
-	return plugin.MIDIEvent{Data: event.MIDIData}.MessageType() == plugin.MIDIControlChange && event.MIDIData[1] != heldnotes.SustainController
-}
-
-// alignBarStart moves the bar start by whole bars to the bar that holds the position. Ardour 7 reports the next bar.
-func alignBarStart(transport *plugin.Transport) {
-	barLength := quarterNotesPerWholeNote * float64(transport.TimeSignatureNumerator) / float64(transport.TimeSignatureDenominator)
-	transport.BarStartQuarterNotes += barLength * math.Floor((transport.PositionQuarterNotes-transport.BarStartQuarterNotes)/barLength)
+func canChangeState(message plugin.MIDIEvent) bool {
+	return message.MessageType() == plugin.MIDIControlChange && !heldnotes.IsNoteOrPedal(message)
 }
 
 func (r *requestRelay) sendRequest(stream *audioStream, request audiomessage.Request) error {
@@ -119,10 +114,10 @@ func (r *requestRelay) sendRequest(stream *audioStream, request audiomessage.Req
 	isIdle := stream.requestedEndFrame.Swap(r.nextFrame) == answeredEndFrame
 	stream.isOffline.Store(request.IsOffline)
 	// A bounce has no deadline, and a move to another link would cost it the pending blocks.
-	if isIdle || answeredEndFrame != r.lastAnswered || request.IsOffline {
-		r.lastAnswered, r.progressTime = answeredEndFrame, now
-	} else if now.Sub(r.progressTime) > stallTimeout {
-		r.progressTime = now
+	if isIdle || answeredEndFrame != r.lastAnsweredEndFrame || request.IsOffline {
+		r.lastAnsweredEndFrame, r.lastProgressTime = answeredEndFrame, now
+	} else if now.Sub(r.lastProgressTime) > stallTimeout {
+		r.lastProgressTime = now
 		stream.peer.ReportStall()
 	}
 	r.message = audiomessage.AppendRequest(r.message[:0], request)

@@ -8,19 +8,7 @@ import (
 	"plughop/server/api"
 	"plughop/server/internal/audiomessage"
 	"plughop/server/internal/dawstate"
-	"plughop/server/internal/plugin"
 )
-
-func TestAlignBarStartFindsTheBarThatHoldsThePosition(t *testing.T) {
-	// After an upbeat of one quarter note, bars of 6/8 start at 1, 4, 7 and so on.
-	for _, reportedBarStart := range []float64{1, 4, 7} {
-		transport := plugin.Transport{PositionQuarterNotes: 5.5, BarStartQuarterNotes: reportedBarStart, TimeSignatureNumerator: 6, TimeSignatureDenominator: 8}
-
-		alignBarStart(&transport)
-
-		assert.Equal(t, 4.0, transport.BarStartQuarterNotes)
-	}
-}
 
 func TestTranslatingEventsAllocatesNothing(t *testing.T) {
 	instance := api.Instance{Parameters: []api.Parameter{{ID: "level", Kind: api.ParameterKindContinuous, Max: 4}}}

@@ -58,7 +58,7 @@ func (p *Player) ChoosePlugin(deviceID api.UUID, pluginID api.PluginID) error {
 }
 
 func (p *Player) checkPluginKind(ctx context.Context, connection *remote.Connection, pluginID api.PluginID) error {
-	list, err := remote.Request[api.PluginList](ctx, connection, control.Message{Type: control.TypeList, Body: api.EmptyBody{}})
+	list, err := remote.Request[api.PluginList](ctx, connection, control.Message{Type: api.MessageTypeList, Body: api.EmptyBody{}})
 	index := slices.IndexFunc(list.Plugins, func(entry api.PluginEntry) bool { return entry.ID == pluginID })
 	// The reply to `open` tells why a plugin is not listed.
 	if err != nil || index < 0 {

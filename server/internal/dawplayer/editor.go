@@ -11,7 +11,6 @@ import (
 	"plughop/server/internal/control"
 	"plughop/server/internal/dawprotocol"
 	"plughop/server/internal/schema"
-	"plughop/server/internal/workerprotocol"
 )
 
 const (
@@ -81,7 +80,7 @@ func (p *Player) ServeEditor(socket EditorSocket) {
 func (a *attachment) replaceEditorLocked(next *editor) {
 	if a.editor != nil {
 		go a.editor.socket.Abort()
-		a.connection.SendRequest(a.createMessage(workerprotocol.TypeWindow, api.WindowRequest{}), ignoreReply)
+		a.connection.SendRequest(a.createMessage(api.MessageTypeWindow, api.WindowRequest{}), ignoreReply)
 	}
 	a.editor = next
 }
@@ -90,20 +89,20 @@ func (e *editor) handleMessage(message control.Envelope) {
 	a, p := e.attachment, e.attachment.player
 	forwarded := a.createMessage(message.Type, message.Body)
 	switch message.Type {
-	case workerprotocol.TypeOpen:
+	case api.MessageTypeOpen:
 		a.updatePlayer(func() { e.describePluginLocked(message) })
-	case workerprotocol.TypeParam:
+	case api.MessageTypeParam:
 		a.updatePlayer(func() { p.recordChangesLocked(decodeBody[api.ParamBody](message).Changes, dawprotocol.ValueEdited) })
 		a.connection.Send(forwarded)
-	case workerprotocol.TypeWindowPointer, workerprotocol.TypeWindowKeyboard:
-		if message.Type == workerprotocol.TypeWindowKeyboard || decodeBody[api.WindowPointerBody](message).ButtonMask != 0 {
+	case api.MessageTypeWindowPointer, api.MessageTypeWindowKeyboard:
+		if message.Type == api.MessageTypeWindowKeyboard || decodeBody[api.WindowPointerBody](message).ButtonMask != 0 {
 			a.updatePlayer(func() { p.isStateRefused = false })
 		}
 		a.connection.Send(forwarded)
 		p.requestExport()
-	case workerprotocol.TypeWindowFrame:
+	case api.MessageTypeWindowFrame:
 		a.connection.Send(forwarded)
-	case workerprotocol.TypePreset, workerprotocol.TypeParamParse, workerprotocol.TypeWindow:
+	case api.MessageTypePreset, api.MessageTypeParamParse, api.MessageTypeWindow:
 		a.connection.SendRequest(forwarded, func(reply control.Envelope, err error) { e.forwardReply(message, reply, err) })
 	default:
 		e.send(message.NewErrorReply(api.Errorf(api.ErrorCodeInvalidMessage, "type %q is not an editor's message", message.Type)))
@@ -123,7 +122,7 @@ func (e *editor) forwardReply(request, reply control.Envelope, err error) {
 		e.send(request.NewErrorReply(err))
 		return
 	}
-	if a, p := e.attachment, e.attachment.player; request.Type == workerprotocol.TypePreset {
+	if a, p := e.attachment, e.attachment.player; request.Type == api.MessageTypePreset {
 		preset := decodeBody[api.PresetResponse](reply)
 		a.updatePlayer(func() {
 			a.instance.PresetIndex, p.pluginState.PresetIndex = preset.PresetIndex, preset.PresetIndex
@@ -181,6 +180,6 @@ func (e *editor) sendAutomation() {
 	}
 	clear(e.automatedIndexes)
 	if len(changes) > 0 {
-		e.sendNotificationLocked(workerprotocol.TypeParam, api.ParamBody{Changes: changes})
+		e.sendNotificationLocked(api.MessageTypeParam, api.ParamBody{Changes: changes})
 	}
 }

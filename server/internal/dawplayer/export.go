@@ -8,7 +8,6 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/remote"
-	"plughop/server/internal/workerprotocol"
 )
 
 const (
@@ -58,27 +57,10 @@ func (p *Player) waitForAttachment() (a *attachment) {
 	return a
 }
 
-// waitUntil calls isDone with the mutex held, after each change, until it returns true or ctx ends.
-func (p *Player) waitUntil(ctx context.Context, isDone func() bool) {
-	for ctx.Err() == nil {
-		_, changed := p.changes.Watch()
-		p.mutex.Lock()
-		hasFinished := isDone()
-		p.mutex.Unlock()
-		if hasFinished {
-			return
-		}
-		select {
-		case <-ctx.Done():
-		case <-changed:
-		}
-	}
-}
-
 func (a *attachment) exportSound() error {
 	ctx, cancel := context.WithTimeout(a.ctx, exportTimeout)
 	defer cancel()
-	request := a.createMessage(workerprotocol.TypeSnapshot, api.SnapshotRequest{Action: api.SnapshotActionExport})
+	request := a.createMessage(api.MessageTypeSnapshot, api.SnapshotRequest{Action: api.SnapshotActionExport})
 	response, err := remote.Request[api.SnapshotResponse](ctx, a.connection, request)
 	p := a.player
 	a.updatePlayer(func() {

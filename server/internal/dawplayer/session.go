@@ -10,7 +10,6 @@ import (
 	"plughop/server/api/dawapi"
 	"plughop/server/internal/control"
 	"plughop/server/internal/remote"
-	"plughop/server/internal/workerprotocol"
 )
 
 const (
@@ -20,7 +19,7 @@ const (
 	reconnectDelay = 250 * time.Millisecond
 	// refusalRetryDelay applies while the host lacks the plugin, its helper or a free session.
 	refusalRetryDelay = 5 * time.Second
-	// A plugin that needs more than maxRestartCount restarts within crashWindow is given up.
+	// A plugin is restarted at most maxRestartCount times within crashWindow.
 	maxRestartCount = 3
 	crashWindow     = 5 * time.Minute
 
@@ -152,7 +151,7 @@ func (p *Player) createOpenMessage(sessionID api.UUID, pluginID api.PluginID) co
 	if p.pluginState != nil && p.pluginState.PluginID == pluginID {
 		request.Sounds = []api.Sound{p.pluginState.CreateSound()}
 	}
-	return control.Message{Type: workerprotocol.TypeOpen, SessionID: sessionID, Body: request}
+	return control.Message{Type: api.MessageTypeOpen, SessionID: sessionID, Body: request}
 }
 
 // findMainInstance passes on the error of the request.
@@ -168,7 +167,7 @@ func findMainInstance(response api.OpenResponse, err error) (api.Instance, error
 
 // closeSession ignores a failure, after which the host drops the session by its own timeout.
 func closeSession(connection *remote.Connection, sessionID api.UUID) {
-	connection.SendRequest(control.Message{Type: workerprotocol.TypeClose, SessionID: sessionID, Body: api.EmptyBody{}}, ignoreReply)
+	connection.SendRequest(control.Message{Type: api.MessageTypeClose, SessionID: sessionID, Body: api.EmptyBody{}}, ignoreReply)
 }
 
 func ignoreReply(control.Envelope, error) {}

@@ -6,25 +6,17 @@ import (
 	"net"
 	"os"
 
-	"golang.org/x/sys/unix"
+	"plughop/server/internal/localsocket"
 )
-
-const descriptorBytes = 4
 
 // readWithSocket fills message, and returns the socket that was sent with it.
 func readWithSocket(connection *net.UnixConn, message []byte) (net.Conn, error) {
-	ancillaryData := make([]byte, unix.CmsgLen(descriptorBytes))
-	byteCount, ancillaryByteCount, _, _, err := connection.ReadMsgUnix(message, ancillaryData)
+	byteCount, descriptors, err := localsocket.ReadWithDescriptors(connection, message, 1)
 	if err != nil {
 		return nil, err
 	}
-	controlMessages, err := unix.ParseSocketControlMessage(ancillaryData[:ancillaryByteCount])
-	if err != nil || len(controlMessages) == 0 {
+	if len(descriptors) == 0 {
 		return nil, errors.New("the message carries no descriptor")
-	}
-	descriptors, err := unix.ParseUnixRights(&controlMessages[0])
-	if err != nil {
-		return nil, err
 	}
 	file := os.NewFile(uintptr(descriptors[0]), "audio socket")
 	defer file.Close()

@@ -7,7 +7,6 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/audiomessage"
-	"plughop/server/internal/engine"
 	"plughop/server/internal/heldnotes"
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/resample"
@@ -36,11 +35,11 @@ func (c *channel) Context() context.Context {
 
 func (c *channel) Subscribe(ctx context.Context, sampleRate int) session.ChannelSubscription {
 	added := &subscription{
-		notesMember:    c.notesMember,
-		maxQueuedCount: sampleRate,
-		hasAudio:       make(chan struct{}, 1),
-		converter:      resample.NewConverter(int(c.audioMember.connection.Hello.SampleRate), sampleRate),
-		input:          engine.NewBuffer(api.MaxFrameCount),
+		notesMember:         c.notesMember,
+		maxQueuedFrameCount: sampleRate,
+		hasAudio:            make(chan struct{}, 1),
+		converter:           resample.NewConverter(int(c.audioMember.connection.Hello.SampleRate), sampleRate),
+		input:               plugin.NewStereoBuffer(api.MaxFrameCount),
 	}
 	c.registry.update(func() { c.subscriptions = append(slices.Clone(c.subscriptions), added) })
 	context.AfterFunc(ctx, func() {
@@ -55,9 +54,9 @@ func (c *channel) Subscribe(ctx context.Context, sampleRate int) session.Channel
 // subscription is one player's use of a channel. It implements session.ChannelSubscription.
 type subscription struct {
 	notesMember *Member
-	// maxQueuedCount is one second of frames. A player that falls further behind loses audio, and delays no other.
-	maxQueuedCount int
-	hasAudio       chan struct{}
+	// maxQueuedFrameCount is one second of frames. A player that falls further behind loses audio, and delays no other.
+	maxQueuedFrameCount int
+	hasAudio            chan struct{}
 
 	// mutex guards the fields below it.
 	mutex     sync.Mutex
@@ -74,17 +73,21 @@ type subscription struct {
 func (s *subscription) SendMIDI(event audiomessage.Event) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	s.heldNotes.RecordEvent(event)
+	message := event.MIDIMessage()
+	if len(s.notesMember.events) >= maxQueuedEventCount && !s.heldNotes.IsRelease(message) {
+		return
+	}
+	s.heldNotes.RecordEvent(message)
 	s.notesMember.queueEvent(event)
 }
 
 func (s *subscription) ReleaseNotes() {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	releases := s.heldNotes.AppendReleases(nil)
-	for index := range releases.Len() {
-		s.notesMember.queueEvent(releases.At(index))
+	for release := range s.heldNotes.Releases {
+		s.notesMember.queueEvent(audiomessage.NewMIDIEvent(release))
 	}
+	s.heldNotes = heldnotes.Tracker{}
 }
 
 func (s *subscription) DiscardAudio() {
@@ -115,7 +118,7 @@ func (s *subscription) takeRequest() []byte {
 		return nil
 	}
 	s.request.FrameCount = frameCount
-	s.request.Input = audiomessage.AppendSamples(s.request.Input[:0], truncateBuffer(s.queued, frameCount))
+	s.request.Input = audiomessage.AppendSamples(s.request.Input[:0], s.queued.Slice(0, frameCount))
 	s.message = audiomessage.AppendRequest(s.message[:0], s.request)
 	s.request.StartFrame += int64(frameCount)
 	s.removeQueuedFramesLocked(frameCount)
@@ -126,10 +129,10 @@ func (s *subscription) takeRequest() []byte {
 func (s *subscription) queueAudio(request audiomessage.Request) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	if len(s.queued[0]) > s.maxQueuedCount {
+	if len(s.queued[0]) > s.maxQueuedFrameCount {
 		s.removeQueuedFramesLocked(len(s.queued[0]))
 	}
-	input := truncateBuffer(s.input, request.Input.FrameCount())
+	input := s.input.Slice(0, request.Input.FrameCount())
 	request.Input.CopyTo(input, 0)
 	for channelIndex, samples := range s.converter.Convert(input) {
 		s.queued[channelIndex] = append(s.queued[channelIndex], samples...)
@@ -145,8 +148,4 @@ func (s *subscription) removeQueuedFramesLocked(frameCount int) {
 	for channelIndex := range s.queued {
 		s.queued[channelIndex] = slices.Delete(s.queued[channelIndex], 0, frameCount)
 	}
-}
-
-func truncateBuffer(buffer plugin.StereoBuffer, frameCount int) plugin.StereoBuffer {
-	return plugin.StereoBuffer{buffer[0][:frameCount], buffer[1][:frameCount]}
 }

@@ -10,10 +10,15 @@ import (
 	"plughop/server/internal/audiomessage"
 	"plughop/server/internal/dawprotocol"
 	"plughop/server/internal/dawstate"
+	"plughop/server/internal/heldnotes"
 )
 
-// maxQueuedEventCount is reached only while the DAW processes no audio. Further events are dropped.
-const maxQueuedEventCount = 4096
+const (
+	// maxQueuedEventCount is reached only while the DAW processes no audio. Further events are dropped,
+	// except those that end a held note or pedal, for which eventQueueCapacity has a reserve.
+	maxQueuedEventCount = 4096
+	eventQueueCapacity  = maxQueuedEventCount + heldnotes.MaxReleaseCount
+)
 
 // Member is one Plughop Share instance.
 type Member struct {
@@ -35,7 +40,7 @@ func (r *Registry) AddMember(ctx context.Context, connection *dawprotocol.Connec
 	member := &Member{
 		registry:   r,
 		connection: connection,
-		events:     make(chan audiomessage.Event, maxQueuedEventCount),
+		events:     make(chan audiomessage.Event, eventQueueCapacity),
 		share:      saved.Share,
 		dawName:    report.DawName.String(),
 		trackName:  report.TrackName.String(),
@@ -79,7 +84,7 @@ func (m *Member) getChannelNameLocked() string {
 
 // findChannelLocked returns nil unless the member is linked.
 func (m *Member) findChannelLocked() *channel {
-	if !m.registry.isHolderLocked(m) {
+	if !m.registry.isActiveMemberLocked(m) {
 		return nil
 	}
 	return m.registry.channels[m.share.ChannelID]
@@ -94,7 +99,7 @@ func (m *Member) getStatusLocked() (dawapi.DawInstanceState, string) {
 		side, otherSide = "After", "before"
 	}
 	switch linked := m.findChannelLocked(); {
-	case !m.registry.isHolderLocked(m):
+	case !m.registry.isActiveMemberLocked(m):
 		return dawapi.DawInstanceStateIncomplete, "This is a copy of another Plughop Share. Open Plughop to link it."
 	case linked == nil:
 		return dawapi.DawInstanceStateIncomplete, fmt.Sprintf("Add a second Plughop Share %s the synth", otherSide)

@@ -48,14 +48,14 @@ func (r *Registry) update(change func()) {
 	change()
 
 	for id, current := range r.channels {
-		if current.notesMember != r.findHolderLocked(id, false) || current.audioMember != r.findHolderLocked(id, true) {
+		if current.notesMember != r.findActiveMemberLocked(id, false) || current.audioMember != r.findActiveMemberLocked(id, true) {
 			current.end()
 			delete(r.channels, id)
 		}
 	}
 	var plugins []session.InstalledPlugin
 	for _, member := range r.members {
-		audioMember := r.findPartnerLocked(member)
+		audioMember := r.findLinkedMemberLocked(member)
 		if audioMember == nil || member.share.IsAfterSynth {
 			continue
 		}
@@ -74,9 +74,9 @@ func (r *Registry) update(change func()) {
 	r.publish(plugins)
 }
 
-// findHolderLocked returns the first member with that channel and role, or nil. A copy of it, as on a
+// findActiveMemberLocked returns the first member with that channel and role, or nil. A copy of it, as on a
 // duplicated track, has no function until the producer links it anew.
-func (r *Registry) findHolderLocked(channelID api.UUID, isAfterSynth bool) *Member {
+func (r *Registry) findActiveMemberLocked(channelID api.UUID, isAfterSynth bool) *Member {
 	for _, member := range r.members {
 		if member.share != nil && member.share.ChannelID == channelID && member.share.IsAfterSynth == isAfterSynth {
 			return member
@@ -85,16 +85,16 @@ func (r *Registry) findHolderLocked(channelID api.UUID, isAfterSynth bool) *Memb
 	return nil
 }
 
-func (r *Registry) isHolderLocked(member *Member) bool {
-	return member.share != nil && r.findHolderLocked(member.share.ChannelID, member.share.IsAfterSynth) == member
+func (r *Registry) isActiveMemberLocked(member *Member) bool {
+	return member.share != nil && r.findActiveMemberLocked(member.share.ChannelID, member.share.IsAfterSynth) == member
 }
 
-// findPartnerLocked returns the instance that member is linked to, or nil.
-func (r *Registry) findPartnerLocked(member *Member) *Member {
-	if !r.isHolderLocked(member) {
+// findLinkedMemberLocked returns the instance that member is linked to, or nil.
+func (r *Registry) findLinkedMemberLocked(member *Member) *Member {
+	if !r.isActiveMemberLocked(member) {
 		return nil
 	}
-	return r.findHolderLocked(member.share.ChannelID, !member.share.IsAfterSynth)
+	return r.findActiveMemberLocked(member.share.ChannelID, !member.share.IsAfterSynth)
 }
 
 // createShareLocked links a newly inserted instance to the latest single one on its track, or starts a channel.
@@ -102,14 +102,14 @@ func (r *Registry) createShareLocked(added *Member) *dawstate.Share {
 	for _, member := range slices.Backward(r.members) {
 		isSameTrack := member.connection.Hello.ProcessID == added.connection.Hello.ProcessID &&
 			cmp.Or(added.trackName, member.trackName) == member.trackName
-		if isSameTrack && r.isHolderLocked(member) && r.findPartnerLocked(member) == nil {
-			return createPartnerShare(*member.share)
+		if isSameTrack && r.isActiveMemberLocked(member) && r.findLinkedMemberLocked(member) == nil {
+			return createLinkedShare(*member.share)
 		}
 	}
 	return &dawstate.Share{ChannelID: uuid.NewString()}
 }
 
-func createPartnerShare(share dawstate.Share) *dawstate.Share {
+func createLinkedShare(share dawstate.Share) *dawstate.Share {
 	share.IsAfterSynth = !share.IsAfterSynth
 	return &share
 }
@@ -118,8 +118,8 @@ func createPartnerShare(share dawstate.Share) *dawstate.Share {
 func (m *Member) Configure(share dawstate.Share) {
 	share.Name = strings.TrimSpace(printable.SanitizeText(share.Name))
 	m.registry.update(func() {
-		if partner := m.registry.findPartnerLocked(m); partner != nil && share.ChannelID == m.share.ChannelID {
-			partner.share = createPartnerShare(share)
+		if linkedMember := m.registry.findLinkedMemberLocked(m); linkedMember != nil && share.ChannelID == m.share.ChannelID {
+			linkedMember.share = createLinkedShare(share)
 		}
 		m.share = &share
 	})

@@ -10,8 +10,6 @@ import (
 	"reflect"
 	"slices"
 
-	"github.com/google/uuid"
-
 	"plughop/server/api"
 	"plughop/server/internal/dawprotocol"
 )
@@ -93,13 +91,13 @@ func (d versionedDocument) validate() error {
 	switch {
 	case d.Version != documentVersion:
 		return fmt.Errorf("version is %d, expected %d", d.Version, documentVersion)
-	case d.Share != nil && !isUUID(d.Share.ChannelID):
+	case d.Share != nil && !api.IsUUID(d.Share.ChannelID):
 		return fmt.Errorf("channelId %.80q is not a lower-case UUID", d.Share.ChannelID)
 	case (state == nil) == (d.Share == nil):
 		return errors.New("expected exactly one of pluginState and share")
 	case state == nil:
 		return nil
-	case !isUUID(state.HostDeviceID):
+	case !api.IsUUID(state.HostDeviceID):
 		return fmt.Errorf("hostDeviceId %.80q is not a lower-case UUID", state.HostDeviceID)
 	case state.PluginID == "" || state.Values == nil || state.PresetIndex < -1:
 		return errors.New("pluginId, values or presetIndex is missing or out of range")
@@ -107,11 +105,6 @@ func (d versionedDocument) validate() error {
 		return fmt.Errorf("paramMap has %d entries and slots has %d, expected %d", len(state.ParamMap), len(state.Slots), dawprotocol.SlotCount)
 	}
 	return nil
-}
-
-func isUUID(text string) bool {
-	parsed, err := uuid.Parse(text)
-	return err == nil && parsed.String() == text
 }
 
 // NewPluginState assigns the first parameters of instance to the slots.

@@ -7,6 +7,7 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/dawprotocol"
+	"plughop/server/internal/plugin"
 )
 
 const (
@@ -81,7 +82,7 @@ func (s *Slot) IsPositionOf(position, value float64) bool {
 
 // ConvertToValue returns a finite value for any position.
 func (s *Slot) ConvertToValue(position float64) float64 {
-	position = clampNumber(position, 0, 1)
+	position = plugin.ClampValue(position, 0, 1)
 	value := (1-position)*s.Min + position*s.Max
 	switch {
 	case len(s.Steps) > 0:
@@ -92,7 +93,7 @@ func (s *Slot) ConvertToValue(position float64) float64 {
 		offset := s.getLogarithmOffset()
 		value = (s.Min+offset)*math.Pow((s.Max+offset)/(s.Min+offset), position) - offset
 	}
-	return clampNumber(value, s.Min, s.Max)
+	return plugin.ClampValue(value, s.Min, s.Max)
 }
 
 // ConvertToPosition returns a position in 0..1 for any value.
@@ -106,7 +107,7 @@ func (s *Slot) ConvertToPosition(value float64) float64 {
 		offset := s.getLogarithmOffset()
 		position = math.Log((value+offset)/(s.Min+offset)) / math.Log((s.Max+offset)/(s.Min+offset))
 	}
-	return clampNumber(position, 0, 1)
+	return plugin.ClampValue(position, 0, 1)
 }
 
 // Describe returns what the plugin needs to show the slot.
@@ -138,12 +139,4 @@ func (s *Slot) getLogarithmOffset() float64 {
 		return 0
 	}
 	return s.Max * zeroOffsetFraction
-}
-
-// clampNumber maps NaN, which an empty range produces, to minimum.
-func clampNumber(value, minimum, maximum float64) float64 {
-	if math.IsNaN(value) {
-		return minimum
-	}
-	return min(max(value, minimum), maximum)
 }

@@ -68,7 +68,7 @@ func (r *routes) dialDevice(ctx context.Context, deviceID api.UUID) (*remote.Con
 
 // sendKeepAlives pings for the window, because a browser slows the timers of a hidden page.
 func sendKeepAlives(ctx context.Context, socket *remote.ControlSocket) {
-	ping, err := json.Marshal(control.Message{Type: control.TypePing, ID: keepAliveMessageID, Body: api.EmptyBody{}})
+	ping, err := json.Marshal(control.Message{Type: api.MessageTypePing, ID: keepAliveMessageID, Body: api.EmptyBody{}})
 	for err == nil {
 		select {
 		case <-ctx.Done():

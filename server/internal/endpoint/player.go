@@ -42,8 +42,8 @@ func (p *playerConnection) Player() session.Player {
 	return session.Player{KeyID: p.pairing.Key.ID, DeviceID: p.pairing.Player.ID, Name: *p.name.Load()}
 }
 
-func (p *playerConnection) Send(message session.Message) {
-	p.connection.Send(control.Message(message))
+func (p *playerConnection) Send(message control.Message) {
+	p.connection.Send(message)
 }
 
 func (p *playerConnection) isPaired() bool {
@@ -87,7 +87,7 @@ func (p *playerConnection) handleFirstMessage(message []byte) error {
 	if err != nil {
 		return err
 	}
-	if envelope.Type != control.TypeHello {
+	if envelope.Type != api.MessageTypeHello {
 		return fmt.Errorf("type is %q", envelope.Type)
 	}
 	return p.handleHello(envelope)
@@ -104,14 +104,14 @@ func (p *playerConnection) handleMessage(envelope control.Envelope, err error) {
 
 func (p *playerConnection) dispatchMessage(envelope control.Envelope) error {
 	switch envelope.Type {
-	case control.TypeHello:
+	case api.MessageTypeHello:
 		return p.handleHello(envelope)
-	case control.TypePing:
+	case api.MessageTypePing:
 		p.connection.Send(envelope.NewReply(api.EmptyBody{}))
-	case control.TypeList:
+	case api.MessageTypeList:
 		p.connection.Send(envelope.NewReply(p.endpoint.config.Catalog.GetView().List))
 	default:
-		p.endpoint.config.Sessions.HandleRequest(p, session.Request(envelope))
+		p.endpoint.config.Sessions.HandleRequest(p, envelope)
 	}
 	return nil
 }
@@ -166,7 +166,7 @@ func (p *playerConnection) sendDeviceChanges(ctx context.Context, sentInfo api.D
 		_, catalogChanged := p.endpoint.config.Catalog.WatchView()
 		_, addressesChanged := p.endpoint.listeners.addresses.Watch()
 		if info := p.endpoint.DescribeDevice(p.localAddress); !reflect.DeepEqual(info, sentInfo) {
-			p.connection.Send(control.Message{Type: control.TypeHello, Body: info})
+			p.connection.Send(control.Message{Type: api.MessageTypeHello, Body: info})
 			sentInfo = info
 		}
 		select {

@@ -69,7 +69,7 @@ func TestAddedDelayDoesNotRepeatTheStartOfItsInputAsAClick(t *testing.T) {
 	assert.Less(t, largestStep, clickThreshold)
 }
 
-var unsafeLevels = []float32{float32(math.NaN()), float32(math.Inf(-1)), runawayLevel + 1}
+var unsafeLevels = []float32{float32(math.NaN()), float32(math.Inf(-1)), maxSafeLevel + 1}
 
 func TestUnsafeInstrumentIsMutedBeforeTheEffectsAndRecovers(t *testing.T) {
 	for _, unsafeLevel := range unsafeLevels {

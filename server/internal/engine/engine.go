@@ -20,6 +20,14 @@ const MaxBlockFrameCount = 128
 // silentGainDB is the volume that means silence.
 const silentGainDB = -60
 
+// defaultTransport runs from the start, because arpeggiators and synced delays need a moving position.
+var defaultTransport = plugin.Transport{
+	BeatsPerMinute:           120,
+	TimeSignatureNumerator:   4,
+	TimeSignatureDenominator: 4,
+	IsPlaying:                true,
+}
+
 // Engine holds all of a session's audio-thread state.
 type Engine struct {
 	sampleRate int
@@ -49,9 +57,9 @@ func New(sampleRate int, main *Instance) *Engine {
 		midi:         newMIDIBuffer(),
 		transport:    defaultTransport,
 		volume:       NewRamp(sampleRate, 1),
-		pluginInput:  NewBuffer(MaxBlockFrameCount),
-		pluginOutput: NewBuffer(MaxBlockFrameCount),
-		output:       NewBuffer(api.MaxFrameCount),
+		pluginInput:  plugin.NewStereoBuffer(MaxBlockFrameCount),
+		pluginOutput: plugin.NewStereoBuffer(MaxBlockFrameCount),
+		output:       plugin.NewStereoBuffer(api.MaxFrameCount),
 	}
 	for index := range e.knobSlots {
 		e.knobSlots[index] = newKnobSlot(sampleRate)
@@ -107,10 +115,10 @@ func (e *Engine) SetVolume(gainDB float64) {
 // A block ends at each event, so events are sample-accurate even in a plugin that ignores frame offsets.
 func (e *Engine) Render(request audiomessage.Request) (audiomessage.BlockHeader, plugin.StereoBuffer) {
 	e.beginRequest(request)
-	output := sliceBuffer(e.output, 0, request.FrameCount)
+	output := e.output.Slice(0, request.FrameCount)
 	for frameOffset := 0; frameOffset < request.FrameCount; {
 		frameCount := e.applyDueEvents(min(request.FrameCount-frameOffset, MaxBlockFrameCount))
-		signal := sliceBuffer(output, frameOffset, frameCount)
+		signal := output.Slice(frameOffset, frameCount)
 		readInput(signal, request.Input, frameOffset)
 		e.renderBlock(signal)
 		frameOffset += frameCount
@@ -154,7 +162,7 @@ func readInput(signal plugin.StereoBuffer, input audiomessage.Samples, frameOffs
 		input.CopyTo(signal, frameOffset)
 	}
 	if len(input) == 0 || !isLevelSafe(signal) {
-		clearBuffer(signal)
+		signal.Clear()
 	}
 }
 
@@ -170,7 +178,7 @@ func (e *Engine) renderBlock(signal plugin.StereoBuffer) {
 	for index := range e.knobSlots {
 		e.knobSlots[index].modulator.Advance(frameCount, peakLevel)
 	}
-	advanceTransport(&e.transport, float64(frameCount)/float64(e.sampleRate))
+	e.transport.Advance(float64(frameCount) / float64(e.sampleRate))
 	e.nextFrame += int64(frameCount)
 }
 
@@ -179,8 +187,8 @@ func (e *Engine) renderInstance(instance *Instance, signal plugin.StereoBuffer, 
 	frameCount := len(signal[0])
 	e.block = plugin.Block{
 		FrameCount: frameCount,
-		Input:      sliceBuffer(e.pluginInput, 0, frameCount),
-		Output:     sliceBuffer(e.pluginOutput, 0, frameCount),
+		Input:      e.pluginInput.Slice(0, frameCount),
+		Output:     e.pluginOutput.Slice(0, frameCount),
 		Transport:  e.transport,
 		IsOffline:  e.isOffline,
 	}

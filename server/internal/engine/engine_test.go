@@ -65,8 +65,8 @@ func TestBlockReportsPeaksAndModulatedValues(t *testing.T) {
 func TestSwellRestartsAtTheFrameOfEachNote(t *testing.T) {
 	e := newTestEngine(emitValue)
 	e.SetKnobs([]api.Knob{newKnob(api.ModulationTypeSwell, 0.5)})
-	e.PushEvent(newMIDIEvent(0, noteOn, 60, 1))
-	e.PushEvent(newMIDIEvent(6001, noteOn, 62, 1))
+	e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn, 60, 1))
+	e.PushEvent(newMIDIEvent(6001, plugin.MIDINoteOn, 62, 1))
 	assert.Equal(t, []float32{1, 0.5}, render(e, 6002)[6000:])
 }
 
@@ -111,8 +111,8 @@ func TestRenderDoesNotAllocate(t *testing.T) {
 	knobs := &knobSettings{new(newKnob(api.ModulationTypeRandom, 0.5)), new(newKnob(api.ModulationTypeFollower, 0.5))}
 	request := audiomessage.Request{
 		FrameCount: 2000,
-		Events:     audiomessage.AppendEvent(nil, newMIDIEvent(0, noteOn, 60, 1).Event),
-		Input:      audiomessage.AppendSamples(nil, NewBuffer(2000)),
+		Events:     audiomessage.AppendEvent(nil, newMIDIEvent(0, plugin.MIDINoteOn, 60, 1).Event),
+		Input:      audiomessage.AppendSamples(nil, plugin.NewStereoBuffer(2000)),
 	}
 
 	runIndex := 0

@@ -3,7 +3,6 @@ package engine
 import (
 	"plughop/server/api"
 	"plughop/server/internal/audiomessage"
-	"plughop/server/internal/plugin"
 )
 
 // EventQueueCapacity holds a full render request's events and as many from the control socket.
@@ -91,5 +90,5 @@ func (e *Engine) applyEvent(event Event) {
 		e.midi.discardPending()
 		e.hasDiscardedMIDI.Store(true)
 	}
-	e.midi.push(plugin.MIDIEvent{Length: event.MIDILength, Data: event.MIDIData})
+	e.midi.push(event.MIDIMessage())
 }

@@ -7,11 +7,12 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/audiomessage"
+	"plughop/server/internal/plugin"
 )
 
 func TestEventAppliesAtItsFrameInALaterRequest(t *testing.T) {
 	e := newTestEngine(emitValuePerNote)
-	e.PushEvent(newMIDIEvent(5, noteOn, 60, 1))
+	e.PushEvent(newMIDIEvent(5, plugin.MIDINoteOn, 60, 1))
 	assert.Equal(t, []float32{0, 0, 0, 0}, render(e, 4))
 	assert.Equal(t, []float32{0, 0.5, 0.5}, render(e, 3))
 }
@@ -33,7 +34,7 @@ func TestJumpInTheTimelineAppliesPendingEventsAtOnce(t *testing.T) {
 func TestMoreNotesThanOneBlockHoldsAreAllDelivered(t *testing.T) {
 	e := newTestEngine(emitValue)
 	for range EventQueueCapacity {
-		e.PushEvent(newMIDIEvent(0, noteOn, 60, 1))
+		e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn, 60, 1))
 	}
 	render(e, 2*MaxBlockFrameCount)
 	assert.Equal(t, EventQueueCapacity, getFake(e.main).heldNoteCount)
@@ -42,11 +43,11 @@ func TestMoreNotesThanOneBlockHoldsAreAllDelivered(t *testing.T) {
 
 func TestOverflowIsReportedAndLeavesNoNoteHeld(t *testing.T) {
 	e := newTestEngine(emitValuePerNote)
-	e.PushEvent(newMIDIEvent(0, noteOn, 60, 1))
+	e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn, 60, 1))
 	render(e, 1)
-	e.PushEvent(newMIDIEvent(0, noteOff, 60, 0))
+	e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOff, 60, 0))
 	for range 3 * EventQueueCapacity {
-		e.PushEvent(newMIDIEvent(0, controlChange, 1, 1))
+		e.PushEvent(newMIDIEvent(0, plugin.MIDIControlChange, 1, 1))
 	}
 	assert.Equal(t, []float32{0}, render(e, 1))
 	assert.True(t, e.TakeMIDIOverflow())
@@ -54,14 +55,14 @@ func TestOverflowIsReportedAndLeavesNoNoteHeld(t *testing.T) {
 
 func TestReleaseEndsHeldNotesAndPedalsAndCancelsScheduledNotes(t *testing.T) {
 	e := newTestEngine(emitValue)
-	e.PushEvent(newMIDIEvent(0, controlChange|3, sustainController, 127))
-	e.PushEvent(newMIDIEvent(0, noteOn|3, 60, 1))
-	e.PushEvent(newMIDIEvent(50, noteOn, 72, 1))
+	e.PushEvent(newMIDIEvent(0, plugin.MIDIControlChange|3, plugin.MIDISustainController, 127))
+	e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn|3, 60, 1))
+	e.PushEvent(newMIDIEvent(50, plugin.MIDINoteOn, 72, 1))
 	render(e, 1)
 
 	e.ReleaseNotes()
 	render(e, 100)
-	assert.Equal(t, [][3]byte{{controlChange | 3, sustainController, 0}, {noteOff | 3, 60, 0}}, getFake(e.main).midiData[2:])
+	assert.Equal(t, [][3]byte{{plugin.MIDIControlChange | 3, plugin.MIDISustainController, 0}, {plugin.MIDINoteOff | 3, 60, 0}}, getFake(e.main).midiData[2:])
 }
 
 // loadPreset sets the main plugin's value to 0.125, as the control message numbered sequence.
@@ -90,33 +91,14 @@ func TestChangeThatOvertookAPresetStillWins(t *testing.T) {
 
 func TestSuspendedPluginFadesAndKeepsItsNotes(t *testing.T) {
 	e := newTestEngine(emitValuePerNote)
-	e.PushEvent(newMIDIEvent(0, noteOn, 60, 1))
+	e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn, 60, 1))
 	samples := render(e, 100)
 	loadPreset(e, 2, func() {
-		e.PushEvent(newMIDIEvent(0, noteOn, 64, 1))
+		e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn, 64, 1))
 		samples = append(samples, render(e, 500)...)
 	})
 	samples = append(samples, render(e, settleFrameCount)...)
 
 	assert.Less(t, findLargestStep(samples), clickThreshold)
 	assert.Equal(t, float32(0.25), samples[len(samples)-1])
-}
-
-func TestConstrainValueClampsAndTakesTheNearestStep(t *testing.T) {
-	choices := []api.ParameterChoice{{Value: 0}, {Value: 2.5}, {Value: 10}}
-	for _, testCase := range []struct {
-		kind            api.ParameterKind
-		value, expected float64
-	}{
-		{api.ParameterKindContinuous, 4.4, 4.4},
-		{api.ParameterKindContinuous, 11, 10},
-		{api.ParameterKindInteger, 4.6, 5},
-		{api.ParameterKindToggle, 4.6, 0},
-		{api.ParameterKindToggle, 5, 10},
-		{api.ParameterKindChoice, 4.6, 2.5},
-		{api.ParameterKindChoice, -1e300, 0},
-	} {
-		parameter := api.Parameter{Kind: testCase.kind, Max: 10, Choices: choices}
-		assert.Equal(t, testCase.expected, ConstrainValue(&parameter, testCase.value), "%+v", testCase)
-	}
 }

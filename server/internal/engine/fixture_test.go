@@ -34,7 +34,7 @@ func (p *fakeProcessor) ProcessBlock(block *plugin.Block) {
 		p.midiData = append(p.midiData, event.Data)
 		if isNoteOn(event) {
 			p.heldNoteCount++
-		} else if event.Data[0]&commandMask == noteOff {
+		} else if event.MessageType() == plugin.MIDINoteOff {
 			p.heldNoteCount--
 		}
 	}

@@ -122,7 +122,7 @@ func (i *Instance) lockProcessor(isOffline bool) bool {
 // abrupt start of its input as a click.
 func (i *Instance) prepareInput(input, signal plugin.StereoBuffer, isEnabled bool) {
 	i.wetGain.SetTarget(toGain(isEnabled && i.mutedFrameCount == 0))
-	copyBuffer(input, signal)
+	input.CopyFrom(signal)
 	inputGain := i.wetGain
 	inputGain.Scale(input)
 }
@@ -138,7 +138,7 @@ func (i *Instance) mixOutput(signal, output plugin.StereoBuffer, isProcessed boo
 		i.mutedFrameCount = i.faultHoldFrameCount
 		i.interruptOutput(signal)
 	case i.wetGain.IsConstantAt(1):
-		copyBuffer(signal, output)
+		signal.CopyFrom(output)
 	case !i.wetGain.IsConstantAt(0):
 		for index := range frameCount {
 			gain := i.wetGain.advanceFrame()

@@ -1,48 +1,73 @@
-// Package heldnotes tracks the notes and sustain pedals that a stream of MIDI events holds.
+// Package heldnotes tracks the notes and pedals that a stream of MIDI events holds.
 package heldnotes
 
 import (
-	"plughop/server/internal/audiomessage"
+	"slices"
+
 	"plughop/server/internal/plugin"
 )
 
-// SustainController is the controller number of the sustain pedal.
-const SustainController = 64
+// MaxReleaseCount is the largest number of events that Tracker.Releases yields.
+const MaxReleaseCount = plugin.MIDIChannelCount * (plugin.MIDINoteCount + len(pedalControllers))
 
-const noteCount = 128
+var pedalControllers = [...]byte{plugin.MIDISustainController, plugin.MIDISostenutoController}
 
 // Tracker allocates nothing. Its zero value holds nothing.
 type Tracker struct {
-	isNoteHeld    [plugin.MIDIChannelCount][noteCount]bool
-	isSustainHeld [plugin.MIDIChannelCount]bool
+	isNoteHeld  [plugin.MIDIChannelCount][plugin.MIDINoteCount]bool
+	isPedalHeld [plugin.MIDIChannelCount][len(pedalControllers)]bool
 }
 
 // RecordEvent takes a valid MIDI event.
-func (t *Tracker) RecordEvent(event audiomessage.Event) {
-	message := plugin.MIDIEvent{Data: event.MIDIData}
-	switch messageType := message.MessageType(); {
-	case messageType == plugin.MIDINoteOn || messageType == plugin.MIDINoteOff:
-		t.isNoteHeld[message.Channel()][message.Data[1]] = messageType == plugin.MIDINoteOn
-	case messageType == plugin.MIDIControlChange && message.Data[1] == SustainController:
-		t.isSustainHeld[message.Channel()] = message.Data[2] > 0
+func (t *Tracker) RecordEvent(event plugin.MIDIEvent) {
+	if isNote(event) {
+		t.isNoteHeld[event.Channel()][event.Data[1]] = event.MessageType() == plugin.MIDINoteOn
+	} else if pedalIndex := findPedalIndex(event); pedalIndex >= 0 {
+		t.isPedalHeld[event.Channel()][pedalIndex] = event.Data[2] > 0
 	}
 }
 
-// AppendReleases appends the events that end everything held, at frame offset 0.
-func (t *Tracker) AppendReleases(events audiomessage.Events) audiomessage.Events {
-	appendMessage := func(status, firstData byte) {
-		events = audiomessage.AppendEvent(events, audiomessage.Event{Kind: audiomessage.EventMIDI, MIDILength: 3, MIDIData: [3]byte{status, firstData}})
+// IsRelease reports whether event ends a held note or pedal.
+func (t *Tracker) IsRelease(event plugin.MIDIEvent) bool {
+	if pedalIndex := findPedalIndex(event); pedalIndex >= 0 {
+		return event.Data[2] == 0 && t.isPedalHeld[event.Channel()][pedalIndex]
 	}
+	return event.MessageType() == plugin.MIDINoteOff && t.isNoteHeld[event.Channel()][event.Data[1]]
+}
+
+// Releases is an iterator over the events that end every held pedal and note. It does not record them.
+func (t *Tracker) Releases(yield func(plugin.MIDIEvent) bool) {
 	for channel := range byte(plugin.MIDIChannelCount) {
-		if t.isSustainHeld[channel] {
-			appendMessage(plugin.MIDIControlChange|channel, SustainController)
+		for pedalIndex, isHeld := range t.isPedalHeld[channel] {
+			if isHeld && !yield(newRelease(plugin.MIDIControlChange|channel, pedalControllers[pedalIndex])) {
+				return
+			}
 		}
 		for note, isHeld := range t.isNoteHeld[channel] {
-			if isHeld {
-				appendMessage(plugin.MIDINoteOff|channel, byte(note))
+			if isHeld && !yield(newRelease(plugin.MIDINoteOff|channel, byte(note))) {
+				return
 			}
 		}
 	}
-	*t = Tracker{}
-	return events
+}
+
+// IsNoteOrPedal reports whether event is one that a Tracker records.
+func IsNoteOrPedal(event plugin.MIDIEvent) bool {
+	return isNote(event) || findPedalIndex(event) >= 0
+}
+
+func isNote(event plugin.MIDIEvent) bool {
+	return event.MessageType() == plugin.MIDINoteOn || event.MessageType() == plugin.MIDINoteOff
+}
+
+// findPedalIndex returns the index in pedalControllers of the pedal that event moves, or -1.
+func findPedalIndex(event plugin.MIDIEvent) int {
+	if event.MessageType() != plugin.MIDIControlChange {
+		return -1
+	}
+	return slices.Index(pedalControllers[:], event.Data[1])
+}
+
+func newRelease(status, noteOrController byte) plugin.MIDIEvent {
+	return plugin.MIDIEvent{Length: 3, Data: [3]byte{status, noteOrController, 0}}
 }

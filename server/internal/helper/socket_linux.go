@@ -11,10 +11,9 @@ import (
 
 	"golang.org/x/sys/unix"
 
+	"plughop/server/internal/localsocket"
 	"plughop/server/internal/worker"
 )
-
-const descriptorBytes = 4
 
 func getPeerUserID(connection *net.UnixConn) (int, error) {
 	rawConnection, err := connection.SyscallConn()
@@ -56,12 +55,10 @@ func receiveSockets(connection *net.UnixConn) (worker.Sockets, error) {
 	fields := listSocketFields(&sockets)
 	// The descriptors arrive with the response's first byte.
 	firstByte := make([]byte, 1)
-	ancillaryData := make([]byte, unix.CmsgSpace(len(fields)*descriptorBytes))
-	_, ancillaryLength, _, _, err := connection.ReadMsgUnix(firstByte, ancillaryData)
+	_, descriptors, err := localsocket.ReadWithDescriptors(connection, firstByte, len(fields))
 	if err != nil {
 		return sockets, err
 	}
-	descriptors := parseDescriptors(ancillaryData[:ancillaryLength])
 	if len(descriptors) == len(fields) {
 		for index, field := range fields {
 			*field = os.NewFile(uintptr(descriptors[index]), "worker socket")
@@ -77,13 +74,4 @@ func receiveSockets(connection *net.UnixConn) (worker.Sockets, error) {
 		return sockets, err
 	}
 	return sockets, errors.New(refusal.Error)
-}
-
-func parseDescriptors(ancillaryData []byte) []int {
-	messages, err := unix.ParseSocketControlMessage(ancillaryData)
-	if err != nil || len(messages) == 0 {
-		return nil
-	}
-	descriptors, _ := unix.ParseUnixRights(&messages[0]) // Another kind of message has no descriptors.
-	return descriptors
 }

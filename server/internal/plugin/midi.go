@@ -11,9 +11,16 @@ const (
 	MIDIPitchBend       = 0xE0
 )
 
+// The controller numbers of the pedals that hold notes.
+const (
+	MIDISustainController   = 64
+	MIDISostenutoController = 66
+)
+
 // Ranges of MIDI 1.0.
 const (
 	MIDIChannelCount    = 16
+	MIDINoteCount       = 128
 	midiMaxDataByte     = 127
 	midiPitchBendCenter = 8192
 )

@@ -149,7 +149,7 @@ func (p *Peer) serveConnection(connection *Connection) {
 	p.handleHello(connection, connection.socket.hostInfo)
 	connection.Subscribe("", func(message control.Envelope) {
 		var info api.DeviceInfo
-		if message.Type == control.TypeHello && json.Unmarshal(message.Body, &info) == nil {
+		if message.Type == api.MessageTypeHello && json.Unmarshal(message.Body, &info) == nil {
 			p.handleHello(connection, info)
 		}
 	})

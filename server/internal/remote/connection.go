@@ -171,7 +171,7 @@ func (c *Connection) handleMessage(message control.Envelope, err error) {
 		return
 	}
 	// A malformed unsolicited message is ignored, so that a host can add message types.
-	if err == nil && (message.ID == 0 || message.Type == control.TypeError) {
+	if err == nil && (message.ID == 0 || message.Type == api.MessageTypeError) {
 		for _, listener := range c.findListeners(message.SessionID) {
 			listener(message)
 		}
@@ -180,7 +180,7 @@ func (c *Connection) handleMessage(message control.Envelope, err error) {
 
 func isLoadingReply(message control.Envelope) bool {
 	var reply struct{ State api.OpenState }
-	return message.Type == string(api.HostOpenMessageTypeOpen) && json.Unmarshal(message.Body, &reply) == nil && reply.State == api.OpenStateLoading
+	return message.Type == api.MessageTypeOpen && json.Unmarshal(message.Body, &reply) == nil && reply.State == api.OpenStateLoading
 }
 
 func (c *Connection) takePending(id api.MessageID) (pendingRequest, bool) {

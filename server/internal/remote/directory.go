@@ -89,9 +89,8 @@ func (d *Directory) Acquire() (release func()) {
 func (d *Directory) startLocked() {
 	d.ctx, d.cancel = context.WithCancel(context.Background())
 	ownAddress := netip.AddrPortFrom(netip.MustParseAddr("127.0.0.1"), uint16(d.config.GetOwnPort()))
-	own := d.describeOwnDevice(ownAddress)
 	d.addPeerLocked(deviceRecord{
-		identity:  api.DeviceIdentity{ID: own.ID, Name: own.Name, Kind: own.Kind},
+		identity:  d.describeOwnDevice(ownAddress).Identity(),
 		addresses: []knownAddress{{Address: ownAddress, InterfaceKind: api.InterfaceKindLoopback}},
 	})
 	for _, record := range d.config.Store.listRecords() {

@@ -24,7 +24,7 @@ import (
 
 const probePluginID = servertest.TestPluginPrefix + "probe"
 
-var pingMessage = control.Message{Type: control.TypePing, Body: api.EmptyBody{}}
+var pingMessage = control.Message{Type: api.MessageTypePing, Body: api.EmptyBody{}}
 
 func TestUnpairedHostIsListedButRefusesAConnection(t *testing.T) {
 	peer := addHost(t, newDesktop(t).startDirectory(), servertest.NewInstallation(t, "probe").StartServer())
@@ -54,7 +54,7 @@ func TestPairedHostPlaysANote(t *testing.T) {
 
 	output := plugin.StereoBuffer{{0}, {0}}
 	for frame := int64(0); output[0][0] == 0 && frame < api.MaxEventCount; frame++ {
-		connection.Send(control.Message{Type: control.TypeMidi, SessionID: sessionID, Body: api.MidiBody{Data: []int{0x90, 69, 127}}})
+		connection.Send(control.Message{Type: api.MessageTypeMIDI, SessionID: sessionID, Body: api.MidiBody{Data: []int{0x90, 69, 127}}})
 		require.NoError(t, audioSocket.WriteMessage(audiomessage.AppendRequest(nil, audiomessage.Request{StartFrame: frame, FrameCount: 1})))
 		message, err := audioSocket.ReadMessage()
 		require.NoError(t, err)

@@ -147,7 +147,7 @@ func (p *Peer) sendPing(connection *Connection, stallTimeout time.Duration) {
 	ctx, cancel := context.WithTimeout(p.ctx, lossTimeout)
 	defer cancel()
 	startTime := time.Now()
-	if _, err := Request[api.EmptyBody](ctx, connection, control.Message{Type: control.TypePing, Body: api.EmptyBody{}}); err != nil {
+	if _, err := Request[api.EmptyBody](ctx, connection, control.Message{Type: api.MessageTypePing, Body: api.EmptyBody{}}); err != nil {
 		return
 	}
 	p.updateIfCurrent(connection, func() {

@@ -6,8 +6,6 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/google/uuid"
-
 	"plughop/server/api"
 	"plughop/server/internal/pairing"
 )
@@ -36,8 +34,8 @@ func (p *Peer) StartPairing(ctx context.Context) (*Pairing, error) {
 		address = reachable.Address
 	}
 
-	own := p.directory.describeOwnDevice(address)
-	player, err := pairing.RequestCode(ctx, newHostClient(address), api.DeviceIdentity{ID: own.ID, Name: own.Name, Kind: own.Kind}, p.id)
+	ownIdentity := p.directory.describeOwnDevice(address).Identity()
+	player, err := pairing.RequestCode(ctx, newHostClient(address), ownIdentity, p.id)
 	if err != nil {
 		return nil, replaceNetworkError(err)
 	}
@@ -52,7 +50,7 @@ func (p *Pairing) SubmitCode(ctx context.Context, code string) error {
 	if err != nil {
 		return replaceNetworkError(err)
 	}
-	if keyID, err := uuid.Parse(key.ID); err != nil || keyID.String() != key.ID {
+	if !api.IsUUID(key.ID) {
 		return api.Errorf(api.ErrorCodeInvalidMessage, "keyId %.80q is not a lower-case UUID", key.ID)
 	}
 	return p.peer.addKey(key)

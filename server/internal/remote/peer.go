@@ -46,7 +46,7 @@ func (p *Peer) GetDevice() Device {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	device := Device{
-		DeviceIdentity:  api.DeviceIdentity{ID: p.id, Name: p.info.Name, Kind: p.info.Kind},
+		DeviceIdentity:  p.info.Identity(),
 		Link:            p.classifyRouteLocked(p.currentRoute),
 		Address:         p.currentRoute.Address,
 		Latency:         p.currentRoute.latency.getMedian(),
@@ -114,7 +114,7 @@ func (p *Peer) recordProbe(result probeResult) *route {
 	defer p.mutex.Unlock()
 	answered := p.routes.addRoute(result.address, result.info.InterfaceKind)
 	answered.recordAnswer(result.roundTrip)
-	// Anyone can answer over HTTP, so an authenticated connection has the last word.
+	// Anyone can answer over HTTP, so an authenticated connection takes precedence.
 	if p.connection.Get() == nil {
 		if !p.currentRoute.isReachable || p.isBetterLinkLocked(answered) {
 			p.currentRoute = answered
@@ -148,7 +148,7 @@ func (p *Peer) refreshPluginList() (err error) {
 	defer cancel()
 	var list api.PluginList
 	if connection := p.connection.Get(); connection != nil {
-		list, err = Request[api.PluginList](ctx, connection, control.Message{Type: control.TypeList, Body: api.EmptyBody{}})
+		list, err = Request[api.PluginList](ctx, connection, control.Message{Type: api.MessageTypeList, Body: api.EmptyBody{}})
 	} else {
 		list, err = downloadPluginList(ctx, p.GetDevice().Address)
 	}

@@ -56,9 +56,9 @@ func (d *Directory) probeUnknownAddress(ctx context.Context, address netip.AddrP
 	result, err := probeHost(ctx, address, PingInterval)
 	d.mutex.Lock()
 	delete(d.probedAddresses, address)
-	hasRoom := d.peersByID[result.info.ID] != nil || len(d.peersByID) < maxDeviceCount
+	hasCapacity := d.peersByID[result.info.ID] != nil || len(d.peersByID) < maxDeviceCount
 	d.mutex.Unlock()
-	if err == nil && hasRoom && result.info.ID != d.ownID {
+	if err == nil && hasCapacity && result.info.ID != d.ownID {
 		d.recordProbe(result)
 	}
 }
@@ -87,7 +87,7 @@ func (d *Directory) RefreshPeers() {
 	peers, _ := d.WatchPeers()
 	for _, peer := range peers {
 		if connection := peer.connection.Get(); connection != nil {
-			connection.Send(control.Message{Type: control.TypeHello, Body: connection.socket.dialer.getPlayerInfo()})
+			connection.Send(control.Message{Type: api.MessageTypeHello, Body: connection.socket.dialer.getPlayerInfo()})
 		}
 		peer.ReportStall()
 		peer.requestCheck()

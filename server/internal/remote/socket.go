@@ -55,7 +55,7 @@ func (d socketDialer) dialControlSocket(ctx context.Context) (*ControlSocket, er
 }
 
 func (s *ControlSocket) exchangeHello() error {
-	request, err := json.Marshal(control.Message{Type: control.TypeHello, ID: 1, Body: s.dialer.getPlayerInfo()})
+	request, err := json.Marshal(control.Message{Type: api.MessageTypeHello, ID: 1, Body: s.dialer.getPlayerInfo()})
 	if err != nil {
 		return err
 	}
@@ -67,7 +67,7 @@ func (s *ControlSocket) exchangeHello() error {
 		return err
 	}
 	reply, err := getDecoder().DecodeMessage(data)
-	if err := checkReply(control.TypeHello, reply, err); err != nil {
+	if err := checkReply(api.MessageTypeHello, reply, err); err != nil {
 		return err
 	}
 	return json.Unmarshal(reply.Body, &s.hostInfo)
@@ -94,7 +94,7 @@ func checkReply(requestType string, reply control.Envelope, decodeError error) e
 	switch {
 	case decodeError != nil:
 		return decodeError
-	case reply.Type == control.TypeError:
+	case reply.Type == api.MessageTypeError:
 		refusal := &api.ErrorBody{}
 		if err := json.Unmarshal(reply.Body, refusal); err != nil {
 			return err

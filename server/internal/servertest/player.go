@@ -54,7 +54,7 @@ func (s *Server) ConnectPlayer(device Device) *Player {
 		tasks.Wait()
 	})
 
-	_, err = Request[api.DeviceInfo](player, control.Message{Type: control.TypeHello, Body: device.Describe()})
+	_, err = Request[api.DeviceInfo](player, control.Message{Type: api.MessageTypeHello, Body: device.Describe()})
 	require.NoError(s.t, err)
 	tasks.Go(player.sendPings)
 	return player
@@ -75,7 +75,7 @@ func (d Device) Describe() api.DeviceInfo {
 func (p *Player) readMessages() {
 	defer close(p.messages)
 	p.closeError = p.connection.ReadMessages(func(envelope control.Envelope, err error) {
-		if assert.NoError(p.t, err) && envelope.Type != control.TypePing {
+		if assert.NoError(p.t, err) && envelope.Type != api.MessageTypePing {
 			p.messages <- envelope
 		}
 	})
@@ -87,7 +87,7 @@ func (p *Player) sendPings() {
 		case <-p.t.Context().Done():
 			return
 		case <-time.After(pingInterval):
-			p.connection.Send(control.Message{Type: control.TypePing, Body: api.EmptyBody{}})
+			p.connection.Send(control.Message{Type: api.MessageTypePing, Body: api.EmptyBody{}})
 		}
 	}
 }
@@ -124,7 +124,7 @@ func WaitForMessage[Body any](player *Player, messageType string) Body {
 func waitForReply[Reply any](player *Player, id api.MessageID) (reply Reply, err error) {
 	player.t.Helper()
 	envelope := waitForMatch(player.t, player.messages, "a reply", func(envelope control.Envelope) bool { return envelope.ID == id })
-	if envelope.Type == control.TypeError {
+	if envelope.Type == api.MessageTypeError {
 		return reply, decodeBody[*api.ErrorBody](player.t, envelope)
 	}
 	return decodeBody[Reply](player.t, envelope), nil

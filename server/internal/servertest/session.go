@@ -36,7 +36,7 @@ type Session struct {
 func (p *Player) OpenSession(sessionID string, request api.OpenRequest) (*Session, error) {
 	p.t.Helper()
 	request.SampleRate = sampleRate
-	id := p.Send(control.Message{Type: "open", SessionID: sessionID, Body: request})
+	id := p.Send(control.Message{Type: api.MessageTypeOpen, SessionID: sessionID, Body: request})
 	session := &Session{ID: sessionID, Player: p}
 	for session.Opened.State != api.OpenStateOpen {
 		var err error
@@ -67,14 +67,14 @@ func (p *Player) OpenPlugin(pluginID api.PluginID, sounds ...api.Sound) *Session
 	return session
 }
 
-// SendMidi sends one message, which applies at once.
-func (s *Session) SendMidi(data ...int) {
-	s.Player.Send(control.Message{Type: control.TypeMidi, SessionID: s.ID, Body: api.MidiBody{Data: data}})
+// SendMIDI sends one message, which applies at once.
+func (s *Session) SendMIDI(data ...int) {
+	s.Player.Send(control.Message{Type: api.MessageTypeMIDI, SessionID: s.ID, Body: api.MidiBody{Data: data}})
 }
 
 // HoldNote starts A4 at full velocity.
 func (s *Session) HoldNote() {
-	s.SendMidi(0x90, 69, 127)
+	s.SendMIDI(0x90, 69, 127)
 }
 
 // RequireReply sends a request of the session, which must succeed.

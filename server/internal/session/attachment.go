@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"plughop/server/api"
+	"plughop/server/internal/control"
 	"plughop/server/internal/worker"
 	"plughop/server/internal/workerprotocol"
 )
@@ -12,8 +13,8 @@ import (
 const closeTimeout = 10 * time.Second
 
 // attach makes connection the session's control connection, and queues its open request.
-func (s *session) attach(connection Connection, request Request) error {
-	sendReply(connection, request, api.OpenResponse{State: api.OpenStateLoading})
+func (s *session) attach(connection Connection, request control.Envelope) error {
+	connection.Send(request.NewReply(api.OpenResponse{State: api.OpenStateLoading}))
 
 	s.mutex.Lock()
 	s.resetAttachmentLocked()
@@ -77,28 +78,28 @@ func (s *session) attachAudioSocket(connection Connection, socket AudioSocket) e
 }
 
 // handleRequest accepts close from any connection of the session's key, and all else from the attached one.
-func (s *session) handleRequest(connection Connection, request Request) error {
+func (s *session) handleRequest(connection Connection, request control.Envelope) error {
 	s.mutex.Lock()
 	s.sequence++
 	next := task{connection: connection, request: request, sequence: s.sequence}
 	isAttached, isOpen := s.connection == connection, s.client != nil
 	s.mutex.Unlock()
 
-	if request.Type == workerprotocol.TypeClose {
+	if request.Type == api.MessageTypeClose {
 		return s.handleClose(next, isOpen)
 	}
 	if !isAttached {
 		return newNotFoundError(s.key.sessionID)
 	}
 	switch request.Type {
-	case workerprotocol.TypeMIDI, workerprotocol.TypeParam, workerprotocol.TypeTempo, workerprotocol.TypeVolume:
+	case api.MessageTypeMIDI, api.MessageTypeParam, api.MessageTypeTempo, api.MessageTypeVolume:
 		return s.handleEvent(next)
-	case workerprotocol.TypePreset, workerprotocol.TypeSnapshot, workerprotocol.TypeKnobs, workerprotocol.TypeEffects,
-		workerprotocol.TypeOutput, workerprotocol.TypeParamParse, workerprotocol.TypeParamCurve:
+	case api.MessageTypePreset, api.MessageTypeSnapshot, api.MessageTypeKnobs, api.MessageTypeEffects,
+		api.MessageTypeOutput, api.MessageTypeParamParse, api.MessageTypeParamCurve:
 		return s.queue.push(next)
-	case workerprotocol.TypeWindow:
+	case api.MessageTypeWindow:
 		return s.handleWindow(next)
-	case workerprotocol.TypeWindowFrame, workerprotocol.TypeWindowPointer, workerprotocol.TypeWindowKeyboard:
+	case api.MessageTypeWindowFrame, api.MessageTypeWindowPointer, api.MessageTypeWindowKeyboard:
 		return s.handleWindowInput(request)
 	default:
 		return api.Errorf(api.ErrorCodeInvalidMessage, "type %q is not a session message", request.Type)

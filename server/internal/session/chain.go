@@ -20,7 +20,7 @@ func (s *session) executeOpen(next task) error {
 		return err
 	}
 	s.logger.Info("session opened", "isResumed", isResumed)
-	sendReply(next.connection, next.request, api.OpenResponse{State: api.OpenStateOpen, IsResumed: &isResumed, Chain: &chain})
+	next.sendReply(api.OpenResponse{State: api.OpenStateOpen, IsResumed: &isResumed, Chain: &chain})
 	return nil
 }
 
@@ -86,7 +86,7 @@ func (s *session) executeEffects(next task) error {
 	if !s.isHelperWorker && slices.ContainsFunc(addedEffects, s.needsHelper) {
 		chain, err = s.moveToHelper(request, restored.states, next.sequence)
 	} else {
-		command := workerprotocol.Command{Type: workerprotocol.TypeEffects, Sequence: next.sequence, Plugins: s.listDescriptors(s.isHelperWorker), States: restored.states}
+		command := workerprotocol.Command{Type: api.MessageTypeEffects, Sequence: next.sequence, Plugins: s.listDescriptors(s.isHelperWorker), States: restored.states}
 		chain, err = decodeReply[api.ChainUpdate](s.callWorker(command, request))
 	}
 	if err != nil {
@@ -95,7 +95,7 @@ func (s *session) executeEffects(next task) error {
 	s.effects = chain.Effects
 	s.stopStreamOfRemovedEffect(addedEffects)
 	chain.Problems = append(chain.Problems, restored.problems...)
-	sendReply(next.connection, next.request, chain)
+	next.sendReply(chain)
 	return nil
 }
 

@@ -4,29 +4,13 @@ package session
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 
 	"plughop/server/api"
+	"plughop/server/internal/control"
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/worker"
 )
-
-// Request is a player's control message that has a sessionId and has passed schema validation.
-type Request struct {
-	Type      string          `json:"type"`
-	ID        api.MessageID   `json:"id"`
-	SessionID api.UUID        `json:"sessionId"`
-	Body      json.RawMessage `json:"body"`
-}
-
-// Message is a control message for a player. It marshals to an api.HostMessage.
-type Message struct {
-	Type      string        `json:"type"`
-	ID        api.MessageID `json:"id"`
-	SessionID api.UUID      `json:"sessionId,omitempty"`
-	Body      any           `json:"body"`
-}
 
 // Player identifies a paired player. A session belongs to the KeyID that opened it.
 type Player struct {
@@ -40,7 +24,7 @@ type Connection interface {
 	Player() Player
 	// Send queues message and never blocks. It is safe for concurrent use, does nothing once the socket
 	// is closed, and does not call the Manager.
-	Send(message Message)
+	Send(message control.Message)
 }
 
 // AudioSocket is one authenticated audio socket, after its empty first message. One goroutine reads

@@ -3,6 +3,7 @@ package session
 import (
 	"plughop/server/api"
 	"plughop/server/internal/audiomessage"
+	"plughop/server/internal/control"
 	"plughop/server/internal/workerprotocol"
 )
 
@@ -28,7 +29,7 @@ func (s *session) handleEvent(next task) error {
 	client.SendEvents(packet)
 	s.forwardToChannel(next.request, packet)
 	s.recordSetting(next.request)
-	if next.request.Type != workerprotocol.TypeParam {
+	if next.request.Type != api.MessageTypeParam {
 		return nil
 	}
 	// The main thread needs the values too, in order with presets and snapshots. Merging bounds these tasks.
@@ -41,7 +42,7 @@ func (s *session) handleEvent(next task) error {
 func (s *session) executeEvent(next task) error {
 	if next.recipient == nil {
 		packet, err := s.sendDeferredEvent(next)
-		if err != nil || next.request.Type != workerprotocol.TypeParam {
+		if err != nil || next.request.Type != api.MessageTypeParam {
 			return err
 		}
 		next.values, next.recipient = collectValues(packet.Events), s.client
@@ -54,7 +55,7 @@ func (s *session) executeEvent(next task) error {
 	if next.recipient != s.client {
 		s.client.SendEvents(workerprotocol.EventPacket{Sequence: next.sequence, Events: encodeChanges(changes)})
 	}
-	_, err := s.callWorker(workerprotocol.Command{Type: workerprotocol.TypeParam, Sequence: next.sequence}, api.ParamBody{Changes: changes})
+	_, err := s.callWorker(workerprotocol.Command{Type: api.MessageTypeParam, Sequence: next.sequence}, api.ParamBody{Changes: changes})
 	return err
 }
 
@@ -71,22 +72,22 @@ func (s *session) sendDeferredEvent(next task) (workerprotocol.EventPacket, erro
 	return packet, err
 }
 
-func buildPacket(request Request, sequence uint64, parameterCounts map[api.InstanceID]int) (workerprotocol.EventPacket, error) {
+func buildPacket(request control.Envelope, sequence uint64, parameterCounts map[api.InstanceID]int) (workerprotocol.EventPacket, error) {
 	switch request.Type {
-	case workerprotocol.TypeTempo:
+	case api.MessageTypeTempo:
 		body, err := decodeBody[api.TempoBody](request)
 		return workerprotocol.EventPacket{Kind: workerprotocol.PacketTempo, Value: body.BeatsPerMinute}, err
-	case workerprotocol.TypeVolume:
+	case api.MessageTypeVolume:
 		body, err := decodeBody[api.VolumeBody](request)
 		return workerprotocol.EventPacket{Kind: workerprotocol.PacketVolume, Value: body.GainDB}, err
-	case workerprotocol.TypeMIDI:
+	case api.MessageTypeMIDI:
 		return buildMIDIPacket(request)
 	default:
 		return buildParameterPacket(request, sequence, parameterCounts)
 	}
 }
 
-func buildMIDIPacket(request Request) (workerprotocol.EventPacket, error) {
+func buildMIDIPacket(request control.Envelope) (workerprotocol.EventPacket, error) {
 	body, err := decodeBody[api.MidiBody](request)
 	if err != nil {
 		return workerprotocol.EventPacket{}, err
@@ -101,7 +102,7 @@ func buildMIDIPacket(request Request) (workerprotocol.EventPacket, error) {
 	return workerprotocol.EventPacket{Frame: toEventFrame(body.Frame), Events: audiomessage.AppendEvent(nil, event)}, nil
 }
 
-func buildParameterPacket(request Request, sequence uint64, parameterCounts map[api.InstanceID]int) (workerprotocol.EventPacket, error) {
+func buildParameterPacket(request control.Envelope, sequence uint64, parameterCounts map[api.InstanceID]int) (workerprotocol.EventPacket, error) {
 	body, err := decodeBody[api.ParamBody](request)
 	if err != nil {
 		return workerprotocol.EventPacket{}, err

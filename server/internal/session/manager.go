@@ -12,8 +12,8 @@ import (
 	"golang.org/x/sync/semaphore"
 
 	"plughop/server/api"
+	"plughop/server/internal/control"
 	"plughop/server/internal/worker"
-	"plughop/server/internal/workerprotocol"
 )
 
 // defaultDetachTimeout covers the player's 30 s of reconnecting and the time that it needs to detect the loss.
@@ -81,14 +81,14 @@ func NewManager(config Config) *Manager {
 // HandleRequest dispatches request and sends each reply or error through connection. Call it on the
 // connection's read goroutine: it waits for no plugin operation, and on return a note or parameter
 // change is ahead of every render request that has not been relayed.
-func (m *Manager) HandleRequest(connection Connection, request Request) {
+func (m *Manager) HandleRequest(connection Connection, request control.Envelope) {
 	if err := m.dispatchRequest(connection, request); err != nil {
-		sendError(connection, request, err)
+		connection.Send(request.NewErrorReply(err))
 	}
 }
 
-func (m *Manager) dispatchRequest(connection Connection, request Request) error {
-	if request.Type == workerprotocol.TypeOpen {
+func (m *Manager) dispatchRequest(connection Connection, request control.Envelope) error {
+	if request.Type == api.MessageTypeOpen {
 		return m.openSession(connection, request)
 	}
 	s, err := m.findSession(connection.Player().KeyID, request.SessionID)
@@ -98,7 +98,7 @@ func (m *Manager) dispatchRequest(connection Connection, request Request) error 
 	return s.handleRequest(connection, request)
 }
 
-func (m *Manager) openSession(connection Connection, request Request) error {
+func (m *Manager) openSession(connection Connection, request control.Envelope) error {
 	target, err := decodeBody[openTarget](request)
 	if err != nil {
 		return err
@@ -241,7 +241,7 @@ func (m *Manager) closeSessions(reason api.CloseReason, isSelected func(sessionK
 	for _, s := range m.copySessions() {
 		if isSelected(s.key) {
 			s.end(newNotFoundError(s.key.sessionID))
-			s.notifyPlayer(workerprotocol.TypeClose, api.CloseBody{Reason: reason})
+			s.notifyPlayer(api.MessageTypeClose, api.CloseBody{Reason: reason})
 			closedCount++
 		}
 	}

@@ -13,7 +13,7 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/audiomessage"
-	"plughop/server/internal/engine"
+	"plughop/server/internal/control"
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/session"
 )
@@ -35,7 +35,7 @@ type testPlayer struct {
 	lastID    api.MessageID
 
 	mutex    sync.Mutex
-	messages []session.Message
+	messages []control.Message
 
 	openRequest api.OpenRequest
 	opened      api.OpenResponse
@@ -54,14 +54,14 @@ func (h *testHost) openPlugin(pluginID api.PluginID) *testPlayer {
 
 func (p *testPlayer) Player() session.Player { return p.identity }
 
-func (p *testPlayer) Send(message session.Message) {
+func (p *testPlayer) Send(message control.Message) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.messages = append(p.messages, message)
 }
 
 // takeMessage removes the first matching message, checks it against the schema, and returns it as a player reads it.
-func (p *testPlayer) takeMessage(isMatch func(session.Message) bool) (received session.Request, found bool) {
+func (p *testPlayer) takeMessage(isMatch func(control.Message) bool) (received control.Envelope, found bool) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	index := slices.IndexFunc(p.messages, isMatch)
@@ -73,21 +73,21 @@ func (p *testPlayer) takeMessage(isMatch func(session.Message) bool) (received s
 	document, err := loadDocument()
 	require.NoError(p.t, err)
 	require.NoError(p.t, document.Components.Schemas["HostMessage"].Value.VisitJSON(decodeJSON[any](p.t, encoded)))
-	return decodeJSON[session.Request](p.t, encoded), true
+	return decodeJSON[control.Envelope](p.t, encoded), true
 }
 
 func (p *testPlayer) hasMessage(messageType string) bool {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	return slices.ContainsFunc(p.messages, func(message session.Message) bool { return message.Type == messageType })
+	return slices.ContainsFunc(p.messages, func(message control.Message) bool { return message.Type == messageType })
 }
 
 // waitForBody returns the next reply to id, or with id 0 the next notification of messageType.
 func waitForBody[Body any](p *testPlayer, id api.MessageID, messageType string) Body {
 	p.t.Helper()
-	var received session.Request
+	var received control.Envelope
 	waitUntil(p.t, "a message of type "+messageType+" arrives", func() (found bool) {
-		received, found = p.takeMessage(func(message session.Message) bool {
+		received, found = p.takeMessage(func(message control.Message) bool {
 			return message.ID == id && (id != 0 || message.Type == messageType)
 		})
 		return found
@@ -98,7 +98,7 @@ func waitForBody[Body any](p *testPlayer, id api.MessageID, messageType string) 
 
 func (p *testPlayer) sendRequest(messageType string, body any) api.MessageID {
 	p.lastID++
-	p.host.HandleRequest(p, session.Request{Type: messageType, ID: p.lastID, SessionID: p.sessionID, Body: encodeJSON(p.t, body)})
+	p.host.HandleRequest(p, control.Envelope{Type: messageType, ID: p.lastID, SessionID: p.sessionID, Body: encodeJSON(p.t, body)})
 	return p.lastID
 }
 
@@ -180,7 +180,7 @@ func (p *testPlayer) receiveBlock() (audiomessage.BlockHeader, plugin.StereoBuff
 	p.t.Helper()
 	header, samples, err := audiomessage.DecodeBlock(receive(p.t, p.socket.blocks))
 	require.NoError(p.t, err)
-	buffer := engine.NewBuffer(samples.FrameCount())
+	buffer := plugin.NewStereoBuffer(samples.FrameCount())
 	samples.CopyTo(buffer, 0)
 	return header, buffer
 }

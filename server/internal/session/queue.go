@@ -6,6 +6,7 @@ import (
 	"sync"
 
 	"plughop/server/api"
+	"plughop/server/internal/control"
 	"plughop/server/internal/worker"
 )
 
@@ -19,7 +20,7 @@ const (
 // task is a request that waits for the session's goroutine.
 type task struct {
 	connection Connection
-	request    Request
+	request    control.Envelope
 	sequence   uint64
 
 	// values is set for a param request whose events were already sent to the audio thread of recipient.
@@ -27,6 +28,14 @@ type task struct {
 	recipient *worker.Client
 	// isUnlimited exempts the task from the queue's limits.
 	isUnlimited bool
+}
+
+func (t task) sendReply(body any) {
+	t.connection.Send(t.request.NewReply(body))
+}
+
+func (t task) sendError(err error) {
+	t.connection.Send(t.request.NewErrorReply(err))
 }
 
 // taskQueue is a bounded queue that merges consecutive parameter changes.

@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"plughop/server/api"
+	"plughop/server/internal/control"
 	"plughop/server/internal/worker"
 	"plughop/server/internal/workerprotocol"
 )
@@ -55,9 +56,9 @@ func (s *session) moveToHelper(request api.EffectsRequest, states workerprotocol
 
 // settingTypes lists the requests whose effect lasts and is not part of a sound. Output is last, so that
 // the sound card starts at the right volume.
-var settingTypes = []string{workerprotocol.TypeTempo, workerprotocol.TypeVolume, workerprotocol.TypeKnobs, workerprotocol.TypeOutput}
+var settingTypes = []string{api.MessageTypeTempo, api.MessageTypeVolume, api.MessageTypeKnobs, api.MessageTypeOutput}
 
-func (s *session) recordSetting(request Request) {
+func (s *session) recordSetting(request control.Envelope) {
 	if slices.Contains(settingTypes, request.Type) {
 		s.mutex.Lock()
 		defer s.mutex.Unlock()
@@ -72,14 +73,14 @@ func (s *session) repeatSettings(client *worker.Client, sequence uint64) {
 	for _, settingType := range settingTypes {
 		if request, found := settings[settingType]; found {
 			if err := s.sendSetting(client, request, sequence); err != nil {
-				s.notifyPlayer(workerprotocol.TypeError, api.Errorf(api.ErrorCodePluginFailed, "The %s setting was lost: %v", settingType, err))
+				s.notifyPlayer(api.MessageTypeError, api.Errorf(api.ErrorCodePluginFailed, "The %s setting was lost: %v", settingType, err))
 			}
 		}
 	}
 }
 
-func (s *session) sendSetting(client *worker.Client, request Request, sequence uint64) error {
-	if request.Type == workerprotocol.TypeKnobs || request.Type == workerprotocol.TypeOutput {
+func (s *session) sendSetting(client *worker.Client, request control.Envelope, sequence uint64) error {
+	if request.Type == api.MessageTypeKnobs || request.Type == api.MessageTypeOutput {
 		_, err := client.Call(s.newCommand(request, sequence), ignoreNotification)
 		return err
 	}

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"plughop/server/api"
+	"plughop/server/internal/control"
 	"plughop/server/internal/worker"
 	"plughop/server/internal/workerprotocol"
 )
@@ -51,7 +52,7 @@ type session struct {
 	// deferredEventCount is the number of events in queue. Later events must not overtake them.
 	deferredEventCount int
 	// settings holds the latest accepted request of each type that a replacement worker needs again.
-	settings map[string]Request
+	settings map[string]control.Envelope
 	window   windowState
 	// subscription is nil unless the main plugin is a DAW's shared channel.
 	subscription ChannelSubscription
@@ -70,7 +71,7 @@ func newSession(manager *Manager, key sessionKey, player Player, target openTarg
 		ctx:       ctx,
 		cancel:    cancel,
 		plugins:   map[api.PluginID]InstalledPlugin{},
-		settings:  map[string]Request{},
+		settings:  map[string]control.Envelope{},
 	}
 }
 
@@ -113,26 +114,26 @@ func (s *session) runTask(next task) {
 	if s.ctx.Err() != nil {
 		err = context.Cause(s.ctx)
 	}
-	sendError(next.connection, next.request, err)
+	next.sendError(err)
 }
 
 func (s *session) executeTask(next task) error {
 	switch next.request.Type {
-	case workerprotocol.TypeOpen:
+	case api.MessageTypeOpen:
 		return s.executeOpen(next)
-	case workerprotocol.TypeClose:
+	case api.MessageTypeClose:
 		s.end(newNotFoundError(s.key.sessionID))
-		sendReply(next.connection, next.request, api.CloseBody{Reason: api.CloseReasonRequested})
+		next.sendReply(api.CloseBody{Reason: api.CloseReasonRequested})
 		return nil
-	case workerprotocol.TypeMIDI, workerprotocol.TypeParam, workerprotocol.TypeTempo, workerprotocol.TypeVolume:
+	case api.MessageTypeMIDI, api.MessageTypeParam, api.MessageTypeTempo, api.MessageTypeVolume:
 		return s.executeEvent(next)
-	case workerprotocol.TypeOutput:
+	case api.MessageTypeOutput:
 		return s.executeOutput(next)
-	case workerprotocol.TypeEffects:
+	case api.MessageTypeEffects:
 		return s.executeEffects(next)
-	case workerprotocol.TypeSnapshot:
+	case api.MessageTypeSnapshot:
 		return s.executeSnapshot(next)
-	case workerprotocol.TypeWindow:
+	case api.MessageTypeWindow:
 		return s.executeWindow(next)
 	default:
 		return s.executeInWorker(next)
@@ -146,23 +147,23 @@ func (s *session) executeInWorker(next task) error {
 		return err
 	}
 	s.recordSetting(next.request)
-	sendReply(next.connection, next.request, reply.Body)
+	next.sendReply(reply.Body)
 	return nil
 }
 
-func (s *session) newCommand(request Request, sequence uint64) workerprotocol.Command {
+func (s *session) newCommand(request control.Envelope, sequence uint64) workerprotocol.Command {
 	return workerprotocol.Command{Type: request.Type, Sequence: sequence, Body: request.Body, SoundOutputName: s.manager.config.GetSoundOutputName()}
 }
 
 func (s *session) finish(cause error) {
 	if s.client != nil && isCrash(cause) {
-		s.notifyPlayer(workerprotocol.TypeError, api.ToErrorBody(cause))
+		s.notifyPlayer(api.MessageTypeError, api.ToErrorBody(cause))
 	}
 	for _, waiting := range s.queue.close(cause) {
-		if waiting.request.Type == workerprotocol.TypeClose {
-			sendReply(waiting.connection, waiting.request, api.CloseBody{Reason: api.CloseReasonRequested})
+		if waiting.request.Type == api.MessageTypeClose {
+			waiting.sendReply(api.CloseBody{Reason: api.CloseReasonRequested})
 		} else if waiting.recipient == nil {
-			sendError(waiting.connection, waiting.request, cause)
+			waiting.sendError(cause)
 		}
 	}
 	if api.ToErrorBody(cause).Code == api.ErrorCodeSessionNotFound {
@@ -179,17 +180,17 @@ func (s *session) finish(cause error) {
 func (s *session) forwardNotification(notification workerprotocol.Message) {
 	s.setParameterCounts(notification.ParameterCounts)
 	if notification.Error != nil {
-		s.notifyPlayer(workerprotocol.TypeError, notification.Error)
+		s.notifyPlayer(api.MessageTypeError, notification.Error)
 		return
 	}
-	s.recordSetting(Request{Type: notification.Type, Body: notification.Body})
+	s.recordSetting(control.Envelope{Type: notification.Type, Body: notification.Body})
 	s.notifyPlayer(notification.Type, notification.Body)
 }
 
 // notifyPlayer drops the message while the session is detached. A resume reports the current state.
 func (s *session) notifyPlayer(messageType string, body any) {
 	if connection := s.getConnection(); connection != nil {
-		connection.Send(Message{Type: messageType, SessionID: s.key.sessionID, Body: body})
+		connection.Send(control.Message{Type: messageType, SessionID: s.key.sessionID, Body: body})
 	}
 }
 

@@ -5,6 +5,7 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/audiomessage"
+	"plughop/server/internal/control"
 	"plughop/server/internal/workerprotocol"
 )
 
@@ -32,7 +33,7 @@ func (s *session) subscribeToChannel(channel SharedChannel) {
 	stopWatching := context.AfterFunc(channel.Context(), func() {
 		s.end(newNotFoundError(s.key.sessionID))
 		// With this reason the player reconnects, which carries it across a reload of the project.
-		s.notifyPlayer(workerprotocol.TypeClose, api.CloseBody{Reason: api.CloseReasonShutdown})
+		s.notifyPlayer(api.MessageTypeClose, api.CloseBody{Reason: api.CloseReasonShutdown})
 	})
 	context.AfterFunc(s.ctx, func() { stopWatching() })
 
@@ -49,8 +50,8 @@ func (s *session) getSubscription() ChannelSubscription {
 }
 
 // forwardToChannel sends the message of a midi request to the DAW, if the session plays a shared channel.
-func (s *session) forwardToChannel(request Request, packet workerprotocol.EventPacket) {
-	if subscription := s.getSubscription(); subscription != nil && request.Type == workerprotocol.TypeMIDI && s.ctx.Err() == nil {
+func (s *session) forwardToChannel(request control.Envelope, packet workerprotocol.EventPacket) {
+	if subscription := s.getSubscription(); subscription != nil && request.Type == api.MessageTypeMIDI && s.ctx.Err() == nil {
 		subscription.SendMIDI(packet.Events.At(0))
 	}
 }
@@ -60,7 +61,7 @@ func (s *session) executeOutput(next task) error {
 	if s.getSubscription() == nil {
 		return s.executeInWorker(next)
 	}
-	sendReply(next.connection, next.request, next.request.Body)
+	next.sendReply(next.request.Body)
 	return nil
 }
 

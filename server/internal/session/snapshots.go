@@ -40,7 +40,7 @@ func (s *session) executeSnapshot(next task) error {
 	if err != nil {
 		return err
 	}
-	sendReply(next.connection, next.request, response)
+	next.sendReply(response)
 	return nil
 }
 
@@ -50,7 +50,7 @@ func isPastSnapshotLimit(slotName string) bool {
 }
 
 func (s *session) exportSounds(sequence uint64) ([]api.Sound, workerprotocol.States, error) {
-	command := workerprotocol.Command{Type: workerprotocol.TypeSnapshot, Sequence: sequence}
+	command := workerprotocol.Command{Type: api.MessageTypeSnapshot, Sequence: sequence}
 	reply, err := s.callWorker(command, api.SnapshotRequest{Action: api.SnapshotActionExport})
 	response, err := decodeReply[api.SnapshotResponse](reply, err)
 	return response.Sounds, reply.States, err
@@ -113,7 +113,7 @@ func (s *session) recallSounds(request api.SnapshotRequest, sequence uint64) (ap
 		return api.SnapshotResponse{}, err
 	}
 	request.Sounds = restored.sounds
-	command := workerprotocol.Command{Type: workerprotocol.TypeSnapshot, Sequence: sequence, States: restored.states}
+	command := workerprotocol.Command{Type: api.MessageTypeSnapshot, Sequence: sequence, States: restored.states}
 	response, err := decodeReply[api.SnapshotResponse](s.callWorker(command, request))
 	response.Problems = append(response.Problems, restored.problems...)
 	return response, err

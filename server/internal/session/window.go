@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"plughop/server/api"
+	"plughop/server/internal/control"
 	"plughop/server/internal/window"
 	"plughop/server/internal/workerprotocol"
 )
@@ -32,7 +33,7 @@ func (s *session) handleWindow(next task) error {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	if s.window.stream != nil && request.InstanceID != nil && *request.InstanceID == s.window.instanceID {
-		sendReply(next.connection, next.request, api.EmptyBody{})
+		next.sendReply(api.EmptyBody{})
 		return s.window.stream.SendPicture()
 	}
 	s.stopWindowStreamLocked()
@@ -55,7 +56,7 @@ func (s *session) executeWindow(next task) error {
 
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	sendReply(next.connection, next.request, api.EmptyBody{})
+	next.sendReply(api.EmptyBody{})
 	if s.window.requestSequence != next.sequence {
 		stream.Close()
 		return nil
@@ -79,12 +80,12 @@ func (s *session) openWindowStream(next task, id api.InstanceID) (*window.Stream
 		return nil, api.Errorf(api.ErrorCodeWindowUnavailable, "The host cannot show plugin windows: %s", report.DisplayError)
 	}
 
-	command := workerprotocol.Command{Type: workerprotocol.TypeWindow, Sequence: next.sequence}
+	command := workerprotocol.Command{Type: api.MessageTypeWindow, Sequence: next.sequence}
 	if _, err := s.callWorker(command, api.WindowRequest{InstanceID: &id}); err != nil {
 		return nil, err
 	}
 	stream, err := window.OpenStream(s.ctx, report.Display, windowAppearTimeout, func(frame api.WindowFrame) {
-		next.connection.Send(Message{Type: workerprotocol.TypeWindowFrame, SessionID: s.key.sessionID, Body: frame})
+		next.connection.Send(control.Message{Type: api.MessageTypeWindowFrame, SessionID: s.key.sessionID, Body: frame})
 	})
 	if err == nil {
 		return stream, nil
@@ -99,23 +100,23 @@ func (s *session) openWindowStream(next task, id api.InstanceID) (*window.Stream
 }
 
 // handleWindowInput ignores input that arrives after its stream has stopped.
-func (s *session) handleWindowInput(request Request) error {
+func (s *session) handleWindowInput(request control.Envelope) error {
 	s.mutex.Lock()
 	stream := s.window.stream
 	s.mutex.Unlock()
 	switch {
 	case stream == nil:
 		return nil
-	case request.Type == workerprotocol.TypeWindowFrame:
+	case request.Type == api.MessageTypeWindowFrame:
 		return callWithBody(stream.AcknowledgeFrame, request)
-	case request.Type == workerprotocol.TypeWindowPointer:
+	case request.Type == api.MessageTypeWindowPointer:
 		return callWithBody(stream.SetPointer, request)
 	default:
 		return callWithBody(stream.TypeKeys, request)
 	}
 }
 
-func callWithBody[Body any](handler func(Body) error, request Request) error {
+func callWithBody[Body any](handler func(Body) error, request control.Envelope) error {
 	body, err := decodeBody[Body](request)
 	if err != nil {
 		return err

@@ -79,7 +79,7 @@ func (s *session) openWorker(request api.OpenRequest, states workerprotocol.Stat
 		return openedWorker{}, err
 	}
 
-	command := workerprotocol.Command{Type: workerprotocol.TypeOpen, Sequence: sequence, Plugins: s.listDescriptors(launchedPlugin.NeedsHelper), States: states}
+	command := workerprotocol.Command{Type: api.MessageTypeOpen, Sequence: sequence, Plugins: s.listDescriptors(launchedPlugin.NeedsHelper), States: states}
 	reply, err := callClient(client, command, request, ignoreNotification)
 	chain, err := decodeReply[api.ChainUpdate](reply, err)
 	if err != nil {

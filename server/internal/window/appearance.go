@@ -42,6 +42,7 @@ func (s *Stream) waitForWindow(ctx context.Context, timeout time.Duration) error
 	}
 }
 
+// isPainted reports whether window has pixels of more than one color.
 func (s *Stream) isPainted(window topLevel) bool {
 	pixels, err := s.captureArea(window.bounds.Intersect(s.desktop.screenBounds))
 	if err != nil {

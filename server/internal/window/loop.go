@@ -58,7 +58,7 @@ func (s *Stream) hasChanges() bool {
 	return s.isLayoutStale || len(s.picture.staleCells) > 0 || s.chooseBounds() != s.lastSentBounds
 }
 
-// chooseBounds keeps the frame still under a finger, and while a plugin replaces its only window.
+// chooseBounds keeps the current bounds while a button is pressed, and while a plugin replaces its only window.
 func (s *Stream) chooseBounds() image.Rectangle {
 	if bounds := s.desktop.computeBounds(); s.devices.buttonMask == 0 && !bounds.Empty() {
 		return bounds

@@ -69,8 +69,8 @@ func (p *picture) setBounds(bounds image.Rectangle) {
 	}
 }
 
-// forgetTiles makes the next tiles a whole picture.
-func (p *picture) forgetTiles() {
+// invalidateTiles makes the next tiles a whole picture.
+func (p *picture) invalidateTiles() {
 	bounds := p.bounds
 	p.setBounds(image.Rectangle{})
 	p.setBounds(bounds)

@@ -7,7 +7,6 @@ import (
 	"math"
 	"math/rand/v2"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -79,29 +78,4 @@ func TestPlayerMatchesTheScreenWithABoundedNumberOfTiles(t *testing.T) {
 		require.LessOrEqual(t, len(screen.LiveTiles), len(screen.picture.cells)+maxPatchCount)
 	}
 	assert.True(t, assert.ObjectsAreEqual(screen.pixels.Pix, screen.Picture.Pix))
-}
-
-func TestPhotographicTileIsAJPEG(t *testing.T) {
-	source := image.NewRGBA(image.Rect(0, 0, 64, 64))
-	for index := range 64 * 64 {
-		source.SetRGBA(index%64, index/64, color.RGBA{R: uint8(index % 64), G: uint8(index / 64), A: 255})
-	}
-	imageURI, err := new(tileEncoder).encodeImage(source)
-	require.NoError(t, err)
-	assert.Contains(t, imageURI, "data:image/jpeg;base64,")
-}
-
-func TestLargeFrameDelaysTheNextOneToKeepTheByteRate(t *testing.T) {
-	var p pacer
-	now := time.Now()
-	p.recordFrame(now, maxBytesPerSecond/10, image.Point{})
-	assert.Equal(t, 100*time.Millisecond, p.nextFrameTime.Sub(now))
-}
-
-func TestPlacementCentersDialogsAndPutsOtherWindowsAlongside(t *testing.T) {
-	screen := image.Rect(0, 0, 2560, 1600)
-	others := []topLevel{{bounds: image.Rect(300, 300, 700, 900)}}
-	extent := image.Rect(0, 0, 200, 400)
-	assert.Equal(t, image.Rect(400, 400, 600, 800), choosePlacement(topLevel{kind: dialogWindow, bounds: extent}, others, screen))
-	assert.Equal(t, image.Rect(700, 300, 900, 700), choosePlacement(topLevel{bounds: extent}, others, screen))
 }

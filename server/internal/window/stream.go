@@ -78,7 +78,7 @@ func OpenStream(ctx context.Context, address display.Address, appearTimeout time
 func (s *Stream) SendPicture() error {
 	return s.queueAction(func() {
 		s.isSending, s.pacer.unacknowledged = true, nil
-		s.picture.forgetTiles()
+		s.picture.invalidateTiles()
 	})
 }
 

@@ -54,7 +54,7 @@ func openTestPlugin(t *testing.T, executable Executable, name string, timeouts H
 	client, err := StartClient(t.Context(), executable, timeouts)
 	require.NoError(t, err)
 	t.Cleanup(client.Close)
-	command := workerprotocol.Command{Type: workerprotocol.TypeOpen, Body: body, Plugins: map[api.PluginID]plugin.Descriptor{descriptor.ID: descriptor}}
+	command := workerprotocol.Command{Type: api.MessageTypeOpen, Body: body, Plugins: map[api.PluginID]plugin.Descriptor{descriptor.ID: descriptor}}
 	_, err = client.Call(command, func(workerprotocol.Message) {})
 	return client, err
 }
@@ -77,7 +77,7 @@ func TestScanReportsAHang(t *testing.T) {
 	assert.Contains(t, result.FailureReason, "timed out after 200ms")
 }
 
-func TestCanceledScanDoesNotBlameTheBundle(t *testing.T) {
+func TestCanceledScanIsNotABundleFailure(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 	result, err := scanTestBundle(ctx, t, "lv2-scan-faults/hang_on_scan.lv2", waitTimeout)
@@ -117,7 +117,7 @@ func openHangingPlugin(t *testing.T) (*Client, int) {
 	return client, childProcessID
 }
 
-func isWorkerGone(client *Client, childProcessID int) bool {
+func hasWorkerExited(client *Client, childProcessID int) bool {
 	displaySocket, err := client.StartReport().Display.Dial()
 	if err == nil {
 		displaySocket.Close()
@@ -128,14 +128,14 @@ func isWorkerGone(client *Client, childProcessID int) bool {
 func TestPluginThatHangsOnCloseIsKilledWithItsChildAndDisplay(t *testing.T) {
 	client, childProcessID := openHangingPlugin(t)
 	client.Close()
-	assert.True(t, isWorkerGone(client, childProcessID))
+	assert.True(t, hasWorkerExited(client, childProcessID))
 }
 
 func TestNoProcessSurvivesTheServer(t *testing.T) {
 	client, childProcessID := openHangingPlugin(t)
 	// The kernel does exactly this when the server is killed.
 	closeSockets(append(client.process.sockets, client.process.supervisor))
-	assert.Eventually(t, func() bool { return isWorkerGone(client, childProcessID) }, waitTimeout, pollInterval)
+	assert.Eventually(t, func() bool { return hasWorkerExited(client, childProcessID) }, waitTimeout, pollInterval)
 }
 
 func TestChildOfAPluginInheritsNoSocketAndDoesNotHideACrash(t *testing.T) {
@@ -148,7 +148,7 @@ func TestChildOfAPluginInheritsNoSocketAndDoesNotHideACrash(t *testing.T) {
 	require.NoError(t, syscall.Kill(client.StartReport().ProcessID, syscall.SIGKILL))
 	<-client.Notifications()
 	assert.EqualError(t, client.Err(), "The plugin crashed (signal: killed)")
-	assert.True(t, isWorkerGone(client, childProcessID))
+	assert.True(t, hasWorkerExited(client, childProcessID))
 }
 
 func TestWorkerInheritsNoDatabaseCredentials(t *testing.T) {

@@ -9,6 +9,7 @@ import (
 	"golang.org/x/sys/unix"
 
 	"plughop/server/internal/audiomessage"
+	"plughop/server/internal/denormals"
 	"plughop/server/internal/engine"
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/soundcard"
@@ -87,7 +88,7 @@ func (c *cardOutput) renderPeriod(frameCount int) plugin.StereoBuffer {
 		setRealTimePriority(true)
 	}
 	// miniaudio restores the floating-point mode after each callback.
-	flushDenormals()
+	denormals.Disable()
 
 	// The player's frame numbers do not follow this clock.
 	loop.engine.FlushEvents()

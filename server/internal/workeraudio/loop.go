@@ -14,6 +14,7 @@ import (
 	"golang.org/x/sys/unix"
 
 	"plughop/server/internal/audiomessage"
+	"plughop/server/internal/denormals"
 	"plughop/server/internal/engine"
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/workerprotocol"
@@ -68,7 +69,7 @@ func (l *Loop) MeasureRender() (realTimeDuration, offlineDuration time.Duration)
 // calling goroutine.
 func (l *Loop) Run() error {
 	runtime.LockOSThread()
-	flushDenormals()
+	denormals.Disable()
 	for {
 		if err := l.serveCycle(); err != nil && !errors.Is(err, unix.EINTR) && !errors.Is(err, unix.EAGAIN) {
 			return err

@@ -106,31 +106,31 @@ func (c *controller) handleCommand(command workerprotocol.Command) {
 }
 
 func (c *controller) executeCommand(command workerprotocol.Command) (any, error) {
-	if isOpen := c.audioLoop != nil; isOpen == (command.Type == workerprotocol.TypeOpen) {
+	if isOpen := c.audioLoop != nil; isOpen == (command.Type == api.MessageTypeOpen) {
 		return nil, fmt.Errorf("command %q is out of order: open must come first and only once", command.Type)
 	}
 	switch command.Type {
-	case workerprotocol.TypeOpen:
+	case api.MessageTypeOpen:
 		return callHandler(c.openSession, command)
 	case workerprotocol.TypeDescribe:
 		return c.describeChain(c.listPlugins(), nil), nil
-	case workerprotocol.TypeEffects:
+	case api.MessageTypeEffects:
 		return callHandler(c.replaceEffects, command)
-	case workerprotocol.TypeParam:
+	case api.MessageTypeParam:
 		return callHandler(c.recordPlayerValues, command)
-	case workerprotocol.TypeParamParse:
+	case api.MessageTypeParamParse:
 		return callHandler(c.parseText, command)
-	case workerprotocol.TypeParamCurve:
+	case api.MessageTypeParamCurve:
 		return callHandler(c.computeCurves, command)
-	case workerprotocol.TypeKnobs:
+	case api.MessageTypeKnobs:
 		return callHandler(c.replaceKnobs, command)
-	case workerprotocol.TypePreset:
+	case api.MessageTypePreset:
 		return callHandler(c.loadPreset, command)
-	case workerprotocol.TypeSnapshot:
+	case api.MessageTypeSnapshot:
 		return callHandler(c.handleSnapshot, command)
-	case workerprotocol.TypeOutput:
+	case api.MessageTypeOutput:
 		return callHandler(c.routeOutput, command)
-	case workerprotocol.TypeWindow:
+	case api.MessageTypeWindow:
 		return callHandler(c.selectWindow, command)
 	default:
 		return nil, fmt.Errorf("command type %q is unknown", command.Type)
@@ -173,10 +173,10 @@ func (c *controller) pollSession() {
 	c.closeFadedEffects()
 	if c.soundCard != nil && c.soundCard.HasFailed() {
 		c.closeSoundCard()
-		c.notifyPlayer(workerprotocol.TypeOutput, api.OutputBody{Route: api.OutputRouteHere})
+		c.notifyPlayer(api.MessageTypeOutput, api.OutputBody{Route: api.OutputRouteHere})
 	}
 	if c.engine.TakeMIDIOverflow() {
-		c.notifyPlayer(workerprotocol.TypeError, api.Errorf(api.ErrorCodeLimitExceeded,
+		c.notifyPlayer(api.MessageTypeError, api.Errorf(api.ErrorCodeLimitExceeded,
 			"unrendered events exceed the limit of %d, so notes were discarded", engine.EventQueueCapacity))
 	}
 }

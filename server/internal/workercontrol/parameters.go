@@ -69,7 +69,7 @@ func (c *controller) pollPlugin(loaded *loadedPlugin) {
 	changes := loaded.plugin.PollChanges()
 	if restarter, canRestart := loaded.plugin.(plugin.Restarter); canRestart && changes.NeedsRestart {
 		if _, err := c.updateSuspended(loaded, restarter.Restart, nil); err != nil {
-			c.notifyPlayer(workerprotocol.TypeError, toPluginError(err, loaded.descriptor.Name+" failed to restart"))
+			c.notifyPlayer(api.MessageTypeError, toPluginError(err, loaded.descriptor.Name+" failed to restart"))
 		}
 	}
 	if changes.IsDescriptionStale || changes.NeedsRestart {
@@ -82,7 +82,7 @@ func (c *controller) pollPlugin(loaded *loadedPlugin) {
 		displays = append(displays, loaded.refreshDisplay(index))
 	}
 	if len(displays) > 0 {
-		c.notifyPlayer(workerprotocol.TypeParamDisplay, api.ParamBody{Changes: displays})
+		c.notifyPlayer(api.MessageTypeParamDisplay, api.ParamBody{Changes: displays})
 	}
 }
 
@@ -101,7 +101,7 @@ func (c *controller) refreshDescription(loaded *loadedPlugin) {
 		loaded.instance.RunSuspended(c.sequence, nil, func() []api.Parameter { return parameters })
 	}
 	loaded.parameters = parameters
-	c.notifyPlayer(workerprotocol.TypeInstance, loaded.describe())
+	c.notifyPlayer(api.MessageTypeInstance, loaded.describe())
 }
 
 func (c *controller) recordPluginValues(loaded *loadedPlugin, values []plugin.ValueChange) {
@@ -116,6 +116,6 @@ func (c *controller) recordPluginValues(loaded *loadedPlugin, values []plugin.Va
 		changes = append(changes, loaded.refreshDisplay(change.Index))
 	}
 	if len(changes) > 0 {
-		c.notifyPlayer(workerprotocol.TypeParam, api.ParamBody{Changes: changes})
+		c.notifyPlayer(api.MessageTypeParam, api.ParamBody{Changes: changes})
 	}
 }

@@ -27,7 +27,7 @@ func (c *controller) loadPreset(request api.PresetRequest, _ workerprotocol.Comm
 	changes, err := c.updateSuspended(loaded, func() error { return loaded.plugin.LoadPreset(request.PresetIndex) }, nil)
 	if err != nil {
 		if len(changes) > 0 {
-			c.notifyPlayer(workerprotocol.TypeParam, api.ParamBody{Changes: changes})
+			c.notifyPlayer(api.MessageTypeParam, api.ParamBody{Changes: changes})
 		}
 		return nil, toPluginError(err, loaded.descriptor.Name+" could not load the preset")
 	}
@@ -124,7 +124,7 @@ func (c *controller) updateSuspended(loaded *loadedPlugin, load func() error, va
 	if !isSameLayout {
 		clear(loaded.staleDisplayIndexes)
 		if isKnownToPlayer := c.audioLoop != nil && c.plugins[loaded.id] == loaded; isKnownToPlayer {
-			c.notifyPlayer(workerprotocol.TypeInstance, loaded.describe())
+			c.notifyPlayer(api.MessageTypeInstance, loaded.describe())
 		}
 	}
 	return changes, err

@@ -8,33 +8,9 @@ import (
 	"plughop/server/internal/plugin"
 )
 
-// The types of a session's control messages. A Command or Message has the body that openapi.yaml
-// defines for its type.
-const (
-	TypeOpen           = "open"
-	TypeClose          = "close"
-	TypeMIDI           = "midi"
-	TypeParam          = "param"
-	TypeParamDisplay   = "param-display"
-	TypeParamParse     = "param-parse"
-	TypeParamCurve     = "param-curve"
-	TypeInstance       = "instance"
-	TypePreset         = "preset"
-	TypeSnapshot       = "snapshot"
-	TypeKnobs          = "knobs"
-	TypeTempo          = "tempo"
-	TypeEffects        = "effects"
-	TypeOutput         = "output"
-	TypeVolume         = "volume"
-	TypeWindow         = "window"
-	TypeWindowFrame    = "window-frame"
-	TypeWindowPointer  = "window-pointer"
-	TypeWindowKeyboard = "window-keyboard"
-	TypeError          = "error"
-
-	// TypeDescribe exists only as a Command. It and TypeOpen are answered with an api.ChainUpdate.
-	TypeDescribe = "describe"
-)
+// TypeDescribe is the only Command type that is not a control message type. It and api.MessageTypeOpen are
+// answered with an api.ChainUpdate.
+const TypeDescribe = "describe"
 
 // MainInstanceID is the id of a session's main plugin.
 const MainInstanceID api.InstanceID = 0
@@ -45,7 +21,8 @@ const HeartbeatInterval = 500 * time.Millisecond
 // States holds plugin states beside a JSON body, which spares them base64.
 type States map[api.InstanceID][]byte
 
-// Command is a request to the main thread. Each gets one reply, in order.
+// Command is a request to the main thread. Each gets one reply, in order. A Command or Message has the
+// body that openapi.yaml defines for its type.
 type Command struct {
 	Type string
 	// Sequence numbers the player's messages. It orders a Command against each EventPacket.

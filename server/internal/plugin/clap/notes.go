@@ -11,8 +11,6 @@ import (
 )
 
 const (
-	keyCount              = 128
-	sustainController     = 64
 	sustainThreshold      = 64
 	allSoundOffController = 120
 	allNotesOffController = 123
@@ -20,7 +18,7 @@ const (
 	pitchBendSemitones = 2
 
 	// maxExtraNoteEventCount covers a tuning event for each note-on, and a note-off for every key.
-	maxExtraNoteEventCount = api.MaxEventCount + plugin.MIDIChannelCount*keyCount
+	maxExtraNoteEventCount = api.MaxEventCount + plugin.MIDIChannelCount*plugin.MIDINoteCount
 )
 
 type keyState uint8
@@ -32,7 +30,7 @@ const (
 )
 
 type channelState struct {
-	keys            [keyCount]keyState
+	keys            [plugin.MIDINoteCount]keyState
 	isSustained     bool
 	tuningSemitones float64
 }
@@ -42,7 +40,7 @@ type channelState struct {
 type noteTranslator [plugin.MIDIChannelCount]channelState
 
 func (t *noteTranslator) translateEvent(list eventList, event plugin.MIDIEvent) {
-	channel, key := &t[event.Channel()], int(event.Data[1])%keyCount
+	channel, key := &t[event.Channel()], int(event.Data[1])%plugin.MIDINoteCount
 	switch event.MessageType() {
 	case plugin.MIDINoteOn:
 		if channel.keys[key] == keySustained {
@@ -73,7 +71,7 @@ func (t *noteTranslator) translateEvent(list eventList, event plugin.MIDIEvent) 
 
 func (c *channelState) translateController(list eventList, event plugin.MIDIEvent) {
 	controller := event.Data[1]
-	if controller == sustainController {
+	if controller == plugin.MIDISustainController {
 		c.isSustained = event.Data[2] >= sustainThreshold
 	}
 	releasesAllKeys := controller == allNotesOffController || controller == allSoundOffController

@@ -10,6 +10,7 @@ import (
 	"unsafe"
 
 	"plughop/server/api"
+	"plughop/server/internal/denormals"
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/plugin/native"
 )
@@ -48,7 +49,7 @@ func (p *instance) ProcessBlock(block *plugin.Block) {
 		p.isProcessing = bool(C.host_start_processing(p.plugin))
 	}
 	if !p.isProcessing {
-		block.ClearOutput()
+		block.Output.Clear()
 		return
 	}
 	p.writeEvents(block.MIDIEvents)
@@ -57,13 +58,13 @@ func (p *instance) ProcessBlock(block *plugin.Block) {
 	*p.process.transport = convertTransport(block.Transport)
 	p.channels.WriteInput(block)
 
-	floatMode := native.DisableDenormals()
+	floatMode := denormals.Disable()
 	status := C.host_process_block(p.plugin, p.process)
 	floatMode.Restore()
 
 	p.channels.ReadOutput(block)
 	if status == C.CLAP_PROCESS_ERROR {
-		block.ClearOutput()
+		block.Output.Clear()
 	}
 	p.process.steady_frame += C.int64_t(block.FrameCount)
 }

@@ -52,11 +52,10 @@ func TestPresetDiscoveryFindsFiles(t *testing.T) {
 }
 
 func TestSustainWorksForAPluginWithoutMIDI(t *testing.T) {
-	const sustainController = 64
 	host := loadPlugin(t, clapSynth)
 
-	sustained := host.renderBlock(noteOn, newMIDIEvent(0, plugin.MIDIControlChange, sustainController, 127), noteOff)
-	released := host.renderBlock(newMIDIEvent(0, plugin.MIDIControlChange, sustainController, 0))
+	sustained := host.renderBlock(noteOn, newMIDIEvent(0, plugin.MIDIControlChange, plugin.MIDISustainController, 127), noteOff)
+	released := host.renderBlock(newMIDIEvent(0, plugin.MIDIControlChange, plugin.MIDISustainController, 0))
 
 	assert.InDelta(t, 0.5, sustained[0], tolerance)
 	assert.Zero(t, released[0])

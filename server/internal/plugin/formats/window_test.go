@@ -103,7 +103,7 @@ func TestOpenWindowFailsForAPluginWithoutOne(t *testing.T) {
 	})
 }
 
-func TestOpenWindowFailsWithoutADisplayAndTheSoundGoesOn(t *testing.T) {
+func TestOpenWindowFailsWithoutADisplayAndRenderingContinues(t *testing.T) {
 	forEachPlugin(t, []bundle{monosynth, dpfVST3, dpfCLAP}, func(t *testing.T, host *testHost) {
 		assert.ErrorContains(t, host.OpenWindow(), "cannot open X display")
 		assertNoteSounds(t, host)

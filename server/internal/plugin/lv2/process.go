@@ -8,6 +8,7 @@ import "C"
 import (
 	"cmp"
 
+	"plughop/server/internal/denormals"
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/plugin/native"
 )
@@ -51,7 +52,7 @@ func (p *instance) ProcessBlock(block *plugin.Block) {
 		output.resetOutput()
 	}
 
-	floatMode := native.DisableDenormals()
+	floatMode := denormals.Disable()
 	C.lilv_instance_run(p.lilvInstance, C.uint32_t(block.FrameCount))
 	floatMode.Restore()
 	if block.IsOffline {

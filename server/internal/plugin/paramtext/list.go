@@ -122,8 +122,5 @@ func (l *List) isVisible(index int) bool {
 }
 
 func clampValue(description api.Parameter, value float64) float64 {
-	if math.IsNaN(value) {
-		return description.Min
-	}
-	return min(max(value, description.Min), description.Max)
+	return plugin.ClampValue(value, description.Min, description.Max)
 }

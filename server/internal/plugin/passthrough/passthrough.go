@@ -25,9 +25,7 @@ func (Loader) LoadPlugin(plugin.Descriptor, plugin.Config) (plugin.Plugin, error
 type instance struct{}
 
 func (instance) ProcessBlock(block *plugin.Block) {
-	for channel := range block.Output {
-		copy(block.Output[channel], block.Input[channel])
-	}
+	block.Output.CopyFrom(block.Input)
 }
 
 func (instance) SetParameter(int, float64)               {}

@@ -15,7 +15,7 @@ import (
 )
 
 // maxMIDIAssignmentCount separates plugins that assign a few MIDI controllers to real parameters from those
-// that declare a stand-in parameter for every controller.
+// that declare a proxy parameter for every controller.
 const maxMIDIAssignmentCount = 64
 
 // binding maps the values that the player sees linearly to VST3's normalized 0..1. The plugin's own
@@ -119,9 +119,9 @@ func (p *instance) readParameterInfos(midiAssignments map[midiController]C.Vst3P
 		if C.controller_get_parameter_info(p.controller, index, &info) != C.VST3_OK {
 			continue
 		}
-		isMIDIStandIn := assignedIDs[info.id] &&
+		isMIDIProxy := assignedIDs[info.id] &&
 			(info.flags&C.VST3_PARAMETER_CAN_AUTOMATE == 0 || len(assignedIDs) > maxMIDIAssignmentCount)
-		if isMIDIStandIn || info.flags&hiddenFlags != 0 {
+		if isMIDIProxy || info.flags&hiddenFlags != 0 {
 			hiddenInfos = append(hiddenInfos, info)
 		} else {
 			visibleInfos = append(visibleInfos, info)

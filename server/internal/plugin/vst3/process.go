@@ -15,6 +15,7 @@ import (
 	"unsafe"
 
 	"plughop/server/api"
+	"plughop/server/internal/denormals"
 	"plughop/server/internal/plugin"
 	"plughop/server/internal/plugin/native"
 )
@@ -95,7 +96,7 @@ func newParameterChanges(arena *native.Arena, capacity int) *C.HostParameterChan
 // ProcessBlock implements plugin.Processor. After a failed Restart, the output is silence.
 func (p *instance) ProcessBlock(block *plugin.Block) {
 	if !p.isActive {
-		block.ClearOutput()
+		block.Output.Clear()
 		return
 	}
 	parameters := p.parameters.Load()
@@ -111,7 +112,7 @@ func (p *instance) ProcessBlock(block *plugin.Block) {
 	p.writeContext(block)
 	p.channels.WriteInput(block)
 
-	floatMode := native.DisableDenormals()
+	floatMode := denormals.Disable()
 	C.processor_process(p.processor, p.data)
 	floatMode.Restore()
 

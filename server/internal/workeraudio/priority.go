@@ -2,26 +2,6 @@
 
 package workeraudio
 
-/*
-#if defined(__x86_64__)
-#include <pmmintrin.h>
-static void flush_denormals(void) {
-  _MM_SET_FLUSH_ZERO_MODE(_MM_FLUSH_ZERO_ON);
-  _MM_SET_DENORMALS_ZERO_MODE(_MM_DENORMALS_ZERO_ON);
-}
-#elif defined(__aarch64__)
-static void flush_denormals(void) {
-  const unsigned long flush_to_zero_bit = 1UL << 24;
-  unsigned long control;
-  __asm__ volatile("mrs %0, fpcr" : "=r"(control));
-  __asm__ volatile("msr fpcr, %0" : : "r"(control | flush_to_zero_bit));
-}
-#else
-static void flush_denormals(void) {}
-#endif
-*/
-import "C"
-
 import (
 	"time"
 
@@ -38,12 +18,6 @@ const (
 	// minRequestCost counts a flood of tiny requests as if each held this much audio.
 	minRequestCost = 500 * time.Microsecond
 )
-
-// flushDenormals makes the calling thread treat denormal numbers as zero. A decaying filter or reverb
-// would otherwise become many times slower.
-func flushDenormals() {
-	C.flush_denormals()
-}
 
 // setRealTimePriority changes the scheduling policy of the calling thread.
 func setRealTimePriority(isRealTime bool) {

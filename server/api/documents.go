@@ -2,6 +2,11 @@ package api
 
 import "embed"
 
+// Document is the OpenAPI document that requests and control messages are validated against.
+//
+//go:embed openapi.yaml
+var Document []byte
+
 // LocalDocument is the OpenAPI document of the administration socket. Package local holds its types.
 //
 //go:embed local.yaml
@@ -16,3 +21,8 @@ var DesktopDocument []byte
 //
 //go:embed openapi.yaml local.yaml
 var ReferencedDocuments embed.FS
+
+// DawDocument is the OpenAPI document of the DAW instances. Package dawapi holds its types.
+//
+//go:embed daw.yaml
+var DawDocument []byte

@@ -1,6 +1,7 @@
 //go:build linux && cgo
 
-package native
+// Package denormals controls how a thread treats denormal floating-point numbers.
+package denormals
 
 /*
 #if defined(__x86_64__)
@@ -33,9 +34,9 @@ import "C"
 // FloatMode is a thread's floating-point control register.
 type FloatMode uint64
 
-// DisableDenormals makes the calling thread, which must be locked, treat denormal numbers as zero, and
+// Disable makes the calling thread, which must be locked, treat denormal numbers as zero, and
 // returns its previous mode. Plugins expect that: a decaying filter otherwise runs many times slower.
-func DisableDenormals() FloatMode {
+func Disable() FloatMode {
 	return FloatMode(C.disable_denormals())
 }
 
