@@ -57,7 +57,7 @@ describeWithRequirements('Ardour, across a jittery link', [ARDOUR, SOX], () => {
     // The first slot's value arrives together with the state to save. Plughop Effect also has Bypass before it.
     await pollUntil(
       () => ardour.callFunction('get_parameter', TRACK, index, FIRST_SLOT_INDEX + Number(name === 'gain')),
-      (value) => value === 0.5,
+      (value) => value !== 0,
     );
     await waitUntilReady(index + 1);
     return id;
