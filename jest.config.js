@@ -13,7 +13,8 @@ const nodeProject = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also waits for Babel to compile React Native.
+  testTimeout: 180_000,
   projects: [
     {
       ...nodeProject,
