@@ -5,10 +5,23 @@ const roots = ['app', 'config-plugins', 'desktop', 'dev', 'e2e', 'lib'].map((dir
 const esModulePackages = ['@noble', '@scure', 'nanoevents'];
 const reactNativePackages = ['(jest-)?react-native', '@react-native', '@react-navigation', '@?expo', '@legendapp'];
 
+// Looking up a global in Jest's sandbox is slow, and audio and cryptography do it for every sample or word.
+const sandboxInjectedGlobals = [
+  'Math',
+  'Number',
+  'BigInt',
+  'ArrayBuffer',
+  'DataView',
+  'Float32Array',
+  'Uint8Array',
+  'Uint32Array',
+];
+
 const nodeProject = {
   testEnvironment: 'node',
   roots,
   moduleNameMapper,
+  sandboxInjectedGlobals,
   transformIgnorePatterns: [`/node_modules/(?!${esModulePackages.join('|')})`],
 };
 
@@ -27,6 +40,7 @@ module.exports = {
       preset: 'jest-expo',
       roots,
       moduleNameMapper,
+      sandboxInjectedGlobals,
       testMatch: ['**/*.test.tsx', '<rootDir>/lib/platform/phone/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpAppTests.ts'],
       transformIgnorePatterns: [`/node_modules/(?!${[...esModulePackages, ...reactNativePackages].join('|')})`],
