@@ -24,7 +24,7 @@ interface BenchOptions {
   warmUpSeconds: number;
 }
 
-type LoadFigures = Pick<TrialResult, 'roundTripMs' | 'dropoutBlockPercent' | 'hostCpuPercent'>;
+type LoadFigures = Pick<TrialResult, 'roundTripMs' | 'dropoutBlockPercent'>;
 
 function waitUntilRunning(child: ChildProcess, server: TestServer): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -49,8 +49,8 @@ async function measureUnderLoad(link: BenchLink, loadName: string, options: Benc
   }
   await once(child, 'exit');
   link.player.closeSessions();
-  const { roundTripMs, dropoutBlockPercent, hostCpuPercent } = result;
-  return { roundTripMs, dropoutBlockPercent, hostCpuPercent };
+  const { roundTripMs, dropoutBlockPercent } = result;
+  return { roundTripMs, dropoutBlockPercent };
 }
 
 async function runBenchmark({ loadNames, ...settings }: BenchOptions, addCleanup: AddCleanup): Promise<void> {
