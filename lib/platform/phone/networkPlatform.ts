@@ -1,6 +1,7 @@
 import type { NetworkPlatform } from '../networkPlatform';
 import { phoneCrypto } from './crypto';
 import { createPhoneDiscovery } from './discovery';
+import { phoneHttpTransport } from './httpTransport';
 import { createPhoneNetworkStatus } from './networkStatus';
 import { phoneSecretStorage } from './secretStorage';
 import { phoneTcp } from './tcp';
@@ -8,8 +9,7 @@ import { phoneTcp } from './tcp';
 export function createPhoneNetworkPlatform(): NetworkPlatform {
   return {
     tcp: phoneTcp,
-    // React Native's XMLHttpRequest sends no Origin header.
-    httpTransport: { adapter: 'xhr' },
+    httpTransport: phoneHttpTransport,
     discovery: createPhoneDiscovery(),
     crypto: phoneCrypto,
     secretStorage: phoneSecretStorage,
