@@ -1,6 +1,7 @@
 #include "events.h"
 
 #include <math.h>
+#include <string.h>
 
 enum {
   MIDI_NOTE_OFF = 0x80,
@@ -17,6 +18,7 @@ enum {
   MIDI_MAX_PITCH_BEND = 16383,
 };
 
+enum { CONTROLLER_SUSTAIN = 64, CONTROLLER_SOSTENUTO = 66 };
 // VST3 has this controller number for output only.
 enum { CONTROLLER_PROGRAM_CHANGE = 130 };
 enum { NO_NOTE_ID = -1 };
@@ -60,6 +62,27 @@ static Event encode_note(int command, int16_t channel, int16_t pitch, float amou
   const long data = scale_value((double)amount, MIDI_MAX_DATA);
   // In MIDI, a note-on with velocity 0 is a note-off.
   return encode_midi(command, channel, pitch, data == 0 && amount > 0 ? 1 : data);
+}
+
+void track_release(ReleaseList *list, const Event *event) {
+  const int command = event->midi_data[0] & MIDI_COMMAND_MASK;
+  const int channel = event->midi_data[0] & MIDI_CHANNEL_MASK;
+  const int number = event->midi_data[1] & MIDI_MAX_DATA;
+  const bool is_pedal =
+      command == MIDI_CONTROL_CHANGE && (number == CONTROLLER_SUSTAIN || number == CONTROLLER_SOSTENUTO);
+  if (!is_pedal && command != MIDI_NOTE_ON && command != MIDI_NOTE_OFF) {
+    return;
+  }
+  const Event release = encode_midi(is_pedal ? MIDI_CONTROL_CHANGE : MIDI_NOTE_OFF, channel, number, 0);
+  for (int32_t index = 0; index < list->count; index++) {
+    if (memcmp(list->items[index].midi_data, release.midi_data, sizeof release.midi_data) == 0) {
+      list->items[index] = list->items[--list->count];
+      break;
+    }
+  }
+  if (command != MIDI_NOTE_OFF && event->midi_data[2] > 0) {
+    list->items[list->count++] = release;
+  }
 }
 
 void collect_notes(EventList *list, void *vst3_events) {

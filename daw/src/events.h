@@ -5,7 +5,7 @@
 
 #include "protocol.h"
 
-enum { MIDI_CHANNEL_COUNT = 16 };
+enum { MIDI_CHANNEL_COUNT = 16, MIDI_NOTE_COUNT = 128, MIDI_PEDAL_COUNT = 2 };
 
 // A DAW's block can be longer than Event.frame_offset allows.
 typedef struct {
@@ -18,6 +18,14 @@ typedef struct {
   TimedEvent items[MAX_EVENT_COUNT];
   int32_t count;
 } EventList;
+
+// The messages that would release the notes and pedals that a stream of MIDI events holds.
+typedef struct {
+  Event items[MIDI_CHANNEL_COUNT * (MIDI_NOTE_COUNT + MIDI_PEDAL_COUNT)];
+  int32_t count;
+} ReleaseList;
+
+void track_release(ReleaseList *list, const Event *event);
 
 // Does nothing if the list is full.
 void insert_event(EventList *list, int32_t frame_offset, Event event);

@@ -70,6 +70,10 @@ typedef struct {
   EventList events;
   Event request_events[MAX_EVENT_COUNT];
   IncomingPacket packet;
+
+  // What Plughop Share's players hold, and the connection on which they played it.
+  ReleaseList player_releases;
+  uint32_t player_connection_id;
 } AudioState;
 
 struct Plugin {

@@ -11,16 +11,28 @@ static void output_event(const Vst3ProcessData *data, Vst3Event event) {
   }
 }
 
+// The server releases the notes of a player who leaves, but it cannot once its connection has ended.
+static void release_disconnected_players(Plugin *plugin, const Vst3ProcessData *data) {
+  AudioState *audio = &plugin->audio;
+  const uint32_t connection_id = plugin->connection_id;
+  while (connection_id != audio->player_connection_id && audio->player_releases.count > 0) {
+    output_event(data, decode_midi_event(&audio->player_releases.items[--audio->player_releases.count], 0));
+  }
+  audio->player_connection_id = connection_id;
+}
+
 static void output_player_events(Plugin *plugin, const Vst3ProcessData *data) {
   const IncomingPacket *packet = &plugin->audio.packet;
   for (int event_count = 0; event_count < MAX_PLAYER_EVENT_COUNT; event_count++) {
-    if (receive_packet(plugin) != sizeof packet->header + sizeof packet->event) {
+    if (plugin->audio.player_connection_id == 0 ||
+        receive_packet(plugin) != sizeof packet->header + sizeof packet->event) {
       return;
     }
     const Vst3Event event = decode_midi_event(&packet->event, 0);
     // A player must not be heard in the producer's bounce.
     if (data->process_mode != VST3_MODE_OFFLINE || event.event_type != VST3_EVENT_NOTE_ON) {
       output_event(data, event);
+      track_release(&plugin->audio.player_releases, &packet->event);
     }
   }
 }
@@ -36,6 +48,7 @@ static int32_t output_controllers(const EventList *controllers, int32_t next_ind
 }
 
 void share_events(Plugin *plugin, const Vst3ProcessData *data) {
+  release_disconnected_players(plugin, data);
   output_player_events(plugin, data);
 
   // The track's controllers arrive as parameters. Its other events pass unchanged, with their note ids and tuning.

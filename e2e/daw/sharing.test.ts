@@ -76,7 +76,8 @@ describe.each(['address', 'thread'] as const)('Plughop Share, with the %s saniti
     expect(measurePeak(await listener.receiveAudio(480))).toBeCloseTo(0.25, 3);
   });
 
-  it('passes the track’s notes, adds a player’s, and releases those when the player leaves', async () => {
+  /** `countEvents` renders one block and returns how many events have reached the synth so far. */
+  async function playChannel() {
     const [before, after] = await shareChannel();
     await after.startRender('realTime', ENDLESS_FRAME_COUNT);
     const session = await listener.openChannel('Lead');
@@ -85,6 +86,11 @@ describe.each(['address', 'thread'] as const)('Plughop Share, with the %s saniti
       await before.startRender('realTime', 441);
       return (eventCount += (await before.finishRender()).outputEventCount);
     }
+    return { before, session, countEvents };
+  }
+
+  it('passes the track’s notes, adds a player’s, and releases those when the player leaves', async () => {
+    const { before, session, countEvents } = await playChannel();
 
     await before.addNote(0, 10);
     expect(await countEvents()).toBe(2);
@@ -124,5 +130,16 @@ describe.each(['address', 'thread'] as const)('Plughop Share, with the %s saniti
       'open',
       'incomplete',
     ]);
+  });
+
+  it('releases a player’s note when the server is killed', async () => {
+    const { session, countEvents } = await playChannel();
+    session.sendMidi([NOTE_ON, 60, 100]);
+    await pollUntil(countEvents, (count) => count === 1);
+
+    await fixture.studio.laptop.stop('SIGKILL');
+
+    expect(await pollUntil(countEvents, (count) => count > 1)).toBe(2);
+    await fixture.studio.restartLaptop();
   });
 });
