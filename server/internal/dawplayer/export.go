@@ -41,7 +41,10 @@ func (p *Player) exportSounds() {
 		startTime := time.Now()
 		if err := a.exportSound(); err != nil {
 			p.config.Logger.Debug("cannot fetch a DAW instance's plugin state", "error", err)
-			p.requestExport()
+			// A state that is too large stays so until the next change.
+			if api.ToErrorBody(err).Code != api.ErrorCodeLimitExceeded {
+				p.requestExport()
+			}
 			sleepUnlessDone(a.ctx, exportRetryDelay)
 		}
 		sleepUnlessDone(a.ctx, time.Since(startTime))
