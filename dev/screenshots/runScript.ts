@@ -54,7 +54,7 @@ export async function runScript(script: ScreenshotScript, options: RunOptions): 
     await page.goto(`${previewUrl}/?${query}`, { timeout: PAGE_LOAD_TIMEOUT_MS });
     const session = await page.context().newCDPSession(page);
     const app = new ScreenshotDriver(page, host);
-    await app.getControl('Devices', 'heading').waitFor();
+    await page.getByRole('heading').first().waitFor();
 
     for (const [name, reachState] of states.slice(0, stateCount)) {
       await applyDisplay(page, session, { size: '390x844', theme: 'dark' });

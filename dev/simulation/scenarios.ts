@@ -14,6 +14,7 @@ import { SimulatedNetwork } from './simulatedNetwork';
 
 interface Scenario {
   peers?: TestPeerOptions[];
+  replaceAdapters?: (platform: Platform) => Partial<Pick<Platform, 'audioOutput' | 'storage'>>;
   networkState?: Parameters<TestPeerDirectory['setNetworkState']>[0];
   recordings?: { pluginName: string; name?: string; durationSec: number; ageHours: number }[];
 }
@@ -73,11 +74,23 @@ const SCENARIOS: Record<string, Scenario> = {
     ],
   },
   large: { peers: [{ catalog: { plugins: createLargeCatalog() } }] },
+  headphones: {
+    replaceAdapters({ audioOutput }) {
+      const status = { isInterrupted: false, isBluetooth: true };
+      return { audioOutput: Object.assign(audioOutput, { getStatus: () => status }) };
+    },
+  },
+  unreadableStorage: {
+    replaceAdapters: () => ({
+      storage: { ...createMemoryStorage(), getItem: () => Promise.reject(new Error('disk I/O error')) },
+    }),
+  },
 };
 
 export interface ScenarioAdapters {
   platform: Platform & { midiTransport: FakeMidiTransport };
   network: SimulatedNetwork;
+  peers: TestPeer[];
 }
 
 /** Returns adapters that put the preview in the named state. They need no server or relay, and keep nothing. */
@@ -85,7 +98,7 @@ export async function createScenario(name: string, basePlatform: Platform): Prom
   if (!Object.hasOwn(SCENARIOS, name)) {
     throw new Error(`unknown scenario "${name}"; expected one of ${Object.keys(SCENARIOS).join(', ')}`);
   }
-  const { peers = [], networkState = {}, recordings = [] } = SCENARIOS[name];
+  const { peers: peerOptions = [], networkState = {}, recordings = [], replaceAdapters } = SCENARIOS[name];
   const platform = {
     ...basePlatform,
     storage: createMemoryStorage(),
@@ -94,12 +107,14 @@ export async function createScenario(name: string, basePlatform: Platform): Prom
       { id: 'keys', name: 'Pocket Keys 25' },
       { id: 'pads', name: 'Stage Pads' },
     ]),
+    ...replaceAdapters?.(basePlatform),
   };
   const network = new SimulatedNetwork();
-  peers.forEach((options) => network.directory.addPeer(new TestPeer(options)));
+  const peers = peerOptions.map((options) => new TestPeer(options));
+  peers.forEach((peer) => network.directory.addPeer(peer));
   network.directory.setNetworkState(networkState);
   for (const { ageHours, ...recording } of recordings) {
     await storeSampleRecording(platform, { ...recording, createdAt: subHours(new Date(), ageHours).toISOString() });
   }
-  return { platform, network };
+  return { platform, network, peers };
 }

@@ -1,6 +1,6 @@
 import { createNanoEvents, type Unsubscribe } from 'nanoevents';
 
-import type { PluginList } from '@lib/api';
+import type { ErrorBody, PluginList } from '@lib/api';
 import type { Catalog } from '@lib/host/pluginProvider';
 import { LoopbackPeer } from '@lib/network/loopback/loopbackPeer';
 import type { Device, Pairing, Peer, PeerEvents } from '@lib/network/peer';
@@ -28,6 +28,8 @@ let peerCount = 0;
 /** Another device, simulated in this process on the loopback connection. By default it is a paired desktop on a cable. */
 export class TestPeer implements Peer {
   readonly host: TestHost;
+  /** Makes `startPairing` fail. */
+  pairingRefusal: ErrorBody | undefined;
   private readonly events = createNanoEvents<PeerEvents>();
   private readonly script: HostScript;
   private readonly loopback: LoopbackPeer;
@@ -84,6 +86,9 @@ export class TestPeer implements Peer {
 
   /** Accepts TEST_PAIRING_CODE. */
   async startPairing(): Promise<Pairing> {
+    if (this.pairingRefusal) {
+      throw PeerError.fromBody(this.pairingRefusal);
+    }
     let remainingAttemptCount = PAIRING_ATTEMPT_COUNT;
     return {
       expiresAt: Date.now() + PAIRING_LIFETIME_MS,

@@ -40,5 +40,17 @@ export const DEVICE_SCRIPTS: ScreenshotScript[] = [
       'devices-stop-player': (app) => app.pressControl(`Stop ${REMOTE_PLAYER.name}`),
     },
   },
-  { scenarioName: 'problems', states: { 'devices-problems': (app) => app.waitForText('Attic PC') } },
+  {
+    scenarioName: 'problems',
+    states: {
+      'devices-problems': (app) => app.waitForText('Attic PC'),
+      'devices-discard-address': async (app) => {
+        await app.pressControl('Add a device by address');
+        await app.page.getByRole('textbox').fill('192.168');
+        await app.page.getByLabel('Close sheet').last().dispatchEvent('click');
+        await app.waitForText('Discard what you typed?');
+      },
+    },
+  },
+  { scenarioName: 'unreadableStorage', states: { 'startup-failed': (app) => app.waitForText('couldn’t start') } },
 ];

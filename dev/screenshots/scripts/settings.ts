@@ -49,6 +49,7 @@ export const SETTINGS_SCRIPTS: ScreenshotScript[] = [
       },
     },
   },
+  { scenarioName: 'headphones', states: { 'settings-bluetooth-headphones': (app) => app.openTab('Settings') } },
   {
     scenarioName: 'offline',
     hasRealTimeouts: true,
