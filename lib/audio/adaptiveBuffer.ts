@@ -10,7 +10,7 @@ const THREAD_STALL_HISTORY_SECONDS = 6;
 /** The share of the measured quanta that the buffer may be too small for. */
 const LATE_FRACTION = 0.001;
 /** The history holds only a few of a link's worst delays, so the next one may be somewhat longer. */
-const HEADROOM_FACTOR = 1.25;
+const HEADROOM_FACTOR = 1.26;
 /** A ping is a median, and does not include rendering. */
 const PING_FACTOR = 1.2;
 /** Added to the ping until the link has been measured. */
@@ -119,7 +119,8 @@ export class AdaptiveBuffer {
       return ageSeconds <= historySeconds && !(hasThreadStall && ageSeconds > THREAD_STALL_HISTORY_SECONDS);
     });
 
-    const target = Math.min(Math.floor(HEADROOM_FACTOR * findDelayTail(this.intervals)), this.maxQuantumCount);
+    const tail = findDelayTail(this.intervals);
+    const target = Math.min(Math.max(Math.ceil(tail), Math.floor(HEADROOM_FACTOR * tail)), this.maxQuantumCount);
     if (target >= this.leadQuantumCount) {
       this.leadQuantumCount = target;
       this.isSettled = !isHolding;
@@ -155,7 +156,8 @@ function findDelayTail(intervals: Interval[]): number {
   for (let index = totals.length - 1; index > 0; index--) {
     allowedLateCount -= totals[index];
     if (allowedLateCount < 0) {
-      return index;
+      // Without interpolation, one more late quantum could move the lead by two quanta.
+      return index - 1 - allowedLateCount / totals[index];
     }
   }
   return 0;
