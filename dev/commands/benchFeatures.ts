@@ -39,7 +39,7 @@ async function timeInterface(
   name: InterfaceName,
   sizeName: InputSizeName,
   addCleanup: AddCleanup,
-): Promise<TimingsByTitle> {
+): Promise<FeatureTimer> {
   const directory = mkdtempSync(join(tmpdir(), 'plughop-features-'));
   const cleanups: (() => unknown)[] = [() => rmSync(directory, { recursive: true })];
   const runCleanups = async (): Promise<void> => {
@@ -58,7 +58,7 @@ async function timeInterface(
     addCleanup: (cleanup) => cleanups.push(cleanup),
   });
   await runCleanups();
-  return Object.fromEntries(timer.timings);
+  return timer;
 }
 
 function formatTiming({ durationMs, longestTaskMs }: FeatureTiming): string {
@@ -69,25 +69,39 @@ function printRow(title: string, cells: string[]): void {
   console.log(title.padEnd(TITLE_WIDTH) + cells.map((cell) => cell.padStart(CELL_WIDTH)).join(''));
 }
 
+function printColumns<Value>(columns: Map<string, Value>[], formatValue: (value: Value) => string): void {
+  const textColumns = columns.map((column) => [...column.values()].map(formatValue));
+  [...columns[0].keys()].forEach((title, index) =>
+    printRow(
+      `  ${title}`,
+      textColumns.map((texts) => texts[index]),
+    ),
+  );
+}
+
 async function runBenchmark({ interfaceNames, sizeNames }: BenchOptions, addCleanup: AddCleanup): Promise<void> {
   buildServer();
   buildTestPlugins('lv2');
   sizeNames.forEach((sizeName) => console.log(`${sizeName}: ${JSON.stringify(INPUT_SIZES[sizeName])}`));
   const report: Record<string, Record<string, TimingsByTitle>> = {};
   for (const name of interfaceNames) {
+    const timers: FeatureTimer[] = [];
     report[name] = {};
     for (const sizeName of sizeNames) {
-      report[name][sizeName] = await timeInterface(name, sizeName, addCleanup);
+      const timer = await timeInterface(name, sizeName, addCleanup);
+      timers.push(timer);
+      report[name][sizeName] = Object.fromEntries(timer.timings);
     }
-    const columns = Object.values(report[name]);
     console.log();
     printRow(`${name}: ms (longest JavaScript task)`, sizeNames);
-    for (const title of Object.keys(columns[0])) {
-      printRow(
-        `  ${title}`,
-        columns.map((timings) => formatTiming(timings[title])),
-      );
-    }
+    printColumns(
+      timers.map(({ timings }) => timings),
+      formatTiming,
+    );
+    printColumns(
+      timers.map(({ memoryMb }) => memoryMb),
+      (memoryMb) => `${formatNumber(memoryMb)} MB`,
+    );
   }
   printJsonLine(report);
 }

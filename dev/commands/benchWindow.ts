@@ -29,7 +29,7 @@ new Command('bench:window')
   .description("Drags a knob in Calf Monosynth's window across a simulated link, and prints one JSON line.")
   .addOption(new Option('--link-profile <name>', 'the link').choices(Object.keys(LINK_PROFILES)).default('cable'))
   .option('--seed <number>', "seeds the link's delays", createIntegerParser(0, 2 ** 31 - 1), 1)
-  .option('--duration-seconds <seconds>', 'the length of each measurement', createIntegerParser(1, MAX_SECONDS), 10)
+  .option('--duration-seconds <seconds>', 'the length of each measurement', createIntegerParser(1, MAX_SECONDS), 20)
   .option('--warm-up-seconds <seconds>', 'the time before the first', createIntegerParser(0, MAX_SECONDS), 10)
   .action((options: BenchOptions) => runWithCleanup((addCleanup) => runBenchmark(options, addCleanup)))
   .parse();
