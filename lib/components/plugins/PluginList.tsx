@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { memo, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { usePageLayout } from '@lib/hooks/usePageLayout';
 import type { PickerItem } from '@lib/picker/pickerItems';
@@ -25,6 +25,11 @@ function renderItem({ item }: { item: PickerItem }): ReactElement {
   );
 }
 
+/** In the desktop window, LegendList's default scroll component would pass the keyboard props to the DOM. */
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <ScrollView {...props} />;
+}
+
 interface PluginListProps {
   ref: Ref<LegendListRef>;
   items: PickerItem[];
@@ -41,6 +46,7 @@ export const PluginList = memo(function PluginList({ ref, items }: PluginListPro
       renderItem={renderItem}
       estimatedItemSize={64}
       recycleItems
+      renderScrollComponent={renderScrollView}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={NetworkBanner}
