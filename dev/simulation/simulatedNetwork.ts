@@ -13,7 +13,7 @@ const LOCAL_DEVICE_ID = '00000000-0000-4000-9000-000000000001';
 
 export const REMOTE_PLAYER: DeviceIdentity = {
   id: '00000000-0000-4000-9000-000000000002',
-  name: 'Maya’s phone',
+  name: 'Stage phone',
   kind: 'phone',
 };
 

@@ -6,7 +6,7 @@ jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactiv
 jest.mock('expo-device', () => ({
   DeviceType: { PHONE: 1, TABLET: 2 },
   deviceType: 2,
-  deviceName: 'Maya’s iPad',
+  deviceName: 'The owner’s iPad',
   modelName: 'iPad Air',
 }));
 
