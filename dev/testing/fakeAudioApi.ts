@@ -1,7 +1,9 @@
-/** The part of react-native-audio-api that the phone adapter uses, with the queue behavior of its C++ source. */
+/** The part of react-native-audio-api that the phone adapter uses, with the behavior of its C++ source. */
 import { createNanoEvents } from 'nanoevents';
 
 import { QUANTUM_FRAME_COUNT } from '@lib/audio/stereoSamples';
+
+export const DRIVER_START_MS = 30;
 
 class FakeBuffer {
   private readonly channels: Float32Array[];
@@ -25,8 +27,11 @@ class FakeNode {
   onLoopEnded?: () => void;
   isPlaying = false;
 
+  constructor(private readonly onStart?: () => void) {}
+
   start(): void {
     this.isPlaying = true;
+    this.onStart?.();
   }
 
   stop(): void {
@@ -69,8 +74,8 @@ export class AudioContext {
   readonly sampleRate: number;
   readonly destination = new FakeNode();
   readonly gainNodes: FakeNode[] = [];
-  state = 'suspended';
   currentTime = 0;
+  private driverState: 'new' | 'starting' | 'running' | 'suspended' | 'muted' | 'closed' = 'new';
   private readonly queueNodes: FakeQueueNode[] = [];
   private readonly loopNodes: FakeNode[] = [];
 
@@ -82,15 +87,32 @@ export class AudioContext {
   readonly createBuffer = (channelCount: number, frameCount: number): FakeBuffer =>
     new FakeBuffer(channelCount, frameCount);
   readonly createGain = (): FakeNode => appendNode(this.gainNodes, new FakeNode());
-  readonly createBufferSource = (): FakeNode => appendNode(this.loopNodes, new FakeNode());
-  readonly createBufferQueueSource = (): FakeQueueNode => appendNode(this.queueNodes, new FakeQueueNode());
+  readonly createBufferSource = (): FakeNode => appendNode(this.loopNodes, new FakeNode(this.handleNodeStart));
+  readonly createBufferQueueSource = (): FakeQueueNode =>
+    appendNode(this.queueNodes, new FakeQueueNode(this.handleNodeStart));
 
+  get state(): string {
+    return this.driverState === 'running' || this.driverState === 'closed' ? this.driverState : 'suspended';
+  }
+
+  /** Android refuses to start a stream twice, after which the library stays silent. */
   async resume(): Promise<void> {
-    this.state = 'running';
+    if (this.driverState === 'new' || this.driverState === 'suspended') {
+      this.startDriver();
+    } else if (this.driverState !== 'running') {
+      this.driverState = 'muted';
+      throw new Error('Failed to resume audio context.');
+    }
   }
 
   async suspend(): Promise<void> {
-    this.state = 'suspended';
+    if (this.driverState === 'running') {
+      this.driverState = 'suspended';
+    }
+  }
+
+  async close(): Promise<void> {
+    this.driverState = 'closed';
   }
 
   /** Returns the left channel of the next quanta. */
@@ -104,6 +126,21 @@ export class AudioContext {
       this.loopNodes.forEach((node) => node.isPlaying && node.onLoopEnded?.());
     }
     return samples;
+  }
+
+  private readonly handleNodeStart = (): void => {
+    if (this.driverState === 'new') {
+      this.startDriver();
+    }
+  };
+
+  private startDriver(): void {
+    this.driverState = 'starting';
+    setTimeout(() => {
+      if (this.driverState === 'starting') {
+        this.driverState = 'running';
+      }
+    }, DRIVER_START_MS);
   }
 }
 

@@ -1,7 +1,13 @@
 import { AppState, Platform } from 'react-native';
 
 import { measureLargestStep, measurePeak } from '@/dev/testing/audioAnalysis';
-import { AudioContext, AudioManager, PlaybackNotificationManager, systemEvents } from '@/dev/testing/fakeAudioApi';
+import {
+  AudioContext,
+  AudioManager,
+  DRIVER_START_MS,
+  PlaybackNotificationManager,
+  systemEvents,
+} from '@/dev/testing/fakeAudioApi';
 import { sliceSamples } from '@lib/audio/stereoSamples';
 
 import { createPhoneAudioOutput, IDLE_TIMEOUT_MS } from './audioOutput';
@@ -24,13 +30,14 @@ afterEach(() => jest.clearAllTimers());
 async function openStream() {
   const output = createPhoneAudioOutput();
   const onClockAdvance = jest.fn();
-  const stream = await output.openStream(onClockAdvance);
-  return { output, stream, onClockAdvance, context: AudioContext.latest };
+  const pendingStream = output.openStream(onClockAdvance);
+  await jest.advanceTimersByTimeAsync(DRIVER_START_MS);
+  return { output, stream: await pendingStream, onClockAdvance, context: AudioContext.latest };
 }
 
 async function emitSystemEvent(name: string, event: object) {
   systemEvents.emit(name, event);
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(DRIVER_START_MS);
 }
 
 it('starts samples at their frame', async () => {
@@ -77,6 +84,23 @@ it('mixes two streams', async () => {
   expect(context.renderQuanta(2).at(-1)).toBe(1);
 });
 
+it('opens a second stream while the driver is starting', async () => {
+  const output = createPhoneAudioOutput();
+  const pendingStreams = Promise.all([output.openStream(jest.fn()), output.openStream(jest.fn())]);
+  await jest.advanceTimersByTimeAsync(DRIVER_START_MS);
+  expect(await pendingStreams).toHaveLength(2);
+  expect(AudioContext.latest.state).toBe('running');
+});
+
+it('closes a context whose driver never starts', async () => {
+  const resume = jest.spyOn(AudioContext.prototype, 'resume').mockResolvedValue();
+  const rejection = expect(createPhoneAudioOutput().openStream(jest.fn())).rejects.toThrow('did not start');
+  await jest.runAllTimersAsync();
+  resume.mockRestore();
+  await rejection;
+  expect(AudioContext.latest.state).toBe('closed');
+});
+
 it('fades a stream that is closed', async () => {
   const { stream, context } = await openStream();
   stream.close();
@@ -103,7 +127,7 @@ it('resumes after a call without stale audio', async () => {
   stream.writeSamples(0, CONSTANT);
   await emitSystemEvent('interruption', { type: 'began' });
   stream.writeSamples(256, CONSTANT);
-  jest.advanceTimersByTime(2000);
+  jest.advanceTimersByTime(2000 - 2 * DRIVER_START_MS);
   await emitSystemEvent('interruption', { type: 'ended' });
   expect([output.getStatus().isInterrupted, context.state, stream.getCurrentFrame()]).toEqual([
     false,
@@ -118,7 +142,7 @@ it('stays interrupted while the system refuses the output', async () => {
   await emitSystemEvent('interruption', { type: 'began' });
   AudioManager.setAudioSessionActivity.mockRejectedValueOnce(new Error('a call is active'));
   output.resume();
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(DRIVER_START_MS);
   expect(output.getStatus().isInterrupted).toBe(true);
 });
 
@@ -127,7 +151,7 @@ it('resumes in the foreground when an interruption never ends', async () => {
   const { context } = await openStream();
   await emitSystemEvent('interruption', { type: 'began' });
   addEventListener.mock.calls[0][1]('active');
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(DRIVER_START_MS);
   expect(context.state).toBe('running');
 });
 
@@ -161,7 +185,7 @@ it("releases the output and Android's foreground service after the last stream c
   const { stream, context } = await openStream();
   stream.close();
   await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS);
-  expect(context.state).toBe('suspended');
+  expect(context.state).toBe('closed');
   expect(AudioManager.observeAudioInterruptions).toHaveBeenLastCalledWith(false);
   expect(PlaybackNotificationManager.hide).toHaveBeenCalled();
 });

@@ -1,27 +1,19 @@
 import { AppState } from 'react-native';
-import { type AudioBufferSourceNode, AudioContext, AudioManager } from 'react-native-audio-api';
+import { AudioManager } from 'react-native-audio-api';
 import { createStore } from 'zustand/vanilla';
 
-import { OutputClock } from '@lib/audio/outputClock';
-import { QUANTUM_FRAME_COUNT } from '@lib/audio/stereoSamples';
 import { ignoreError } from '@lib/util/errors';
 import { TaskQueue } from '@lib/util/taskQueue';
 
 import type { AudioOutput, AudioOutputStatus, AudioOutputStream } from '../audioOutput';
+import { type AudioEngine, createAudioEngine, resumeContext } from './audioEngine';
 import { AudioQueueStream } from './audioQueueStream';
-import { activateAudioSession, chooseSampleRate, deactivateAudioSession, detectBluetoothRoute } from './audioSession';
+import { activateAudioSession, deactivateAudioSession, detectBluetoothRoute } from './audioSession';
 
 /** The output stays active this long without a stream, so that changing plugins does not let another app resume. */
 export const IDLE_TIMEOUT_MS = 3000;
 /** The library reports no route changes on Android. */
 const ROUTE_POLL_INTERVAL_MS = 3000;
-
-interface Engine {
-  context: AudioContext;
-  clock: OutputClock;
-  /** Held so that its events continue, which they do only until it is garbage collected. */
-  tickerNode: AudioBufferSourceNode;
-}
 
 export function createPhoneAudioOutput(): AudioOutput {
   return new PhoneAudioOutput();
@@ -32,7 +24,7 @@ class PhoneAudioOutput implements AudioOutput {
   private readonly clockListenersByStream = new Map<AudioQueueStream, () => void>();
   /** The library runs `resume` and `suspend` on a thread pool, where they could overtake each other. */
   private readonly transitions = new TaskQueue();
-  private engine: Engine | undefined;
+  private engine: AudioEngine | undefined;
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
   private routeTimer: ReturnType<typeof setInterval> | undefined;
 
@@ -76,10 +68,13 @@ class PhoneAudioOutput implements AudioOutput {
     });
   }
 
-  private async startEngine(): Promise<Engine> {
+  private async startEngine(): Promise<AudioEngine> {
     await activateAudioSession();
-    this.engine ??= createEngine(() => this.clockListenersByStream.forEach((listener) => listener()));
-    await this.engine.context.resume();
+    if (this.engine) {
+      await resumeContext(this.engine.context);
+    } else {
+      this.engine = await createAudioEngine(() => this.clockListenersByStream.forEach((listener) => listener()));
+    }
     this.setInterrupted(false);
     this.routeTimer ??= setInterval(() => this.refreshRoute(), ROUTE_POLL_INTERVAL_MS);
     this.refreshRoute();
@@ -96,7 +91,9 @@ class PhoneAudioOutput implements AudioOutput {
       clearInterval(this.routeTimer);
       this.routeTimer = undefined;
       this.setInterrupted(false);
-      await this.engine?.context.suspend();
+      // A suspended context would keep its sample rate, and Android's exclusive low-latency stream.
+      await this.engine?.context.close();
+      this.engine = undefined;
       await deactivateAudioSession();
     }
   }
@@ -132,18 +129,4 @@ class PhoneAudioOutput implements AudioOutput {
       ignoreError,
     );
   }
-}
-
-/** A silent loop one quantum long gives the wake-ups. An empty queue node gives none, and timers are too coarse. */
-function createEngine(onClockAdvance: () => void): Engine {
-  const context = new AudioContext({ sampleRate: chooseSampleRate() });
-  const tickerNode = context.createBufferSource();
-  tickerNode.buffer = context.createBuffer(1, QUANTUM_FRAME_COUNT, context.sampleRate);
-  tickerNode.loop = true;
-  // 0 loops the whole buffer. The default is the buffer's duration, which can round down by a frame.
-  tickerNode.loopEnd = 0;
-  tickerNode.onLoopEnded = onClockAdvance;
-  tickerNode.connect(context.destination);
-  tickerNode.start();
-  return { context, clock: new OutputClock(context), tickerNode };
 }
