@@ -1,5 +1,5 @@
 import { measureSpectralCentroid } from '@/dev/testing/audioAnalysis';
-import { SAMPLE_RATE } from '@/dev/testing/controlsDriver';
+import { type ControlsDriver, SAMPLE_RATE } from '@/dev/testing/controlsDriver';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
 import { CALF_BUNDLE, defineTestPlugin, describeWithRequirements, WORKER } from '@/dev/testing/requirements';
 import { setUpServerControls } from '@/dev/testing/serverControls';
@@ -10,17 +10,17 @@ const BUNDLES = [CALF_BUNDLE, defineTestPlugin('lv2/probe.lv2'), defineTestPlugi
 describeWithRequirements('session controls on the real server', [WORKER, ...BUNDLES], () => {
   const { openPlugin } = setUpServerControls(BUNDLES);
 
-  async function measureBrightness({ captureSeconds }) {
+  async function measureBrightness({ captureSeconds }: ControlsDriver) {
     await captureSeconds(0.5);
     return measureSpectralCentroid(await captureSeconds(0.2), SAMPLE_RATE);
   }
 
   /** The test plugins output a constant. */
-  async function measureLevel({ controls, captureSeconds }) {
+  async function measureLevel({ controls, captureSeconds }: ControlsDriver) {
     controls.keyboard.pressKey(60, 127);
     const samples = await captureSeconds(0.2);
     controls.keyboard.releaseKey(60);
-    return samples.at(-1);
+    return samples.at(-1)!;
   }
 
   it("puts Calf Monosynth's cutoff and resonance on the first knobs", async () => {
@@ -83,7 +83,7 @@ describeWithRequirements('session controls on the real server', [WORKER, ...BUND
     const midiEchoSignal = 3;
     setValue('signal', midiEchoSignal);
     let echo;
-    controls.session.on('audio', ({ left, right }) => (echo = [left.at(-1) * 256, right.at(-1) * 16_384]));
+    controls.session.on('audio', ({ left, right }) => (echo = [left.at(-1)! * 256, right.at(-1)! * 16_384]));
 
     controls.handleMidiMessage(message);
     await captureSeconds(0.2);

@@ -43,7 +43,7 @@ describeWithRequirements('a sound that the plugin keeps only in its state', [WOR
     controls.keyboard.pressKey(60, 127);
     const samples = await captureSeconds(0.2);
     await controls.close();
-    return Math.round((127 * samples.at(-1)) / getValue('level'));
+    return Math.round((127 * samples.at(-1)!) / getValue('level'));
   }
 
   it('reopens as the snapshot that was recalled last', async () => {

@@ -1,9 +1,13 @@
+import { pollUntil } from '@/dev/daw/pollUntil';
 import { measurePitch, measureRms } from '@/dev/testing/audioAnalysis';
-import { SAMPLE_RATE } from '@/dev/testing/controlsDriver';
+import { type ControlsDriver, SAMPLE_RATE } from '@/dev/testing/controlsDriver';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
 import { defineTestPlugin, describeWithRequirements, WORKER } from '@/dev/testing/requirements';
 import { setUpServerControls } from '@/dev/testing/serverControls';
+import type { ParameterAddress } from '@lib/api';
 import { formatParameter } from '@lib/parameters/format';
+import { requireParameter } from '@lib/player/controls/parameterReference';
+import type { SessionControls } from '@lib/player/controls/sessionControls';
 import { setParameterFromText } from '@lib/player/controls/typedEntry';
 
 const BUNDLES = [
@@ -15,21 +19,20 @@ const BUNDLES = [
 describeWithRequirements('VST3 and CLAP through the app', [WORKER, ...BUNDLES], () => {
   const { findPlugin, openPlugin } = setUpServerControls(BUNDLES);
 
-  function findAddress({ session }, name, instanceId = 0) {
-    const { parameters } = session.getStatus().instances.find((instance) => instance.instanceId === instanceId);
+  function findAddress({ session }: SessionControls, name: string, instanceId = 0) {
+    const { parameters } = session.getStatus().instances.find((instance) => instance.instanceId === instanceId)!;
     return { instanceId, index: parameters.findIndex((parameter) => parameter.name === name) };
   }
 
   /** The host sends the plugin's text a moment after each change. */
-  function waitForText({ session }, address, expectedText) {
-    return new Promise((resolve) => {
-      const checkText = () => formatParameter(session.getParameter(address)) === expectedText && resolve(expectedText);
-      session.subscribeToParameter(address, checkText);
-      checkText();
-    });
+  function waitForText({ session }: SessionControls, address: ParameterAddress, expectedText: string) {
+    return pollUntil(
+      () => formatParameter(requireParameter(session, address)),
+      (text) => text === expectedText,
+    );
   }
 
-  async function playNote({ controls, captureSeconds }) {
+  async function playNote({ controls, captureSeconds }: ControlsDriver) {
     controls.keyboard.pressKey(69, 100);
     await captureSeconds(0.3);
     const samples = await captureSeconds(0.5);
@@ -60,7 +63,7 @@ describeWithRequirements('VST3 and CLAP through the app', [WORKER, ...BUNDLES], 
     ['Test JUCE Synth', 'vst3'],
     ['Test DPF Synth', 'vst3'],
     ['Test DPF Synth', 'clap'],
-  ])('reopens %s as %s with the same sound', async (name, format) => {
+  ] as const)('reopens %s as %s with the same sound', async (name, format) => {
     const recordStore = createMemoryRecordStore();
     const driver = await openPlugin(name, { format, recordStore });
     driver.controls.session.setParameter(findAddress(driver.controls, 'Level'), 0.1);
@@ -78,7 +81,7 @@ describeWithRequirements('VST3 and CLAP through the app', [WORKER, ...BUNDLES], 
     const { session } = driver.controls;
     const dryRms = measureRms(await playNote(driver));
     await session.addEffect(findPlugin('Test Gain').id);
-    for (const format of ['vst3', 'clap']) {
+    for (const format of ['vst3', 'clap'] as const) {
       const instanceId = await session.addEffect(findPlugin('ZamEQ2', format).id);
       await setParameterFromText(session, findAddress(driver.controls, 'Master Gain', instanceId), '-6');
     }

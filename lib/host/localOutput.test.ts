@@ -123,7 +123,7 @@ it('releases a held note when the player stops acknowledging pushed blocks', asy
     await session.flushMessages();
     Array.from({ length: callCount }, () => audioOutput.playFrames());
     await session.flushMessages();
-    return session.blocks.items.at(-1).peakLeft;
+    return session.blocks.items.at(-1)?.peakLeft;
   };
 
   // Each call of playFrames plays 0.21 s.

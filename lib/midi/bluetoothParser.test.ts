@@ -10,7 +10,7 @@ const CHORD = [
   [0x90, 67, 102],
 ];
 
-function parsePackets(...packets) {
+function parsePackets(...packets: Iterable<number>[]) {
   const parser = new BluetoothMidiParser();
   return packets.flatMap((packet) => parser.parsePacket(Uint8Array.from([HEADER, ...packet])));
 }

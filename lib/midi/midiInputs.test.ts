@@ -1,6 +1,7 @@
 import { FakeMidiTransport } from '@/dev/testing/fakeMidiTransport';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
 
+import type { MidiMessage } from './messages';
 import { MidiInputs, RECONNECT_DELAY_MS } from './midiInputs';
 
 const keyboard = { id: 'keys', name: 'Keys' };
@@ -8,7 +9,7 @@ const keyboard = { id: 'keys', name: 'Keys' };
 function createInputs(recordStore = createMemoryRecordStore()) {
   const transport = new FakeMidiTransport([keyboard]);
   const inputs = new MidiInputs(transport, recordStore);
-  const messages = [];
+  const messages: MidiMessage[] = [];
   inputs.events.on('message', (message) => messages.push(message));
   const getStatuses = () => inputs.store.getState().inputs.map((input) => input.status);
   return { transport, inputs, messages, recordStore, getStatuses };

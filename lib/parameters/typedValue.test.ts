@@ -58,8 +58,8 @@ it('accepts a float32 limit as it is displayed', () => {
 it('reads back every displayed value to within its rounding', () => {
   fc.assert(
     fc.property(fc.double({ min: cutoff.min, max: cutoff.max, noNaN: true }), (value) => {
-      const result = parseTypedValue(cutoff, formatValue(cutoff, value));
-      expect(Math.abs(result.value / value - 1)).toBeLessThanOrEqual(0.005);
+      const { value: parsedValue = NaN } = parseTypedValue(cutoff, formatValue(cutoff, value));
+      expect(Math.abs(parsedValue / value - 1)).toBeLessThanOrEqual(0.005);
     }),
     { seed: 1 },
   );

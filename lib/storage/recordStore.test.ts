@@ -3,13 +3,13 @@ import { z } from 'zod';
 
 import { createMemoryStorage } from '@/dev/testing/memoryStorage';
 
-import { RecordStore } from './recordStore';
+import { RecordStore, type StorageProblem } from './recordStore';
 
 const counterType = { name: 'counter', label: 'A counter', version: 1, schema: z.object({ count: z.number() }) };
 
 function createStore() {
   const storage = createMemoryStorage();
-  const problems = [];
+  const problems: StorageProblem[] = [];
   return { storage, problems, store: new RecordStore(storage, (problem) => problems.push(problem)) };
 }
 

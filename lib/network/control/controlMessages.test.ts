@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { LOOPBACK_IDENTITY } from '@/dev/testing/host/loopbackHost';
 import type { HostMessage } from '@lib/api';
 import { Host } from '@lib/host/host';
 import { DELAY_PLUGIN_ID, SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
@@ -61,7 +62,14 @@ it('makes a host send only valid replies, and no internal error, for any accepte
     const host = new Host({ deviceId: UUID });
     const replies: HostMessage[] = [];
     const setListener = jest.fn();
-    host.acceptConnection({ keyId: UUID, send: (reply) => replies.push(reply), setListener });
+    host.acceptConnection({
+      keyId: UUID,
+      player: LOOPBACK_IDENTITY,
+      link: 'loopback',
+      send: (reply) => replies.push(reply),
+      setListener,
+      close: jest.fn(),
+    });
     const openText = JSON.stringify({ type: 'open', id: 1, sessionId: UUID, body: OPEN_BODY });
 
     for (const message of [openText, ...texts, openText].map((text) => decodePlayerMessage(encodeUtf8(text)))) {

@@ -6,21 +6,22 @@ import { phoneHttpTransport } from './httpTransport';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
+const fetchMock = fetch as jest.Mock;
 const hostApi = new HostApi(phoneHttpTransport, { address: '127.0.0.1', port: 24816 });
 const PLUGIN_LIST = { revision: '1', isScanning: false, plugins: [] };
 
-function createResponse(status, body) {
+function createResponse(status: number, body: unknown) {
   return { status, headers: new Headers(), text: async () => JSON.stringify(body) };
 }
 
 it("reads a host's JSON response", async () => {
-  fetch.mockResolvedValue(createResponse(200, PLUGIN_LIST));
+  fetchMock.mockResolvedValue(createResponse(200, PLUGIN_LIST));
 
   expect(await hostApi.listPlugins()).toEqual(PLUGIN_LIST);
 });
 
 it('does not follow a redirect', async () => {
-  fetch.mockImplementation(async (_request, { redirect = 'follow' } = {}) =>
+  fetchMock.mockImplementation(async (_request, { redirect = 'follow' } = {}) =>
     redirect === 'follow' ? createResponse(200, PLUGIN_LIST) : createResponse(302, ''),
   );
 
@@ -28,7 +29,7 @@ it('does not follow a redirect', async () => {
 });
 
 it('aborts a request at its timeout', async () => {
-  fetch.mockImplementation(
+  fetchMock.mockImplementation(
     ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('aborted')))),
   );
 

@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { type Permission, PermissionsAndroid, type PermissionStatus, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
 import { createPhoneMidiTransport } from './midiTransport';
@@ -8,29 +8,32 @@ jest.mock('react-native-ble-plx', () => ({
   BleManager: jest.fn(),
 }));
 
+type ResultListener = (error: Error | null, result: object | null) => void;
+
 function createFakeLibrary(states = ['PoweredOn']) {
   const subscription = { remove: jest.fn() };
   const device = {
     id: 'keys',
     name: 'Keys',
     localName: null,
-    discoverAllServicesAndCharacteristics: jest.fn().mockResolvedValue(),
-    requestConnectionPriority: jest.fn().mockResolvedValue(),
-    readCharacteristicForService: jest.fn().mockResolvedValue(),
-    cancelConnection: jest.fn().mockResolvedValue(),
-    onDisconnected: jest.fn(() => subscription),
-    monitorCharacteristicForService: jest.fn(() => subscription),
+    discoverAllServicesAndCharacteristics: jest.fn().mockResolvedValue(undefined),
+    requestConnectionPriority: jest.fn().mockResolvedValue(undefined),
+    readCharacteristicForService: jest.fn().mockResolvedValue(undefined),
+    cancelConnection: jest.fn().mockResolvedValue(undefined),
+    onDisconnected: jest.fn().mockReturnValue(subscription),
+    monitorCharacteristicForService: jest.fn().mockReturnValue(subscription),
   };
-  BleManager.mockReset().mockImplementation(() => ({
-    onStateChange(listener) {
+  (BleManager as jest.Mock).mockReset().mockImplementation(() => ({
+    onStateChange(listener: (state: string) => void) {
       states.forEach((state) => queueMicrotask(() => listener(state)));
       return subscription;
     },
     connectedDevices: async () => [device],
-    startDeviceScan: async (_uuids, _options, listener) => listener(null, { id: 'pads', localName: 'Pads' }),
+    startDeviceScan: async (_uuids: string[], _options: object, listener: ResultListener) =>
+      listener(null, { id: 'pads', localName: 'Pads' }),
     connectToDevice: async () => device,
   }));
-  const notify = (...values) => device.monitorCharacteristicForService.mock.calls[0][2](...values);
+  const notify: ResultListener = (...values) => device.monitorCharacteristicForService.mock.calls[0][2](...values);
   return { device, notify, listener: { onMessage: jest.fn(), onDisconnect: jest.fn() } };
 }
 
@@ -59,13 +62,13 @@ it('reports a refused Android permission as denied', async () => {
   jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({
     'android.permission.BLUETOOTH_SCAN': 'granted',
     'android.permission.BLUETOOTH_CONNECT': 'never_ask_again',
-  });
+  } as Record<Permission, PermissionStatus>);
   expect(await createPhoneMidiTransport().requestAccess()).toBe('denied');
 });
 
 it('finds advertising and already connected controllers', async () => {
   createFakeLibrary();
-  const names = [];
+  const names: string[] = [];
   createPhoneMidiTransport().startScan((device) => names.push(device.name), jest.fn());
   await Promise.resolve();
   expect(names).toEqual(['Pads', 'Keys']);

@@ -7,7 +7,7 @@ it('gives a new plugin six useful knobs and two free slots', async () => {
   const { controls } = await openSynth();
   const names = controls.knobs.store
     .getState()
-    .slots.map((knob) => knob && controls.session.getParameter(knob.address).name);
+    .slots.map((knob) => knob && controls.session.getParameter(knob.address)?.name);
   expect(names).toEqual(['Cutoff', 'Resonance', 'Attack', 'Release', 'Detune', 'Osc Mix', undefined, undefined]);
 });
 
@@ -67,6 +67,6 @@ describe("a knob on an effect's parameter", () => {
   it('returns when the removal is undone', async () => {
     const { session, removedEffect, getKnob } = await removeEffectWithKnob();
     await session.restoreEffect(removedEffect);
-    expect(getKnob().address).toEqual({ instanceId: removedEffect.slot.instanceId, index: 0 });
+    expect(getKnob()?.address).toEqual({ instanceId: removedEffect.slot.instanceId, index: 0 });
   });
 });

@@ -9,7 +9,8 @@ const BINDING = { channel: 2, controller: 74 };
 async function openWithBinding() {
   const driver = await openSynth();
   const { controls } = driver;
-  const turnController = (...values) => values.forEach((value) => controls.handleMidiMessage([0xb2, 74, value]));
+  const turnController = (...values: number[]) =>
+    values.forEach((value) => controls.handleMidiMessage([0xb2, 74, value]));
   const listBoundSlots = () => controls.knobs.listKnobs().flatMap((knob) => (knob.midiBinding ? [knob.slot] : []));
   driver.setValue('resonance', 50);
   controls.midiMapping.startLearn(RESONANCE_SLOT);
@@ -21,7 +22,7 @@ describe('MIDI learn', () => {
   it('binds the first controller that it receives', async () => {
     const { controls } = await openWithBinding();
     controls.handleMidiMessage([0xb2, 75, 0]);
-    expect(controls.knobs.store.getState().slots[RESONANCE_SLOT].midiBinding).toEqual(BINDING);
+    expect(controls.knobs.store.getState().slots[RESONANCE_SLOT]?.midiBinding).toEqual(BINDING);
   });
 
   it('cancels after 10 s', async () => {

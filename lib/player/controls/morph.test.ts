@@ -3,7 +3,7 @@ import { DELAY_PLUGIN_ID } from '@lib/synth/pluginIds';
 
 const openSynth = setUpBuiltInControls();
 
-async function openWithSnapshots(parameterId, ...values) {
+async function openWithSnapshots(parameterId: string, ...values: number[]) {
   const driver = await openSynth();
   for (const [slot, value] of values.entries()) {
     driver.setValue(parameterId, value);

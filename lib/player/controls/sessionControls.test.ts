@@ -4,10 +4,11 @@ import { RecordStore } from '@lib/storage/recordStore';
 import { DELAY_PLUGIN_ID } from '@lib/synth/pluginIds';
 
 import { DEBOUNCE_DELAY_MS } from './debouncedTask';
+import type { SessionControls } from './sessionControls';
 
 const openSynth = setUpBuiltInControls();
 
-function readStates({ knobs, xyPad, morph, snapshots }) {
+function readStates({ knobs, xyPad, morph, snapshots }: SessionControls) {
   return [knobs.store.getState(), xyPad.store.getState(), morph.store.getState(), snapshots.store.getState().slots];
 }
 
@@ -61,10 +62,8 @@ it('keeps the other snapshots when one is damaged', async () => {
   await controls.snapshots.saveSlot(0);
   await controls.snapshots.saveSlot(1);
   await controls.close();
-  await storage.setItem(
-    (await storage.getAllKeys()).find((key) => /^snapshot\/.*\/0$/.test(key)),
-    '{"ver',
-  );
+  const [firstSnapshotKey] = (await storage.getAllKeys()).filter((key) => /^snapshot\/.*\/0$/.test(key));
+  await storage.setItem(firstSnapshotKey, '{"ver');
 
   const { slots } = (await openSynth({ recordStore })).controls.snapshots.store.getState();
 

@@ -1,4 +1,4 @@
-import { openControlsDriver } from '@/dev/testing/controlsDriver';
+import { type ControlsDriver, openControlsDriver } from '@/dev/testing/controlsDriver';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
 import { waitForSessionState } from '@/dev/testing/sessionListener';
 import { TestPeer } from '@/dev/testPeer/testPeer';
@@ -8,7 +8,7 @@ const ECHO_ID = 'vst3:Reel Echo';
 
 describe('a stored effect that the host cannot load', () => {
   let peer: TestPeer;
-  let openPlugin;
+  let openPlugin: () => Promise<ControlsDriver>;
 
   beforeEach(async () => {
     const recordStore = createMemoryRecordStore();

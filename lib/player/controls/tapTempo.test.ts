@@ -1,6 +1,6 @@
 import { TapTempo } from './tapTempo';
 
-function measureTempo(tapTimesMs) {
+function measureTempo(tapTimesMs: number[]) {
   const tapTempo = new TapTempo();
   return tapTimesMs.map((timeMs) => tapTempo.addTap(timeMs)).at(-1);
 }
