@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { playHaptic } from '@lib/feedback/haptics';
 import { showToast } from '@lib/feedback/toast';
 import { navigationRef } from '@lib/navigation/routes';
@@ -6,6 +8,7 @@ import type { StorageProblem } from '@lib/storage/recordStore';
 import { useRecordingsStore } from '@lib/stores/recordings';
 import { sessionEvents, useSessionStore, type ActiveSession } from '@lib/stores/session';
 import { describeError } from '@lib/text/errors';
+import { SESSION_STATE_LABELS } from '@lib/text/sessions';
 
 export function showStorageProblem({ kind, label, cause }: StorageProblem): void {
   const advice = cause instanceof PeerError ? cause.message : 'Check that this device has free space.';
@@ -24,8 +27,16 @@ function showSessionEnd({ plugin, status }: ActiveSession): void {
   playHaptic('error');
   const routeName = navigationRef.getCurrentRoute()?.name;
   const isShownOnScreen = routeName === 'Player' || (routeName === 'Plugins' && status.state === 'failed');
-  if (!isShownOnScreen) {
+  if (isShownOnScreen) {
+    AccessibilityInfo.announceForAccessibility(describeError(status.error));
+  } else {
     showToast({ message: `${plugin.name} stopped`, detail: describeError(status.error), tone: 'warning' });
+  }
+}
+
+function announceSessionState({ plugin, status: { state } }: ActiveSession): void {
+  if (state === 'open' || state === 'reconnecting') {
+    AccessibilityInfo.announceForAccessibility(`${plugin.name}: ${SESSION_STATE_LABELS[state]}`);
   }
 }
 
@@ -38,6 +49,8 @@ export function startNotifications(): () => void {
     useSessionStore.subscribe(({ active }, previous) => {
       if (active?.status.error && active.status.error !== previous.active?.status.error) {
         showSessionEnd(active);
+      } else if (active && active.status.state !== previous.active?.status.state) {
+        announceSessionState(active);
       }
     }),
     useRecordingsStore.subscribe(({ playbackError }, previous) => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@lib/hooks/useAnnouncement';
 import { BUTTON_HEIGHT } from '@lib/theme/theme';
 
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -14,6 +15,7 @@ interface TextFieldProps extends InputBoxProps {
 }
 
 export function TextField({ label, hint, error, style, ...props }: TextFieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <Text variant="label" color="secondaryText" aria-hidden>
@@ -21,7 +23,7 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
       </Text>
       <InputBox aria-label={label} isInvalid={error !== undefined} style={styles.box} {...props} />
       {error !== undefined && (
-        <Text variant="detail" color="danger" role="alert" aria-live="polite">
+        <Text variant="detail" color="danger" role="alert">
           {error}
         </Text>
       )}

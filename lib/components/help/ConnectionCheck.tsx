@@ -8,6 +8,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { showErrorToast } from '@lib/feedback/toast';
+import { useAnnouncement } from '@lib/hooks/useAnnouncement';
 import type { CheckStep } from '@lib/network/peerDirectory';
 import { checkConnection } from '@lib/stores/devices';
 import { openSystemSettings } from '@lib/stores/settings';
@@ -27,10 +28,15 @@ const STATUS_MARKS: Record<CheckStep['status'], ReactElement> = {
   skipped: <Icon icon={IconCircleMinus} size={22} color="fillStrong" />,
 };
 
-function StepRow({ step: { status, title, detail } }: { step: CheckStep }): ReactElement {
+function describeStep({ status, title, detail }: CheckStep): string {
+  return `${title}: ${status}. ${detail ?? ''}`;
+}
+
+function StepRow({ step }: { step: CheckStep }): ReactElement {
+  const { status, title, detail } = step;
   const isInactive = status === 'pending' || status === 'skipped';
   return (
-    <View accessible role="listitem" aria-label={`${title}: ${status}. ${detail ?? ''}`} style={styles.step}>
+    <View accessible role="listitem" aria-label={describeStep(step)} style={styles.step}>
       <View style={styles.mark}>{STATUS_MARKS[status]}</View>
       <View style={styles.labels}>
         <Text variant="row" color={isInactive ? 'secondaryText' : 'text'}>
@@ -53,6 +59,8 @@ export function ConnectionCheck({ deviceId }: { deviceId?: string }): ReactEleme
   const isPermissionMissing = steps.some(({ name, status }) => name === 'permission' && status === 'failed');
 
   const idleLabel = steps.length === 0 ? 'Check the connection' : 'Check again';
+  const finalStep = isRunning ? undefined : steps.findLast(({ status }) => status !== 'skipped');
+  useAnnouncement(finalStep && describeStep(finalStep));
 
   const runCheck = useCallback(() => {
     checkConnection(setSteps, deviceId).then(setSteps, (error) => {

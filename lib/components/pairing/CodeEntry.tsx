@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PAIRING_CODE_LENGTH } from '@lib/constants/protocol';
+import { useAnnouncement } from '@lib/hooks/useAnnouncement';
 import { useCountdown } from '@lib/hooks/useCountdown';
 import { formatDuration } from '@lib/text/time';
 
@@ -22,6 +23,8 @@ export function CodeEntry({ expiresAt, remainingAttemptCount, onSubmit }: CodeEn
   const remainingSeconds = useCountdown(expiresAt);
   const isChecking = code.length === PAIRING_CODE_LENGTH;
   const isInvalid = remainingAttemptCount !== undefined && code === '';
+  const errorText = `Wrong code. ${remainingAttemptCount === 1 ? '1 try' : `${remainingAttemptCount} tries`} left.`;
+  useAnnouncement(isInvalid ? errorText : undefined);
 
   async function changeCode(newCode: string): Promise<void> {
     if (isChecking) {
@@ -39,8 +42,8 @@ export function CodeEntry({ expiresAt, remainingAttemptCount, onSubmit }: CodeEn
       <View style={styles.status}>
         {isChecking && <Spinner color="secondaryText" />}
         {isInvalid ? (
-          <Text variant="label" color="danger" role="alert" aria-live="polite">
-            Wrong code. {remainingAttemptCount === 1 ? '1 try' : `${remainingAttemptCount} tries`} left.
+          <Text variant="label" color="danger" role="alert">
+            {errorText}
           </Text>
         ) : (
           <Text variant="label" weight="regular" color="secondaryText" style={styles.hint}>

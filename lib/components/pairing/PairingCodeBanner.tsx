@@ -1,9 +1,10 @@
 import IconX from '@tabler/icons-react-native/IconX';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@lib/hooks/useAnnouncement';
 import { useTheme } from '@lib/hooks/useTheme';
 import type { PairingCode } from '@lib/host/endpoint/endpoint';
 import { dismissPairingCode, useHostingStore } from '@lib/stores/hosting';
@@ -16,7 +17,7 @@ import { Text } from '../Text';
 function CodeCard({ pairingId, player, code }: PairingCode): ReactElement {
   const { colors } = useTheme();
   const spokenText = `${player.name} wants to pair. The code is ${[...code].join(' ')}`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(spokenText), [spokenText]);
+  useAnnouncement(spokenText);
   return (
     <Animated.View
       entering={FadeInUp}
@@ -31,7 +32,7 @@ function CodeCard({ pairingId, player, code }: PairingCode): ReactElement {
           {code.slice(0, 3)} {code.slice(3)}
         </Text>
       </View>
-      <IconButton icon={IconX} label={`Don't pair with ${player.name}`} onPress={() => dismissPairingCode(pairingId)} />
+      <IconButton icon={IconX} label={`Don’t pair with ${player.name}`} onPress={() => dismissPairingCode(pairingId)} />
     </Animated.View>
   );
 }

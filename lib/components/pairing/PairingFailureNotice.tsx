@@ -2,6 +2,7 @@ import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '@lib/hooks/useAnnouncement';
 import { useCountdown } from '@lib/hooks/useCountdown';
 import type { PairingFailure } from '@lib/hooks/usePairing';
 import { formatDuration } from '@lib/text/time';
@@ -22,17 +23,19 @@ interface PairingFailureNoticeProps {
 
 export function PairingFailureNotice({ failure, onRetry }: PairingFailureNoticeProps): ReactElement {
   const waitSeconds = useCountdown(failure.step === 'rateLimited' ? failure.retryAt : 0);
+  const message = failure.step === 'failed' ? failure.message : MESSAGES[failure.step];
+  useAnnouncement(message);
   if (failure.step === 'failed') {
     return (
       <>
-        <Banner tone="danger" icon={IconAlertCircle} message={failure.message} />
+        <Banner tone="danger" icon={IconAlertCircle} message={message} />
         <Button label="Try again" onPress={onRetry} />
       </>
     );
   }
   return (
     <>
-      <Banner tone="warning" icon={IconClock} message={MESSAGES[failure.step]} />
+      <Banner tone="warning" icon={IconClock} message={message} />
       <Button
         label={waitSeconds > 0 ? `Try again in ${formatDuration(waitSeconds)}` : 'Get a new code'}
         disabled={waitSeconds > 0}

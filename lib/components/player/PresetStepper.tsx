@@ -1,7 +1,7 @@
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { type ReactElement, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ControlText } from '@lib/components/controls/ControlText';
 import { TapTarget } from '@lib/components/controls/TapTarget';
@@ -33,6 +33,7 @@ export function PresetStepper({ instanceId = MAIN_INSTANCE_ID, style }: PresetSt
 
   async function loadPreset(index: number): Promise<void> {
     setLoadingIndex(index);
+    AccessibilityInfo.announceForAccessibility(presetNames[index]);
     await session.loadPreset(instanceId, index).catch((error) => showErrorToast('Couldn’t load the preset', error));
     setLoadingIndex((latestIndex) => (latestIndex === index ? undefined : latestIndex));
   }

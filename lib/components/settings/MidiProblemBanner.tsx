@@ -1,6 +1,7 @@
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '@lib/hooks/useAnnouncement';
 import type { MidiAccess } from '@lib/platform/midiTransport';
 import { useMidiStore } from '@lib/stores/midi';
 import { openSystemSettings } from '@lib/stores/settings';
@@ -26,6 +27,7 @@ export function MidiProblemBanner({ isBluetooth }: { isBluetooth: boolean }): Re
   const message =
     describeAccessProblem(access, isBluetooth ? 'Bluetooth' : 'MIDI') ??
     (scanError && 'The search was interrupted. Search again.');
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

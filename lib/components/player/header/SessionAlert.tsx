@@ -7,6 +7,7 @@ import { Icon } from '@lib/components/Icon';
 import { ListRow } from '@lib/components/ListRow';
 import { Spinner } from '@lib/components/Spinner';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
+import { useAnnouncement } from '@lib/hooks/useAnnouncement';
 import { useTheme } from '@lib/hooks/useTheme';
 import { resumeAudioOutput, useAudioOutputStatus } from '@lib/stores/audioOutput';
 import { FLOATING_SHADOW, PAGE_MARGIN, RADII } from '@lib/theme/theme';
@@ -17,6 +18,7 @@ import { HEADER_HEIGHT } from './PlayerHeader';
 export function SessionAlert(): ReactNode {
   const isReconnecting = useActiveSession((active) => active.status.state === 'reconnecting');
   const { isInterrupted } = useAudioOutputStatus();
+  useAnnouncement(isInterrupted ? 'Sound paused' : undefined);
 
   if (isReconnecting) {
     return (
@@ -51,7 +53,7 @@ function AlertCard({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.overlay}>
-      <View role="alert" aria-live="assertive" style={[styles.card, { backgroundColor: colors.raised }]}>
+      <View role="alert" style={[styles.card, { backgroundColor: colors.raised }]}>
         {children}
       </View>
     </View>

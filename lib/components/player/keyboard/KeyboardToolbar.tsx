@@ -11,6 +11,7 @@ import { Icon } from '@lib/components/Icon';
 import { playHaptic } from '@lib/feedback/haptics';
 import { useSessionControls } from '@lib/hooks/player/useActiveSession';
 import { useAreWheelsShown } from '@lib/hooks/player/useAreWheelsShown';
+import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
 import { formatNoteName } from '@lib/midi/notes';
 import { getComputerInput } from '@lib/stores/computerInput';
@@ -56,7 +57,9 @@ export const KeyboardToolbar = memo(function KeyboardToolbar({
 
 function KeyboardHint(): ReactNode {
   const hint = getComputerInput()?.keyboardHint;
+  const hasRoom = useFormFactor() !== 'phone';
   return (
+    hasRoom &&
     hint && (
       <ControlText variant="detail" color="secondaryText" style={styles.hint}>
         {hint}
@@ -68,16 +71,27 @@ function KeyboardHint(): ReactNode {
 function OctaveStepper(): ReactElement {
   const { colors } = useTheme();
   const firstNote = usePlayerViewStore((view) => view.firstNote);
+  const accessibilityValue = { text: formatNoteName(firstNote) };
   return (
     <View style={styles.stepper}>
       <View style={[styles.stepperSurface, { backgroundColor: colors.fill }]} />
-      <TapTarget label="Octave down" disabled={firstNote <= FIRST_NOTE_RANGE.min} onPress={() => shiftOctave(-1)}>
+      <TapTarget
+        label="Octave down"
+        accessibilityValue={accessibilityValue}
+        disabled={firstNote <= FIRST_NOTE_RANGE.min}
+        onPress={() => shiftOctave(-1)}
+      >
         <Icon icon={IconMinus} size={16} />
       </TapTarget>
       <ControlText weight="medium" align="center" aria-live="polite" style={styles.octave}>
         {formatNoteName(firstNote)}
       </ControlText>
-      <TapTarget label="Octave up" disabled={firstNote >= FIRST_NOTE_RANGE.max} onPress={() => shiftOctave(1)}>
+      <TapTarget
+        label="Octave up"
+        accessibilityValue={accessibilityValue}
+        disabled={firstNote >= FIRST_NOTE_RANGE.max}
+        onPress={() => shiftOctave(1)}
+      >
         <Icon icon={IconPlus} size={16} />
       </TapTarget>
     </View>

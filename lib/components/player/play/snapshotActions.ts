@@ -2,6 +2,7 @@ import IconDeviceFloppy from '@tabler/icons-react-native/IconDeviceFloppy';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import IconX from '@tabler/icons-react-native/IconX';
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
+import { AccessibilityInfo } from 'react-native';
 
 import { playHaptic } from '@lib/feedback/haptics';
 import { showErrorToast, showToast } from '@lib/feedback/toast';
@@ -18,6 +19,7 @@ async function writeSnapshot(snapshots: Snapshots, slot: number): Promise<void> 
   try {
     await snapshots.saveSlot(slot);
     playHaptic('success');
+    AccessibilityInfo.announceForAccessibility(`Saved snapshot ${slot + 1}`);
   } catch (error) {
     playHaptic('error');
     showErrorToast(`Couldn’t save snapshot ${slot + 1}`, error);

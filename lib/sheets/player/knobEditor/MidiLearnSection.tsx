@@ -6,6 +6,7 @@ import { Button } from '@lib/components/Button';
 import { ListRow } from '@lib/components/ListRow';
 import { SwitchRow } from '@lib/components/SwitchRow';
 import { useSessionControls } from '@lib/hooks/player/useActiveSession';
+import { useAnnouncement } from '@lib/hooks/useAnnouncement';
 import { useCountdown } from '@lib/hooks/useCountdown';
 import type { MidiLearn, MidiMapping } from '@lib/player/controls/midiMapping';
 import type { MidiBinding } from '@lib/player/controls/records';
@@ -51,6 +52,8 @@ export function MidiLearnSection({ slot }: { slot: number }): ReactElement {
     conflict: 'That control already turns another knob',
     timed_out: 'Nothing arrived. Check your controller.',
   };
+  useAnnouncement(learn.phase === 'timed_out' ? details.timed_out : undefined);
+  useAnnouncement(binding && `Linked to ${formatBinding(binding)}`);
 
   return (
     <View>
