@@ -1,5 +1,12 @@
 import { useEffect } from 'react';
-import { type SharedValue, useAnimatedReaction, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import {
+  ReduceMotion,
+  type SharedValue,
+  useAnimatedReaction,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 const FOLLOW_DURATION_MS = 90;
 /** The time that the last position of a drag needs to come back as a prop. */
@@ -21,11 +28,12 @@ export function useControlPosition(position: number, isDragging: SharedValue<boo
       if (target === null) {
         return;
       }
-      const glide = withTiming(target, { duration: FOLLOW_DURATION_MS });
+      const glide = withTiming(target, { duration: FOLLOW_DURATION_MS, reduceMotion: ReduceMotion.System });
       if (previousTarget !== null && previousTarget !== target) {
         displayedPosition.set(glide);
       } else if (displayedPosition.get() !== target) {
-        displayedPosition.set(withDelay(SETTLE_DELAY_MS, glide));
+        // By default, reduced motion would skip the delay as well as the glide.
+        displayedPosition.set(withDelay(SETTLE_DELAY_MS, glide, ReduceMotion.Never));
       }
     },
   );
