@@ -17,8 +17,6 @@ import { decodeHostMessage, type MalformedMessage, sendControlMessage } from './
 import { SocketGroup } from './socketGroup';
 
 const DEFAULT_REQUEST_TIMEOUT_MS = 15_000;
-/** Longer than the interval of the regular pings, and shorter than the host's idle timeout. */
-const KEEP_ALIVE_INTERVAL_MS = 4000;
 
 interface PendingRequest {
   type: RequestType;
@@ -39,11 +37,10 @@ export class ControlClient implements PeerConnection {
   readonly link: Link;
   private readonly events = createNanoEvents<{ message(message: HostMessage): void; close(): void }>();
   private readonly pendingRequests = new Map<number, PendingRequest>();
-  private readonly audioSockets = new SocketGroup(() => this.sendKeepAliveIfDue());
+  private readonly audioSockets = new SocketGroup();
   private readonly deferredEvents: (() => void)[] = [];
   private isSettlingRequest = false;
   private nextMessageId = 1;
-  private lastSendTime = performance.now();
   private closeError: PeerError | undefined;
 
   constructor(private readonly options: ControlClientOptions) {
@@ -104,15 +101,7 @@ export class ControlClient implements PeerConnection {
   }
 
   private sendMessage(message: PlayerMessage): void {
-    this.lastSendTime = performance.now();
     sendControlMessage(this.options.socket, message);
-  }
-
-  /** Android stops a background app's timers, and with them the regular pings, while its audio goes on. */
-  private sendKeepAliveIfDue(): void {
-    if (performance.now() - this.lastSendTime >= KEEP_ALIVE_INTERVAL_MS) {
-      this.sendMessage({ type: 'ping', id: this.nextMessageId++, body: {} });
-    }
   }
 
   private handleMessage(message: HostMessage | MalformedMessage): void {

@@ -4,9 +4,6 @@ import { CloseStatus, type MessageSocket } from '../messageSocket';
 export class SocketGroup {
   private readonly sockets = new Set<MessageSocket>();
 
-  /** `onActivity` is called before each message of each socket. */
-  constructor(private readonly onActivity?: () => void) {}
-
   /** Returns the socket to use in place of `socket`, which leaves the group when it closes. */
   addSocket(socket: MessageSocket): MessageSocket {
     this.sockets.add(socket);
@@ -15,10 +12,7 @@ export class SocketGroup {
       close: (status, reason) => socket.close(status, reason),
       setListener: (listener) =>
         socket.setListener({
-          onMessage: (message) => {
-            this.onActivity?.();
-            listener.onMessage(message);
-          },
+          onMessage: (message) => listener.onMessage(message),
           onClose: (closure) => {
             this.sockets.delete(socket);
             listener.onClose(closure);

@@ -25,7 +25,7 @@ export class ParameterSender {
     return this.pendingChanges.has(getParameterKey(address));
   }
 
-  /** Android stops timers in the background, so the audio clock calls this too. */
+  /** A phone's timers fire only once per display frame, so the audio clock calls this too. */
   flushIfDue(): void {
     if (this.pendingChanges.size > 0 && performance.now() - this.lastSendMs >= COALESCE_INTERVAL_MS) {
       this.flush();
