@@ -1,6 +1,6 @@
 import type { WebSocket } from 'ws';
 
-import { findListedInterfaceKind } from '@lib/network/localLink';
+import { findInterfaceKind } from '@lib/network/localLink';
 import type { BrowseListener, ServiceAnnouncement } from '@lib/platform/discovery';
 import type { NetworkPlatform } from '@lib/platform/networkPlatform';
 import type { SocketAddress, TcpSocket } from '@lib/platform/tcp';
@@ -79,7 +79,7 @@ export class PageConnection {
   }
 
   private async connectSocket(channelId: number, target: SocketAddress, timeoutMs: number): Promise<CloseChannel> {
-    if (findListedInterfaceKind(await this.platform.networkStatus.getState(), target.address) === undefined) {
+    if (findInterfaceKind(await this.platform.networkStatus.getState(), target.address) === undefined) {
       throw new Error(`address ${target.address} is not on a local link`);
     }
     const socket = await this.platform.tcp.connect(target, timeoutMs);

@@ -12,13 +12,6 @@ interface Subnet {
 
 const MAX_PORT = 65535;
 const LOOPBACK_SUBNET: Subnet = { address: '127.0.0.0', netmask: '255.0.0.0' };
-/** RFC 1918, and the link-local range of RFC 3927. */
-const PRIVATE_SUBNETS: Subnet[] = [
-  { address: '10.0.0.0', netmask: '255.0.0.0' },
-  { address: '172.16.0.0', netmask: '255.240.0.0' },
-  { address: '192.168.0.0', netmask: '255.255.0.0' },
-  { address: '169.254.0.0', netmask: '255.255.0.0' },
-];
 
 export function isIpv4Address(text: string): boolean {
   return z.regexes.ipv4.test(text);
@@ -35,10 +28,6 @@ export function isInSubnet(address: string, subnet: Subnet): boolean {
 
 export function isLoopbackAddress(address: string): boolean {
   return isInSubnet(address, LOOPBACK_SUBNET);
-}
-
-export function isPrivateAddress(address: string): boolean {
-  return PRIVATE_SUBNETS.some((subnet) => isInSubnet(address, subnet));
 }
 
 export function formatSocketAddress({ address, port }: SocketAddress): string {

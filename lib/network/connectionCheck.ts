@@ -44,7 +44,7 @@ class ConnectionCheck {
   }
 
   private async checkNetwork(): Promise<string> {
-    // A phone learns of its cable only from a device that answers on it.
+    // A device that answers also counts as being online.
     await this.waitForPeer();
     this.peer = this.selectPeer();
     if (this.directory.getState().isOffline) {

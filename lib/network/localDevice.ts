@@ -49,7 +49,7 @@ export class LocalDevice {
     let reportedNetwork = this.network;
     return this.networkStatus.subscribe((network) => {
       this.network = network;
-      // A phone also reports changes that do not matter here, such as the signal strength.
+      // A phone reports its state after every poll.
       if (!isSameJson(network, reportedNetwork)) {
         reportedNetwork = network;
         listener();

@@ -13,8 +13,6 @@ export interface NetworkState {
   /** The system reports Wi-Fi or a wired network. */
   isConnected: boolean;
   interfaces: NetworkInterface[];
-  /** The kind of any interface that the system does not list, such as a phone's tether. Undefined if the list is complete. */
-  unlistedInterfaceKind?: InterfaceKind;
 }
 
 export interface NetworkStatus {

@@ -135,7 +135,7 @@ export class AppEndpoint implements Endpoint {
   }
 
   private handleHello(player: DeviceInfo, remoteAddress: string): void {
-    // A phone cannot list its tether's address, but the socket shows it.
+    // This finds the player where multicast does not.
     if (!isLoopbackAddress(remoteAddress)) {
       this.options.onPlayerAddress?.({ address: remoteAddress, port: player.addresses[0]?.port ?? DEFAULT_PORT });
     }

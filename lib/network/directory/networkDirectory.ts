@@ -208,7 +208,7 @@ export class NetworkDirectory implements PeerDirectory {
 
   private buildState(): DirectoryState {
     const peers = [...this.peers.values()];
-    // A phone's system does not report a tether, so a device that answers is the only sign of one.
+    // A device can answer without a network, on loopback.
     const hasReachablePeer = peers.some((peer) => peer.getDevice().status !== 'lost');
     return {
       peers: peers.sort(comparePeerNames),

@@ -4,7 +4,7 @@ import { RollingMedian } from '@lib/util/rollingMedian';
 
 import { HostApi } from '../http/hostApi';
 import { classifyLink, type Link, rankLink } from '../link';
-import { findInterfaceKind, findListedInterfaceKind } from '../localLink';
+import { findInterfaceKind } from '../localLink';
 import { PeerError } from '../peerError';
 import type { PeerContext } from './peerContext';
 
@@ -37,8 +37,6 @@ export class Route {
   /** The latest probe was answered. */
   isReachable = false;
   isTyped = false;
-  /** The device's latest address list lacks this address. */
-  isUnlisted = false;
   /** When every key was refused. It is kept per address, because a refusal is not authenticated. */
   refusalTime: number | undefined;
   /** In `performance.now()` milliseconds. */
@@ -70,15 +68,9 @@ export class Route {
     return performance.now() - this.lastAnswerTime < ROUTE_RETENTION_MS;
   }
 
-  /**
-   * False for an address from another network, whose packets would leave through the router. An address that only a
-   * phone's unlisted tether could hold needs a reason to expect it there.
-   */
+  /** False for an address from another network, whose packets would leave through the router. */
   get isOnLocalLink(): boolean {
-    const { network } = this.context.localDevice;
-    const mayBeTethered = (this.remoteKind === 'cable' && !this.isUnlisted) || this.isTyped || this.hasRecentAnswer;
-    const findKind = mayBeTethered ? findInterfaceKind : findListedInterfaceKind;
-    return findKind(network, this.target.address) !== undefined;
+    return findInterfaceKind(this.context.localDevice.network, this.target.address) !== undefined;
   }
 
   /** Rejects, and marks the route unreachable, unless the device with `deviceId` answers. */

@@ -30,8 +30,7 @@ export class RouteTable {
       .filter(({ address }) => isIpv4Address(address) && !isLoopbackAddress(address))
       .map((address) => this.addRoute(address));
     for (const [key, route] of this.routes) {
-      route.isUnlisted = !listedRoutes.includes(route);
-      if (route.isUnlisted && !route.isTyped && !route.hasRecentAnswer) {
+      if (!listedRoutes.includes(route) && !route.isTyped && !route.hasRecentAnswer) {
         this.routes.delete(key);
       }
     }
