@@ -13,11 +13,12 @@ import (
 	"plughop/server/internal/servertest"
 )
 
-func renameServer(t *testing.T, server *servertest.Server, name string) {
+// updateSettings returns every setting.
+func updateSettings(t *testing.T, server *servertest.Server, changes local.ServerSettings) local.ServerSettings {
 	t.Helper()
-	changes := local.ServerSettings{Name: &name}
-	_, err := httpjson.ReadResponse[local.ServerSettings](server.ConnectAdministration().UpdateSettings(t.Context(), changes))
+	settings, err := httpjson.ReadResponse[local.ServerSettings](server.ConnectAdministration().UpdateSettings(t.Context(), changes))
 	require.NoError(t, err)
+	return settings
 }
 
 func TestNewNameReachesConnectedPlayers(t *testing.T) {
@@ -25,7 +26,7 @@ func TestNewNameReachesConnectedPlayers(t *testing.T) {
 	server := servertest.NewInstallation(t).StartServer()
 	player := server.ConnectPlayer(server.PairDevice())
 
-	renameServer(t, server, "Stage rig")
+	updateSettings(t, server, local.ServerSettings{Name: new("Stage rig")})
 
 	assert.Equal(t, "Stage rig", servertest.WaitForMessage[api.DeviceInfo](player, api.MessageTypeHello).Name)
 }
@@ -34,11 +35,23 @@ func TestNewNameSurvivesARestart(t *testing.T) {
 	t.Parallel()
 	installation := servertest.NewInstallation(t)
 	server := installation.StartServer()
-	renameServer(t, server, "Stage rig")
+	updateSettings(t, server, local.ServerSettings{Name: new("Stage rig")})
 	require.NoError(t, server.Stop(syscall.SIGTERM))
 
 	info, err := httpjson.ReadResponse[api.DeviceInfo](installation.StartServer().API.GetDeviceInfo(t.Context()))
 
 	require.NoError(t, err)
 	assert.Equal(t, "Stage rig", info.Name)
+}
+
+func TestWifiPreferenceSurvivesARestart(t *testing.T) {
+	t.Parallel()
+	installation := servertest.NewInstallation(t)
+	server := installation.StartServer()
+	updateSettings(t, server, local.ServerSettings{PrefersWifi: new(true)})
+	require.NoError(t, server.Stop(syscall.SIGTERM))
+
+	settings := updateSettings(t, installation.StartServer(), local.ServerSettings{})
+
+	assert.Equal(t, new(true), settings.PrefersWifi)
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 	"log/slog"
 	"net/netip"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -28,25 +29,38 @@ func TestMain(m *testing.M) {
 	databasetest.RunTests(m)
 }
 
-// desktop is the player's stored identity.
+// desktop is the player's stored identity, interfaces and settings.
 type desktop struct {
-	t        *testing.T
-	pool     *pgxpool.Pool
-	identity datadirectory.Identity
+	t           *testing.T
+	pool        *pgxpool.Pool
+	identity    datadirectory.Identity
+	interfaces  interfaces.List
+	prefersWifi *atomic.Bool
 }
 
+// newDesktop returns a desktop whose only link holds the one address 127.0.0.1.
 func newDesktop(t *testing.T) desktop {
 	t.Parallel()
 	identity := datadirectory.Identity{DeviceID: uuid.NewString(), SealingKey: bytes.Repeat([]byte{1}, 32)}
-	return desktop{t: t, pool: databasetest.OpenPool(t, databasetest.GetSharedURL()), identity: identity}
+	return desktop{
+		t:           t,
+		pool:        databasetest.OpenPool(t, databasetest.GetSharedURL()),
+		identity:    identity,
+		interfaces:  interfaces.List{newInterface(api.InterfaceKindLoopback, "127.0.0.1/32")},
+		prefersWifi: new(atomic.Bool),
+	}
 }
 
-// startDirectory returns an acquired Directory whose only link holds the one address 127.0.0.1.
+func newInterface(kind api.InterfaceKind, prefix string) interfaces.Interface {
+	return interfaces.Interface{Kind: kind, Prefixes: []netip.Prefix{netip.MustParsePrefix(prefix)}}
+}
+
+// startDirectory returns an acquired Directory.
 func (d desktop) startDirectory() *remote.Directory {
 	store, err := remote.LoadStore(d.t.Context(), d.pool, d.identity)
 	require.NoError(d.t, err)
 	watcher := &observable.Value[interfaces.List]{}
-	watcher.Set(interfaces.List{{Kind: api.InterfaceKindLoopback, Prefixes: []netip.Prefix{netip.MustParsePrefix("127.0.0.1/32")}}})
+	watcher.Set(d.interfaces)
 	device := servertest.Device{Identity: api.DeviceIdentity{ID: d.identity.DeviceID, Name: "Laptop", Kind: api.DeviceKindDesktop}}
 
 	directory := remote.NewDirectory(remote.Config{
@@ -55,7 +69,7 @@ func (d desktop) startDirectory() *remote.Directory {
 		Browse:         func(context.Context, func(netip.AddrPort)) {},
 		DescribeDevice: func(netip.Addr) api.DeviceInfo { return device.Describe() },
 		GetOwnPort:     func() int { return closedPort },
-		PrefersWifi:    func() bool { return false },
+		PrefersWifi:    d.prefersWifi.Load,
 		Logger:         slog.New(slog.DiscardHandler),
 	})
 	d.t.Cleanup(directory.Close)
