@@ -47,6 +47,10 @@ describe('the generated iOS project', () => {
     expect(readOutput('ios/Plughop/Info.plist')).toMatch(new RegExp(`<key>${key}</key>\\s*<string>Plughop `));
   });
 
+  it('explains the microphone, because the App Store finds recorder code in the audio library', () => {
+    expect(readOutput('ios/Plughop/Info.plist')).toContain('<key>NSMicrophoneUsageDescription</key>');
+  });
+
   it('plays audio in the background', () => {
     expect(readOutput('ios/Plughop/Info.plist')).toContain('<string>audio</string>');
   });
@@ -64,6 +68,10 @@ describe('the generated Android project', () => {
 
   it('does not ask for the microphone', () => {
     expect(readOutput(manifestPath)).not.toContain('RECORD_AUDIO');
+  });
+
+  it('is not mirrored in a right-to-left language', () => {
+    expect(readOutput(manifestPath)).toContain('android:supportsRtl="false"');
   });
 
   it('raises the storage limit', () => {
