@@ -80,6 +80,21 @@ it('withdraws an announcement under the name that the system gave it', async () 
   expect(native.unregisterService).toHaveBeenCalledWith('a (2)');
 });
 
+it('withdraws an announcement that the system confirms late, without blocking its caller', async () => {
+  let confirmPublication = (_service: object): void => undefined;
+  native.registerService.mockReturnValue(new Promise((resolve) => (confirmPublication = resolve)));
+  const onWithdrawn = jest.fn();
+  const announcement = createPhoneDiscovery().announce({ name: 'a', port: 1, txt: {} });
+
+  void announcement.then((withdrawAnnouncement) => withdrawAnnouncement()).then(onWithdrawn);
+  await jest.advanceTimersByTimeAsync(4000);
+  expect(onWithdrawn).toHaveBeenCalled();
+
+  confirmPublication({ name: 'a' });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(native.unregisterService).toHaveBeenCalledWith('a');
+});
+
 it('checks the permission with its own service type', async () => {
   native.checkLocalNetworkAccess.mockResolvedValue('denied');
 

@@ -1,15 +1,23 @@
 import { Platform } from 'react-native';
 import Zeroconf, { ImplType } from 'react-native-zeroconf';
 
+import { sleep } from '@lib/util/sleep';
+
 import { type Discovery, SERVICE_TYPE } from '../discovery';
 
 const SERVICE = { type: SERVICE_TYPE, protocol: 'tcp' };
 const RESCAN_DELAY_MS = 2000;
+const CONFIRMATION_TIMEOUT_MS = 2000;
 const ANDROID_14_API_LEVEL = 34;
 
 /** Before Android 14 the system resolves a service to one address, which may be an IPv6 one. */
 function isSystemResolverLimited(): boolean {
   return Platform.OS === 'android' && Platform.Version < ANDROID_14_API_LEVEL;
+}
+
+/** Without a network or its permission, the system may confirm an announcement only once it has both. */
+async function waitForConfirmation(operation: Promise<unknown>): Promise<void> {
+  await Promise.race([operation, sleep(CONFIRMATION_TIMEOUT_MS)]);
 }
 
 /** The library keeps one scan per instance, so this Discovery supports one browse at a time. */
@@ -46,11 +54,10 @@ export function createPhoneDiscovery(): Discovery {
       };
     },
     async announce(announcement) {
+      const publication = zeroconf.publishService({ ...SERVICE, ...announcement });
+      await waitForConfirmation(publication);
       // The system changes the name if it is taken, as by this device's own stale record.
-      const { name } = await zeroconf.publishService({ ...SERVICE, ...announcement });
-      return async () => {
-        await zeroconf.unpublishService(name);
-      };
+      return () => waitForConfirmation(publication.then(({ name }) => zeroconf.unpublishService(name)));
     },
     checkAccess() {
       // Android's prompt sends the app to the background, and each return from there checks again.
