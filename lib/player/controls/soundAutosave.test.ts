@@ -1,7 +1,8 @@
 import { type ControlsDriver, openControlsDriver } from '@/dev/testing/controlsDriver';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
-import { waitForSessionState } from '@/dev/testing/sessionListener';
+import { collectNotices, waitForSessionState } from '@/dev/testing/sessionListener';
 import { TestPeer } from '@/dev/testPeer/testPeer';
+import { PeerError, type PeerErrorCode } from '@lib/network/peerError';
 
 const GATED_EFFECT_ID = 'vst3:Vintage Chamber';
 const ECHO_ID = 'vst3:Reel Echo';
@@ -59,5 +60,53 @@ describe('a stored effect that the host cannot load', () => {
     await controls.close();
 
     expect((await reopenWithHelper()).effectIds).toEqual([ECHO_ID, ECHO_ID]);
+  });
+});
+
+describe('an autosave that the host refuses', () => {
+  let peer: TestPeer;
+
+  beforeEach(() => {
+    peer = new TestPeer({ latencyMs: 0 });
+  });
+  afterEach(() => peer.close());
+
+  /** Edits and saves the sound once per element of `errorCodes`. The host accepts a save whose code is undefined. */
+  async function runAutosaves(errorCodes: (PeerErrorCode | undefined)[]) {
+    const recordStore = createMemoryRecordStore();
+    const openPlugin = () => openControlsDriver(peer, peer.getPluginList().plugins[0], { recordStore });
+    const { controls, setValue } = await openPlugin();
+    const notices = collectNotices(controls.session);
+    const request = jest.spyOn(await peer.connect(), 'request');
+    for (const [index, code] of errorCodes.entries()) {
+      if (code !== undefined) {
+        request.mockRejectedValueOnce(new PeerError(code, 'the save is refused'));
+      }
+      setValue('cutoff', 333 + index);
+      await controls.flush();
+    }
+    await controls.close();
+    return { notices, openPlugin };
+  }
+
+  it('is reported once for a series of refusals', async () => {
+    const { notices } = await runAutosaves(['limit_exceeded', 'limit_exceeded']);
+    expect(notices).toMatchObject([{ kind: 'save_failed' }]);
+  });
+
+  it('is reported again after a save that succeeded', async () => {
+    const { notices } = await runAutosaves(['storage_unavailable', undefined, 'plugin_failed']);
+    expect(notices).toMatchObject([{ kind: 'save_failed' }, { kind: 'save_failed' }]);
+  });
+
+  it('is not reported if a reconnect would repair it', async () => {
+    expect((await runAutosaves(['connection_closed'])).notices).toEqual([]);
+  });
+
+  it('still stores the parameter values', async () => {
+    const { openPlugin } = await runAutosaves(['limit_exceeded']);
+    const { controls, getValue } = await openPlugin();
+    await controls.close();
+    expect(getValue('cutoff')).toBe(333);
   });
 });
