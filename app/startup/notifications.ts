@@ -43,9 +43,7 @@ function announceSessionState({ plugin, status: { state } }: ActiveSession): voi
 /** Tells the user about events that no screen asked for. Returns the function that stops it. */
 export function startNotifications(): () => void {
   const unsubscribers = [
-    sessionEvents.on('notice', ({ kind, message }) =>
-      showToast({ message: describeError({ code: kind, message }), tone: 'warning' }),
-    ),
+    sessionEvents.on('notice', ({ message }) => showToast({ message, tone: 'warning' })),
     useSessionStore.subscribe(({ active }, previous) => {
       if (active?.status.error && active.status.error !== previous.active?.status.error) {
         showSessionEnd(active);

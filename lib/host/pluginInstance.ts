@@ -25,7 +25,7 @@ export class PluginInstance {
   ): Promise<PluginInstance> {
     const entry = provider.getCatalog().plugins.find(({ id }) => id === pluginId);
     if (!entry) {
-      throw new PeerError('plugin_not_found', `plugin ${pluginId} is not installed`);
+      throw new PeerError('plugin_not_found', `The plugin ${pluginId} is not installed`);
     }
     try {
       return new PluginInstance(instanceId, entry, await provider.loadPlugin(entry), sampleRate);

@@ -1,4 +1,5 @@
 import { describeError } from '@lib/text/errors';
+import { UserFacingError } from '@lib/util/errors';
 
 import type { Link } from './link';
 import type { DeviceStatus, Peer } from './peer';
@@ -18,7 +19,7 @@ const STEP_TITLES: Record<CheckStepName, string> = {
   connection: 'Encrypted connection',
 };
 
-/** Each step returns what it found, or throws an error whose message tells the user what to do. */
+/** Each step returns what it found, or throws a UserFacingError that tells the user what to do. */
 class ConnectionCheck {
   readonly steps: Record<CheckStepName, () => string | Promise<string>> = {
     permission: () => this.checkPermission(),
@@ -38,7 +39,7 @@ class ConnectionCheck {
   private async checkPermission(): Promise<string> {
     await this.directory.refresh();
     if (this.directory.getState().localNetworkAccess === 'denied') {
-      throw new Error('Allow Plughop to use the local network in the system settings.');
+      throw new UserFacingError('Allow Plughop to use the local network in the system settings.');
     }
     return 'Plughop may use the local network.';
   }
@@ -48,7 +49,7 @@ class ConnectionCheck {
     await this.waitForPeer();
     this.peer = this.selectPeer();
     if (this.directory.getState().isOffline) {
-      throw new Error('Join the same Wi-Fi as your other device, or connect a cable.');
+      throw new UserFacingError('Join the same Wi-Fi as your other device, or connect a cable.');
     }
     return 'This device is on a network.';
   }
@@ -58,7 +59,7 @@ class ConnectionCheck {
     const error: unknown = await peer.connect().catch((reason: unknown) => reason);
     const { name, address, port } = peer.getDevice();
     if (isPeerError(error, 'unreachable') || isPeerError(error, 'forbidden')) {
-      throw new Error(
+      throw new UserFacingError(
         `No answer from ${name}. Check that Plughop is open there, on the same network, and that its firewall allows port ${port}.`,
       );
     }
@@ -71,7 +72,7 @@ class ConnectionCheck {
   private checkPairing(): string {
     const { name, isPaired } = this.requirePeer().getDevice();
     if (!isPaired) {
-      throw new Error(`Open one of the plugins on ${name}, then type the code that it shows.`);
+      throw new UserFacingError(`Open one of the plugins on ${name}, then type the code that it shows.`);
     }
     return `Paired with ${name}.`;
   }
@@ -85,7 +86,9 @@ class ConnectionCheck {
 
   private requirePeer(): Peer {
     if (!this.peer) {
-      throw new Error('Open Plughop on your other device. If it is open, your network hides it: add it by address.');
+      throw new UserFacingError(
+        'Open Plughop on your other device. If it is open, your network hides it: add it by address.',
+      );
     }
     return this.peer;
   }

@@ -4,6 +4,8 @@ import { shallow } from 'zustand/shallow';
 import type { PluginEntry, PluginList } from '@lib/api';
 import type { Device, Peer } from '@lib/network/peer';
 import type { CheckStep, DirectoryState } from '@lib/network/peerDirectory';
+import { isPeerError } from '@lib/network/peerError';
+import { UserFacingError } from '@lib/util/errors';
 
 import { getServices } from './services';
 
@@ -72,7 +74,11 @@ export function findPluginPeer({ deviceId, format }: PluginEntry): Peer | undefi
 }
 
 export async function addDeviceByAddress(address: string): Promise<void> {
-  await getServices().peerDirectory.addPeerByAddress(address);
+  try {
+    await getServices().peerDirectory.addPeerByAddress(address);
+  } catch (error) {
+    throw isPeerError(error, 'unreachable') ? new UserFacingError(error.message) : error;
+  }
 }
 
 /** Ends the pairing in both directions. */

@@ -16,6 +16,7 @@ import {
   type SessionStatus,
 } from '@lib/player/playerSession';
 import { SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
+import { UserFacingError } from '@lib/util/errors';
 import { TaskQueue } from '@lib/util/taskQueue';
 
 import { findPluginPeer } from './devices';
@@ -104,16 +105,18 @@ export function findLastPlayedPeer({ plugin, isTryOut }: LastPlayed): Peer | und
 export async function addEffect(effect: PluginEntry): Promise<void> {
   const { active } = useSessionStore.getState();
   if (active?.status.state !== 'open') {
-    throw new Error('Open an instrument first. Effects run after it.');
+    throw new UserFacingError('Open an instrument first. Effects run after it.');
   }
   if (effect.deviceId !== active.plugin.deviceId) {
-    throw new Error(`Effects run on the same device as the instrument. Choose one from ${active.hostName}.`);
+    throw new UserFacingError(`Effects run on the same device as the instrument. Choose one from ${active.hostName}.`);
   }
   if (findPluginPeer(effect) !== findPluginPeer(active.plugin)) {
-    throw new Error('Built-in effects go with the built-in synth, and installed effects with installed instruments.');
+    throw new UserFacingError(
+      'Built-in effects go with the built-in synth, and installed effects with installed instruments.',
+    );
   }
   if (active.status.effects.length >= MAX_EFFECT_COUNT) {
-    throw new Error(`${EFFECT_LIMIT_MESSAGE}. Remove one first.`);
+    throw new UserFacingError(`${EFFECT_LIMIT_MESSAGE}. Remove one first.`);
   }
   await active.session.addEffect(effect.id);
 }

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import type { PlatformDevice } from '@lib/platform/device';
 import type { RecordStore, RecordType } from '@lib/storage/recordStore';
+import { UserFacingError } from '@lib/util/errors';
 
 import { getServices } from './services';
 
@@ -39,11 +40,11 @@ export function updateSettings(changes: Partial<Settings>): void {
   void getServices().recordStore.writeRecord(SETTINGS_RECORD, useSettingsStore.getState());
 }
 
-/** Throws an Error whose message is written for the user if `name` is not valid. */
+/** Throws a UserFacingError if `name` is not valid. */
 export function renameDevice(name: string): void {
   const { data: deviceName, error } = deviceNameSchema.safeParse(name);
   if (error) {
-    throw new Error(error.issues[0].message);
+    throw new UserFacingError(error.issues[0].message);
   }
   updateSettings({ deviceName });
 }

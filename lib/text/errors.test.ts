@@ -1,4 +1,5 @@
 import { PeerError } from '@lib/network/peerError';
+import { UserFacingError } from '@lib/util/errors';
 
 import { describeError, describeErrorWithAdvice } from './errors';
 
@@ -15,27 +16,27 @@ describe('describeError', () => {
     expect(describeError(error)).toBe('Host did not respond');
   });
 
-  it('describes a technical message by its code', () => {
-    expect(describeError({ code: 'plugin_failed', message: 'instantiate returned NULL' })).toBe(
-      'The plugin wouldn’t load',
-    );
+  it('keeps the message of a UserFacingError', () => {
+    expect(describeError(new UserFacingError('iPad has no free space'))).toBe('iPad has no free space');
   });
 
-  it('keeps the meaning of a notice that starts with a lower-case plugin name', () => {
-    const notice = { code: 'plugin_restarted', message: 'synthv1 crashed and was restarted with your last sound' };
-
-    expect(describeError(notice)).toBe('The plugin crashed and was restarted with your last sound');
+  it('keeps a reason that starts with a name in lower case', () => {
+    const error = new PeerError('plugin_crashed', 'synthv1 keeps crashing. Your sound is kept.');
+    expect(describeError(error)).toBe(error.message);
   });
 
-  it('drops the signal from a crash', () => {
-    expect(describeError(new PeerError('plugin_crashed', 'The plugin crashed (signal: killed)'))).toBe(
-      'The plugin crashed',
-    );
+  it.each([
+    ['The plugin crashed (signal: killed)', 'The plugin crashed'],
+    ['The plugin crashed (exit status 2)', 'The plugin crashed'],
+    ['Violas (Close) failed to load: dlopen returned (null)', 'Violas (Close) failed to load'],
+  ])('removes the cause from "%s"', (message, expectedText) => {
+    expect(describeError(new PeerError('plugin_failed', message))).toBe(expectedText);
   });
 
   it.each([
     new TypeError("Cannot read property 'id' of undefined"),
     new Error('knob slot 3 has no parameter'),
+    new RangeError('Invalid array length'),
     { code: 'ERR_SHARING_FAILED', message: 'Call to function has been rejected' },
     undefined,
   ])('hides the text of %p', (error) => {

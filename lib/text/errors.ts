@@ -1,70 +1,77 @@
-import { getErrorMessage } from '@lib/util/errors';
+import type { RestoreProblemKind } from '@lib/api';
+import type { SessionError } from '@lib/player/playerSession';
+import { getErrorMessage, UserFacingError } from '@lib/util/errors';
+
+type ErrorCode = SessionError['code'] | RestoreProblemKind;
 
 const UNEXPECTED_ERROR = 'Something unexpected happened. Try again.';
 
-/** In Go and TypeScript alike, a message for programmers starts in lower case or with an IP address. */
-const TECHNICAL_PATTERN = /^([a-z[]|\d+\.\d+\.)/;
+function keepMessage(message: string): string {
+  return message;
+}
 
-/** The messages of these codes name sockets, ids and protocol fields. */
-const REPLACEMENTS: Record<string, string | undefined> = {
-  connection_closed: 'The link to the other device dropped',
-  session_not_found: 'The other device has closed this plugin',
-  not_paired: 'The two devices are no longer paired',
-  forbidden: 'The other device refused the connection',
-  invalid_message: 'The two devices misunderstood each other. Update Plughop on both.',
-  internal: UNEXPECTED_ERROR,
+/** Removes a signal's name, or the error of a loader or a sound driver, from the end of `message`. */
+function removeCause(message: string): string {
+  return message.replace(/( \([^:]*\)|( \([^)]*)?: .*)$/s, '');
+}
+
+/** Converts the message of an error with this code to text for the user. */
+const MESSAGE_CONVERTERS: Record<ErrorCode, (message: string) => string> = {
+  connection_lost: keepMessage,
+  helper_required: keepMessage,
+  hosting_unavailable: keepMessage,
+  incompatible_version: keepMessage,
+  invalid_address: keepMessage,
+  limit_exceeded: keepMessage,
+  pairing_expired: keepMessage,
+  plugin_not_found: keepMessage,
+  rate_limited: keepMessage,
+  requested: keepMessage,
+  state_unavailable: keepMessage,
+  stopped_by_owner: keepMessage,
+  timeout: keepMessage,
+  unpaired: keepMessage,
+  window_unavailable: keepMessage,
+  wrong_code: keepMessage,
+
+  effect_failed: removeCause,
+  output_unavailable: removeCause,
+  plugin_crashed: removeCause,
+  plugin_failed: removeCause,
+  state_missing: removeCause,
+  storage_unavailable: removeCause,
+
+  // The messages of these codes name sockets, ids and protocol fields.
+  connection_closed: () => 'The link to the other device dropped',
+  forbidden: () => 'The other device refused the connection',
+  internal: () => UNEXPECTED_ERROR,
+  invalid_message: () => 'The two devices misunderstood each other. Update Plughop on both.',
+  not_found: () => 'It is no longer available',
+  not_paired: () => 'The two devices are no longer paired',
+  session_not_found: () => 'The other device has closed this plugin',
+  unreachable: () => 'Host did not respond',
 };
-
-/** The messages of these codes are usually for the user, but may start with a name in lower case. */
-const FALLBACKS: Record<string, string | undefined> = {
-  unreachable: 'Host did not respond',
-  limit_exceeded: 'That is more than the other device can take at once',
-  unpaired: 'The other device has forgotten this one',
-  hosting_unavailable: 'That computer can’t run plugins. Check its Plughop installation.',
-  host_restarted: 'The other device reopened the plugin with your last sound',
-  plugin_restarted: 'The plugin crashed and was restarted with your last sound',
-  plugin_not_found: 'That plugin is no longer installed',
-  plugin_failed: 'The plugin wouldn’t load',
-  effect_failed: 'An effect wouldn’t load',
-  state_missing: 'Only part of that sound could be restored',
-  plugin_crashed: 'The plugin crashed',
-  window_unavailable: 'The plugin couldn’t open its window',
-};
-
-/** Their messages end with a signal's name, or the error of a loader or a sound driver. */
-const CODES_WITH_CAUSE = [
-  'plugin_crashed',
-  'plugin_failed',
-  'effect_failed',
-  'state_missing',
-  'output_unavailable',
-  'output_failed',
-  'host_error',
-];
-const CAUSE_PATTERN = /( \(.*\)|: .*)$/s;
 
 const CONNECTION_ADVICE = 'Check that it’s awake, connected, and has Plughop open.';
 
-const ADVICE: Record<string, string | undefined> = {
+const ADVICE: Partial<Record<ErrorCode, string>> = {
   timeout: CONNECTION_ADVICE,
   unreachable: CONNECTION_ADVICE,
   connection_lost: `${CONNECTION_ADVICE} Your sound is kept.`,
   helper_required: 'Start plughop-helper on that computer, then try again.',
 };
 
-function getErrorCode(error: unknown): string {
-  return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
+/** An error without one of our codes, such as a TypeError or a native module's, counts as `internal`. */
+function getErrorCode(error: unknown): ErrorCode {
+  const code = typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
+  return code in MESSAGE_CONVERTERS ? (code as ErrorCode) : 'internal';
 }
 
-/** Returns what to show a musician for `error`. Expo's native errors have a code that starts with `ERR_`. */
+/** Returns what to show a musician for `error`. */
 export function describeError(error: unknown): string {
-  const code = getErrorCode(error);
-  const message = REPLACEMENTS[code] ?? getErrorMessage(error);
-  const isTechnical = TECHNICAL_PATTERN.test(message) || code.startsWith('ERR_') || error instanceof TypeError;
-  if (isTechnical) {
-    return FALLBACKS[code] ?? UNEXPECTED_ERROR;
-  }
-  return CODES_WITH_CAUSE.includes(code) ? message.replace(CAUSE_PATTERN, '') : message;
+  return error instanceof UserFacingError
+    ? error.message
+    : MESSAGE_CONVERTERS[getErrorCode(error)](getErrorMessage(error));
 }
 
 /** Like `describeError`, followed by the next step where one is known. */

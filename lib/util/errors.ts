@@ -1,3 +1,8 @@
+/** An error whose message is worded for the user. `describeError` hides the message of any other Error without a code. */
+export class UserFacingError extends Error {
+  override readonly name = 'UserFacingError';
+}
+
 export function getErrorMessage(error: unknown): string {
   // Not `instanceof Error`: an error from a native module or another realm fails that test.
   return typeof error === 'object' && error !== null && 'message' in error ? String(error.message) : String(error);

@@ -12,6 +12,7 @@ import {
   type ValueRange,
 } from '@lib/parameters/range';
 import { isSameJson } from '@lib/util/equality';
+import { UserFacingError } from '@lib/util/errors';
 
 import type { PlayerSession } from '../playerSession';
 import { createReference, findParameter, requireParameter, subscribeToInstances } from './parameterReference';
@@ -68,7 +69,7 @@ export class Knobs {
    */
   assignParameter(address: ParameterAddress, slot: number = this.store.getState().slots.indexOf(undefined)): number {
     if (slot < 0) {
-      throw new Error(KNOB_LIMIT_MESSAGE);
+      throw new UserFacingError(KNOB_LIMIT_MESSAGE);
     }
     const { min, max } = requireParameter(this.session, address);
     const { modulation = DEFAULT_MODULATION, midiBinding } = this.store.getState().slots[slot] ?? {};

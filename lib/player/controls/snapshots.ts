@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RecordStore } from '@lib/storage/recordStore';
+import { UserFacingError } from '@lib/util/errors';
 
 import type { PlayerSession } from '../playerSession';
 import { getSnapshotRecordId, type Snapshot, SNAPSHOT_RECORD } from './records';
@@ -34,7 +35,7 @@ export class Snapshots {
     const snapshot = { sounds: await this.session.saveSnapshot(slot), savedAt: new Date().toISOString() };
     const recordId = getSnapshotRecordId(this.session.plugin, slot);
     if (!(await this.recordStore.writeRecord(SNAPSHOT_RECORD, snapshot, recordId))) {
-      throw new Error('This device could not store it. Free some space and try again.');
+      throw new UserFacingError('This device could not store it. Free some space and try again.');
     }
     this.setSlot(slot, snapshot);
   }

@@ -2,6 +2,7 @@ import type { Parameter, ParameterAddress } from '@lib/api/types.gen';
 import { formatParameter } from '@lib/parameters/format';
 import { parseQuantity } from '@lib/parameters/quantity';
 import { parseAmount, parseTypedValue, type TypedValueResult } from '@lib/parameters/typedValue';
+import { UserFacingError } from '@lib/util/errors';
 
 import type { EditedSession } from '../editedSession';
 import { requireParameter } from './parameterReference';
@@ -18,7 +19,7 @@ export async function setParameterFromText(
     ? await parseWithPlugin(session, address, parameter, text)
     : parseTypedValue(parameter, text);
   if (value === undefined) {
-    throw new Error(reason);
+    throw new UserFacingError(reason);
   }
   session.setParameter(address, value);
 }

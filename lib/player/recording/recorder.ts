@@ -3,6 +3,7 @@ import { createNanoEvents } from 'nanoevents';
 import type { StereoSamples } from '@lib/audio/stereoSamples';
 import { MAX_WAV_FRAME_COUNT, WAV_BIT_DEPTH } from '@lib/audio/wav';
 import { WaveformPeaks } from '@lib/audio/waveformPeaks';
+import { UserFacingError } from '@lib/util/errors';
 import { TaskQueue } from '@lib/util/taskQueue';
 
 import type { PlayerSession } from '../playerSession';
@@ -78,10 +79,10 @@ export class Recorder {
         return;
       }
       if (session.getStatus().state !== 'open') {
-        throw new Error('The plugin is not connected, so there is nothing to record');
+        throw new UserFacingError('The plugin is not connected, so there is nothing to record');
       }
       if ((await this.library.getFreeByteCount()) < MIN_FREE_BYTE_COUNT) {
-        throw new Error('Less than 100 MB is free. Make some room to record.');
+        throw new UserFacingError('Less than 100 MB is free. Make some room to record.');
       }
       await this.beginTake(session);
     });

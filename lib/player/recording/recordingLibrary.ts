@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { countWavFrames, encodeWavHeader } from '@lib/audio/wav';
 import type { RecordingFile, RecordingFiles } from '@lib/platform/recordingFiles';
 import type { RecordStore } from '@lib/storage/recordStore';
+import { UserFacingError } from '@lib/util/errors';
 import { TaskQueue } from '@lib/util/taskQueue';
 
 import {
@@ -58,7 +59,7 @@ export class RecordingLibrary {
   async renameRecording(id: string, name: string): Promise<void> {
     const result = recordingNameSchema.safeParse(name);
     if (!result.success) {
-      throw new Error(result.error.issues[0].message);
+      throw new UserFacingError(result.error.issues[0].message);
     }
     await this.queue.runTask(() => this.storeRecording({ ...this.findRecord(id), name: result.data }));
   }
@@ -124,7 +125,7 @@ export class RecordingLibrary {
   private findRecord(id: string): StoredRecording {
     const recording = this.getRecordings().find((candidate) => candidate.id === id);
     if (!recording) {
-      throw new Error('That recording no longer exists');
+      throw new UserFacingError('That recording no longer exists');
     }
     const { fileUri, ...record } = recording;
     return record;

@@ -1,7 +1,6 @@
 import type { ChainUpdate, EffectSlot, Instance, Sound } from '@lib/api/types.gen';
 import { MAIN_INSTANCE_ID, MAX_EFFECT_COUNT } from '@lib/constants/protocol';
-import { PeerError } from '@lib/network/peerError';
-import { ignoreError } from '@lib/util/errors';
+import { ignoreError, UserFacingError } from '@lib/util/errors';
 import { TaskQueue } from '@lib/util/taskQueue';
 
 import { EFFECT_LIMIT_MESSAGE, type RemovedEffect } from '../playerSession';
@@ -90,14 +89,14 @@ export class EffectChain {
     const position = this.store.status.effects.findIndex((slot) => slot.instanceId === instanceId);
     const instance = this.table.getInstance(instanceId);
     if (position === -1 || instance === undefined) {
-      throw new PeerError('not_found', 'That effect is no longer in the chain');
+      throw new UserFacingError('That effect is no longer in the chain');
     }
     return { position, instance };
   }
 
   private async replaceChain(effects: EffectSlot[], sounds: Sound[] = []): Promise<void> {
     if (effects.length > MAX_EFFECT_COUNT) {
-      throw new PeerError('limit_exceeded', EFFECT_LIMIT_MESSAGE);
+      throw new UserFacingError(EFFECT_LIMIT_MESSAGE);
     }
     this.requestedEffects = effects;
     try {

@@ -45,7 +45,7 @@ export class SessionLink {
   private unsubscribeFromMessages: (() => void) | undefined;
 
   constructor(private readonly options: SessionLinkOptions) {
-    const error = { code: 'timeout', message: 'Host did not respond' };
+    const error: SessionError = { code: 'timeout', message: 'Host did not respond' };
     this.deadlineTimer = setTimeout(() => this.endSession('failed', error), OPEN_TIMEOUT_MS);
   }
 
@@ -217,7 +217,7 @@ export class SessionLink {
     const { store } = this.options;
     this.cancelAttempt();
     if (store.status.state === 'open') {
-      const error = { code: 'connection_lost', message: `Lost the connection to ${this.getHostName()}` };
+      const error: SessionError = { code: 'connection_lost', message: `Lost the connection to ${this.getHostName()}` };
       this.deadlineTimer = setTimeout(() => this.endSession('closed', this.lastRefusal ?? error), RECONNECT_TIMEOUT_MS);
       store.updateStatus({ state: 'reconnecting' });
     }

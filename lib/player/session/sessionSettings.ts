@@ -2,7 +2,7 @@ import type { Knob, OutputRoute } from '@lib/api/types.gen';
 import { MAX_KNOB_COUNT } from '@lib/constants/protocol';
 import { isPeerError, PeerError, type PeerErrorCode } from '@lib/network/peerError';
 import { clampValue, type ValueRange } from '@lib/parameters/range';
-import { getErrorMessage } from '@lib/util/errors';
+import { describeError } from '@lib/text/errors';
 
 import { GAIN_DB_RANGE, TEMPO_RANGE } from '../playerSession';
 import type { InstanceTable } from './instanceTable';
@@ -38,7 +38,7 @@ export class SessionSettings {
     this.sendKnobs();
     this.channel.request('output', { route: output }).catch((error: unknown) => {
       if (isRefusal(error)) {
-        this.handleOutputFailure(getErrorMessage(error));
+        this.handleOutputFailure(describeError(error));
       }
     });
     if (this.windowInstanceId !== undefined) {
@@ -96,7 +96,7 @@ export class SessionSettings {
 
   reportRefusal(error: unknown): void {
     if (isRefusal(error)) {
-      this.store.emitNotice('host_error', getErrorMessage(error));
+      this.store.emitNotice('host_error', describeError(error));
     }
   }
 

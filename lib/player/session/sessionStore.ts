@@ -2,6 +2,7 @@ import { createNanoEvents } from 'nanoevents';
 
 import type { RestoreProblem } from '@lib/api/types.gen';
 import { DEFAULT_BEATS_PER_MINUTE } from '@lib/constants/protocol';
+import { describeError } from '@lib/text/errors';
 
 import { isSessionActive, type SessionEvents, type SessionNotice, type SessionStatus } from '../playerSession';
 
@@ -41,7 +42,7 @@ export class SessionStore {
   }
 
   reportProblems(problems: readonly RestoreProblem[]): void {
-    problems.forEach(({ kind, message }) => this.emitNotice(kind, message));
+    problems.forEach(({ kind, message }) => this.emitNotice(kind, describeError({ code: kind, message })));
   }
 
   waitUntilOpen(): Promise<void> {
