@@ -28,27 +28,40 @@ for (const entry of readdirSync(join(__dirname, 'lib'), { withFileTypes: true })
   }
 }
 
-const devTools = { regex: '(^@/|\\./)(dev|e2e)/', message: 'Product code must build without dev/ and e2e/.' };
-const desktop = { regex: '(^@/|\\./)desktop/', message: 'The phone app must build without desktop/.' };
-const screens = { regex: '(^@/|\\./)app/', message: 'lib/ must not import screens.' };
+const devTools = { regex: '(^@/|\\./)(dev|e2e)(/|$)', message: 'Product code must build without dev/ and e2e/.' };
+const desktop = { regex: '(^@/|\\./)desktop(/|$)', message: 'The phone app must build without desktop/.' };
+const screens = { regex: '(^@/|\\./)app(/|$)', message: 'lib/ must not import screens.' };
 const phoneAdapters = {
-  regex: '(platform|^\\.)/phone/',
+  regex: '(platform|^\\.)/phone(/|$)',
   message: 'Only index.ts imports a phone adapter. Use its interface in lib/platform/.',
 };
+const devicePackages = {
+  group: [
+    ...['node:*', 'expo', 'expo-*', '@react-native-*/*'],
+    ...['audio-api', 'ble-plx', 'quick-*', 'tcp-socket', 'zeroconf'].map((name) => `react-native-${name}`),
+    ...['font', 'image', 'linear-gradient', 'splash-screen', 'status-bar', 'system-ui'].map((name) => `!expo-${name}`),
+  ],
+  message: 'Only an adapter imports a device capability. Use its interface in lib/platform/.',
+};
+const dynamicImports = { selector: 'ImportExpression', message: 'A dynamic import bypasses the import rules.' };
 const unportablePackages = {
-  regex: '^(?!\\.|@/|@lib/|@noble/|@scure/|date-fns/|(axios|nanoevents|zod|zustand/vanilla)$)',
+  regex: '^(?!\\.|@lib/|@noble/|@scure/|date-fns/|(axios|nanoevents|zod|zustand/vanilla)$)',
   message: 'Code below the stores runs on a phone and in Node, so it imports only the packages that work in both.',
 };
 
 function restrictImports(files, patterns) {
-  return { files, ignores: testFiles, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return {
+    files,
+    ignores: testFiles,
+    rules: { 'no-restricted-imports': ['error', { patterns }], 'no-restricted-syntax': ['error', dynamicImports] },
+  };
 }
 
 /** Among the layers that run in Node, a type may come from a higher one, as StereoSamples does in AudioOutput. */
 function listHigherLayerPatterns(directory) {
   const layerIndex = LAYERS.findIndex(({ directories }) => directories.includes(directory));
   return LAYERS.slice(0, layerIndex).map(({ directories, runsInNode = false }) => ({
-    regex: `(^@/?lib/|\\.\\./)(${directories.join('|')})(/|$)`,
+    regex: `(^@/?lib/|\\.\\./(lib/)?)(${directories.join('|')})(/|$)`,
     message: 'Imports point from a higher layer to a lower one. See LAYERS in eslint.config.js.',
     allowTypeImports: runsInNode,
   }));
@@ -58,7 +71,7 @@ function restrictLayerImports(layer) {
   const patterns = [devTools, desktop, screens, phoneAdapters, ...listHigherLayerPatterns(layer.directories[0])];
   return restrictImports(
     layer.directories.map((directory) => `lib/${directory}/**`),
-    layer.runsInNode ? [...patterns, unportablePackages] : patterns,
+    [...patterns, layer.runsInNode ? unportablePackages : devicePackages],
   );
 }
 
@@ -85,7 +98,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['index.ts'], [devTools, desktop]),
-  restrictImports(['app/**'], [devTools, desktop, phoneAdapters]),
+  restrictImports(['app/**'], [devTools, desktop, phoneAdapters, devicePackages]),
   restrictImports(['desktop/**'], [devTools, phoneAdapters]),
   ...LAYERS.map(restrictLayerImports),
   // An adapter uses native modules, and shares the code of audio/ and midi/ with the other platforms' adapters.
