@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import type { CatalogEntry } from '@lib/host/pluginProvider';
 import { navigationRef } from '@lib/navigation/routes';
@@ -36,6 +36,8 @@ export async function renderPlayer({
 }: RenderOptions = {}): Promise<RenderedPlayer> {
   const audioOutput = new LockstepAudioOutput();
   const platform = { ...createTestPlatform(), audioOutput };
+  // React Native's ScrollView mock has no native tag, and Reanimated warns about a scroll view without one.
+  jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
   setWindowSize(windowSize);
   await renderApp({ peers: [peer], platform });
   const active = await act(() => {
