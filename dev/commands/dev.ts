@@ -9,6 +9,7 @@ import { buildServer } from '../harness/build';
 import { ROOT_DIRECTORY, SERVER_EXECUTABLE } from '../harness/paths';
 import { type ProcessGroup, startProcessGroup } from '../harness/processGroup';
 import { startRelay } from '../relay/relay';
+import { DEFAULT_RELAY_PORT } from '../relay/relayProtocol';
 
 interface Ports {
   serverPort: number;
@@ -27,12 +28,15 @@ function startExpo(label: string, projectDirectory: string, startArguments: stri
 async function runDevelopmentServers({ serverPort, metroPort, previewPort }: Ports): Promise<void> {
   buildServer();
   const previewOrigin = `http://localhost:${previewPort}`;
-  const relay = await startRelay({
-    port: 0,
+  const relayOptions = {
     allowedOrigins: [previewOrigin],
     localHostPorts: [serverPort],
     interfaces: process.env.PLUGHOP_INTERFACES ?? '',
-  });
+  };
+  // On the default port, the preview also works at the address that Expo prints, which has no query.
+  const relay = await startRelay({ ...relayOptions, port: DEFAULT_RELAY_PORT }).catch(() =>
+    startRelay({ ...relayOptions, port: 0 }),
+  );
   const metroHost = process.env.PLUGHOP_INTERFACES === 'lo' ? 'localhost' : 'lan';
   const groups = [
     startProcessGroup('server', [SERVER_EXECUTABLE, 'serve', `--port=${serverPort}`]),

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { DiscoveredService } from '@lib/platform/discovery';
 import type { NetworkInterface } from '@lib/platform/networkStatus';
 
-export const DEFAULT_RELAY_PORT = 24817;
+export const DEFAULT_RELAY_PORT = 24900;
 /** The page's query parameter that names another port. */
 export const RELAY_PORT_PARAMETER = 'relayPort';
 
