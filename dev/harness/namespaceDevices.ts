@@ -1,8 +1,5 @@
 /** The real server and the app's player code, on a NamespaceNetwork. */
 
-import axios from 'axios';
-import { join } from 'node:path';
-
 import type { Device, Peer } from '@lib/network/peer';
 import type { PeerDirectory } from '@lib/network/peerDirectory';
 
@@ -28,10 +25,8 @@ export function startNamespaceServer(network: NamespaceNetwork, options: TestSer
 
 /** Returns the process id of each session's worker. */
 export async function listWorkerProcessIds(server: TestServer): Promise<number[]> {
-  const socketPath = join(server.dataDirectory, 'sockets', 'admin.sock');
-  const url = 'http://localhost/local/v1/sessions';
-  const { data } = await axios.get<{ workerProcessId: number }[]>(url, { socketPath, proxy: false });
-  return data.map(({ workerProcessId }) => workerProcessId);
+  const sessions = await server.sendAdminRequest<{ workerProcessId: number }[]>('GET', '/local/v1/sessions');
+  return sessions.map(({ workerProcessId }) => workerProcessId);
 }
 
 export async function killWorker(server: TestServer): Promise<void> {

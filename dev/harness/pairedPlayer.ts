@@ -6,7 +6,7 @@ import type { PeerDirectory } from '@lib/network/peerDirectory';
 import { openPlayerSession, type PlayerSessionOptions } from '@lib/player/openPlayerSession';
 import type { PlayerSession } from '@lib/player/playerSession';
 
-import { createNodePeerDirectory, type NodePeerDirectoryOptions, pairByAddress } from '../standins/node/peerDirectory';
+import { createNodePeerDirectory, type NodePeerDirectoryOptions, pairWithPeer } from '../standins/node/peerDirectory';
 import { waitForValue } from '../testing/network/waitForValue';
 
 /** A TestServer or a PhoneHost. */
@@ -36,7 +36,7 @@ export class PairedPlayer {
     const directory = await createNodePeerDirectory(options);
     try {
       const address = `${options.hostAddress ?? '127.0.0.1'}:${host.port}`;
-      const peer = await pairByAddress(directory, address, () => host.takePairingCode());
+      const peer = await pairWithPeer(await directory.addPeerByAddress(address), () => host.takePairingCode());
       await waitForValue(peer, () => (peer.getPluginList()?.isScanning === false ? true : undefined));
       return new PairedPlayer(directory, peer);
     } catch (error) {

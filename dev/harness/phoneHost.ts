@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Endpoint } from '@lib/host/endpoint/endpoint';
 import { Host } from '@lib/host/host';
 
 import { startNodeEndpoint } from '../standins/node/endpoint';
@@ -7,6 +8,8 @@ import type { PairableHost } from './pairedPlayer';
 
 export interface PhoneHost extends PairableHost {
   deviceId: string;
+  host: Host;
+  endpoint: Endpoint;
   dispose(): Promise<void>;
 }
 
@@ -15,11 +18,13 @@ export async function startPhoneHost(): Promise<PhoneHost> {
   const deviceId = randomUUID();
   const host = new Host({ deviceId });
   const identity = { id: deviceId, name: 'Host phone', kind: 'phone' } as const;
-  const endpoint = await startNodeEndpoint({ host, identity, interfaces: 'lo' });
+  const { endpoint, port, waitForPairingCode } = await startNodeEndpoint({ host, identity, interfaces: 'lo' });
   return {
     deviceId,
-    port: endpoint.port,
-    takePairingCode: endpoint.waitForPairingCode,
+    host,
+    endpoint,
+    port,
+    takePairingCode: waitForPairingCode,
     async dispose() {
       host.close();
       await endpoint.close();

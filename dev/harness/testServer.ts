@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 
+import axios from 'axios';
+
 import { reserveScratchDatabase } from './database';
 import { SERVER_EXECUTABLE } from './paths';
 import { ServerProcess } from './serverProcess';
@@ -33,6 +35,7 @@ export interface TestServerOptions {
 export class TestServer {
   readonly scratchDirectory = mkdtempSync(join(tmpdir(), 'plughop-'));
   readonly dataDirectory = join(this.scratchDirectory, 'data');
+  readonly adminSocketPath = join(this.dataDirectory, 'sockets/admin.sock');
   /** The search path when `bundlePaths` is set. A bundle that is added here counts as newly installed. */
   readonly pluginDirectory = join(this.scratchDirectory, 'plugins');
   readonly environment: NodeJS.ProcessEnv;
@@ -69,6 +72,12 @@ export class TestServer {
   async runCommand(...commandArguments: string[]): Promise<string> {
     const allArguments = [...commandArguments, '--data-directory', this.dataDirectory];
     return (await promisify(execFile)(this.executablePath, allArguments, { env: this.environment })).stdout;
+  }
+
+  /** Calls a route of server/api/local.yaml, and returns the response's body. */
+  async sendAdminRequest<Body>(method: 'GET' | 'DELETE', path: string): Promise<Body> {
+    const options = { method, socketPath: this.adminSocketPath, proxy: false } as const;
+    return (await axios<Body>(`http://localhost${path}`, options)).data;
   }
 
   /** Ends the process and keeps its data for `restart`. */

@@ -1,14 +1,13 @@
 import { once } from 'node:events';
 import { WebSocket as NodeWebSocket } from 'ws';
 
-import { Host } from '@lib/host/host';
 import type { NetworkPlatform } from '@lib/platform/networkPlatform';
 
+import { startPhoneHost } from '../harness/phoneHost';
 import { browserCrypto } from '../standins/browser/crypto';
 import { createRelayDiscovery } from '../standins/browser/discovery';
 import { RelayClient } from '../standins/browser/relayClient';
 import { createRelayTcp } from '../standins/browser/tcp';
-import { startNodeEndpoint } from '../standins/node/endpoint';
 import { createNodePeerDirectory, pairWithPeer } from '../standins/node/peerDirectory';
 import * as nodeTcp from '../standins/node/tcp';
 import { createTcpHttpTransport } from '../standins/tcpHttpTransport';
@@ -40,18 +39,17 @@ beforeEach(async () => {
 afterEach(() => relay.close());
 
 it('lets a page discover a local host, pair with it and connect', async () => {
-  const identity = { id: browserCrypto.createUuid(), name: 'Tablet', kind: 'tablet' } as const;
-  const endpoint = await startNodeEndpoint({ host: new Host({ deviceId: identity.id }), identity, interfaces: 'lo' });
-  relay.setLocalHostPorts([endpoint.port]);
+  const phone = await startPhoneHost();
+  relay.setLocalHostPorts([phone.port]);
   const directory = await createNodePeerDirectory({ platform: createPagePlatform(), interfaces: 'lo' });
   try {
-    const peer = await waitForValue(directory, () => directory.getPeer(identity.id));
-    await pairWithPeer(peer, endpoint.waitForPairingCode);
+    const peer = await waitForValue(directory, () => directory.getPeer(phone.deviceId));
+    await pairWithPeer(peer, phone.takePairingCode);
 
-    expect(peer.getDevice()).toMatchObject({ name: 'Tablet', status: 'connected', link: 'loopback' });
+    expect(peer.getDevice()).toMatchObject({ name: 'Host phone', status: 'connected', link: 'loopback' });
   } finally {
     directory.close();
-    await endpoint.close();
+    await phone.dispose();
   }
 });
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ParameterAddress, PluginEntry } from '@lib/api/types.gen';
-import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
 import type { Peer } from '@lib/network/peer';
 import { type OpenControlsOptions, openSessionControls } from '@lib/player/controls/openSessionControls';
 import { requireParameter } from '@lib/player/controls/parameterReference';
@@ -9,6 +8,7 @@ import type { SessionControls } from '@lib/player/controls/sessionControls';
 
 import { LockstepAudioOutput } from '../standins/node/lockstepAudioOutput';
 import { createMemoryRecordStore } from './memoryStorage';
+import { findParameterAddress } from './parameters';
 
 /** An open session's controls, with parameters addressed by id. */
 export interface ControlsDriver {
@@ -33,10 +33,8 @@ export async function openControlsDriver(
   const { session } = controls;
   await session.waitUntilOpen();
 
-  function getAddress(parameterId: string, instanceId: number = MAIN_INSTANCE_ID): ParameterAddress {
-    const [instance] = session.getStatus().instances.filter((candidate) => candidate.instanceId === instanceId);
-    return { instanceId, index: instance.parameters.findIndex(({ id }) => id === parameterId) };
-  }
+  const getAddress: ControlsDriver['getAddress'] = (parameterId, instanceId) =>
+    findParameterAddress(session, parameterId, instanceId);
 
   return {
     controls,

@@ -1,4 +1,6 @@
-import type { Parameter } from '@lib/api/types.gen';
+import type { Parameter, ParameterAddress } from '@lib/api/types.gen';
+import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
+import type { PlayerSession } from '@lib/player/playerSession';
 
 /** Returns a continuous parameter in 0..1, changed by `overrides`. */
 export function createParameter(overrides: Partial<Parameter> = {}): Parameter {
@@ -15,4 +17,17 @@ export function createParameter(overrides: Partial<Parameter> = {}): Parameter {
     isLogarithmic: false,
     ...overrides,
   };
+}
+
+export function findParameterAddress(
+  session: PlayerSession,
+  parameterId: string,
+  instanceId: number = MAIN_INSTANCE_ID,
+): ParameterAddress {
+  const instance = session.getStatus().instances.find((candidate) => candidate.instanceId === instanceId);
+  const parameter = instance?.parameters.find(({ id }) => id === parameterId);
+  if (!parameter) {
+    throw new Error(`instance ${instanceId} has no parameter "${parameterId}"`);
+  }
+  return { instanceId, index: parameter.index };
 }

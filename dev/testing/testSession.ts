@@ -6,6 +6,7 @@ import { openPlayerSession, type PlayerSessionOptions } from '@lib/player/openPl
 import type { PlayerSession, SessionNotice } from '@lib/player/playerSession';
 
 import { LOCKSTEP_BUFFER_SIZE, LockstepAudioOutput } from '../standins/node/lockstepAudioOutput';
+import { findParameterAddress } from './parameters';
 import { captureSettledAudio, collectNotices } from './sessionListener';
 
 export type TestSessionOptions = Pick<PlayerSessionOptions, 'peer' | 'plugin' | 'effects' | 'sounds'> & {
@@ -33,14 +34,8 @@ export class TestSession {
   readonly captureAudio = async (seconds?: number): Promise<Float32Array> =>
     (await captureSettledAudio(this.session, this.output, seconds)).left;
 
-  readonly findAddress = (parameterId: string, instanceId: number = MAIN_INSTANCE_ID): ParameterAddress => {
-    const instance = this.session.getStatus().instances.find((candidate) => candidate.instanceId === instanceId);
-    const parameter = instance?.parameters.find(({ id }) => id === parameterId);
-    if (!parameter) {
-      throw new Error(`instance ${instanceId} has no parameter "${parameterId}"`);
-    }
-    return { instanceId, index: parameter.index };
-  };
+  readonly findAddress = (parameterId: string, instanceId?: number): ParameterAddress =>
+    findParameterAddress(this.session, parameterId, instanceId);
 
   /** Returns the value that the host has, which the player's own copy could differ from. */
   readonly readHostValue = async (parameterId: string, instanceId: number = MAIN_INSTANCE_ID): Promise<number> => {

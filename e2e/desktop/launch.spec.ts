@@ -21,7 +21,7 @@ const test = windowTest.extend<{ installation: Installation }>({
     const directory = join(laptop.scratchDirectory, 'installation');
     cpSync(DISTRIBUTION_DIRECTORY, directory, { recursive: true });
     writeFileSync(join(directory, 'xdg-open'), '#!/bin/sh\necho "$1"\n', { mode: 0o755 });
-    const isServerRunning = () => existsSync(join(laptop.dataDirectory, 'sockets/admin.sock'));
+    const isServerRunning = () => existsSync(laptop.adminSocketPath);
 
     await provide({
       isServerRunning,

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { startPulseAudio } from '../../dev/harness/pulseAudio';
 import { measurePeak } from '../../dev/testing/audioAnalysis';
 import { defineTool, PULSEAUDIO } from '../../dev/testing/requirements';
 import { AUDIBLE_PEAK } from '../app/support/appDriver';
@@ -17,18 +17,10 @@ const test = windowTest.extend<{ soundSystem: void }>({
       skipWithout([PULSEAUDIO, PAREC]);
       const socketPath = join(laptop.scratchDirectory, 'pulse.socket');
       Object.assign(laptop.environment, { PULSE_SERVER: `unix:${socketPath}`, DBUS_SESSION_BUS_ADDRESS: 'disabled:' });
-      const daemonArguments = [
-        ...['-n', '--daemonize=no', '--exit-idle-time=-1', '--disable-shm=yes', '--use-pid-file=no', '--realtime=no'],
-        ...['Speakers', 'Interface'].map(
-          (name) => `--load=module-null-sink sink_name=${name} sink_properties=device.description=${name}`,
-        ),
-        `--load=module-native-protocol-unix auth-anonymous=1 socket=${socketPath}`,
-      ];
-      const daemon = spawn(PULSEAUDIO.path, daemonArguments, { env: laptop.environment, stdio: 'ignore' });
-      await expect.poll(() => existsSync(socketPath)).toBe(true);
+      const daemon = await startPulseAudio(socketPath, ['Speakers', 'Interface'], laptop.environment);
       await laptop.restart();
       await provide();
-      daemon.kill();
+      await daemon.stop();
     },
     { auto: true },
   ],

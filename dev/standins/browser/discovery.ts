@@ -21,10 +21,3 @@ export function createRelayDiscovery(relay: RelayClient): Discovery {
     checkAccess: async () => 'granted',
   };
 }
-
-/** Discovery on a phone whose user refused local network access. */
-export const deniedDiscovery: Discovery = {
-  browse: () => () => undefined,
-  announce: () => Promise.reject(new Error('local network access is denied')),
-  checkAccess: async () => 'denied',
-};

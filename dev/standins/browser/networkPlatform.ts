@@ -6,12 +6,12 @@ import { DEFAULT_RELAY_PORT, RELAY_PORT_PARAMETER } from '../../relay/relayProto
 import { createPlainSecretStorage } from '../secretStorage';
 import { createTcpHttpTransport } from '../tcpHttpTransport';
 import { browserCrypto } from './crypto';
-import { createRelayDiscovery, deniedDiscovery } from './discovery';
+import { createRelayDiscovery } from './discovery';
 import { createRelayNetworkStatus } from './networkStatus';
 import { RelayClient } from './relayClient';
 import { createRelayTcp } from './tcp';
 
-/** The page's query can hold `relayPort=N`, and `localNetwork=denied` to preview a refused permission. */
+/** The page's query can hold `relayPort=N`. */
 export function createBrowserNetworkPlatform(): NetworkPlatform {
   const query = new URLSearchParams(window.location.search);
   const relayPort = Number(query.get(RELAY_PORT_PARAMETER) ?? DEFAULT_RELAY_PORT);
@@ -20,7 +20,7 @@ export function createBrowserNetworkPlatform(): NetworkPlatform {
   return {
     tcp,
     httpTransport: createTcpHttpTransport(tcp),
-    discovery: query.get('localNetwork') === 'denied' ? deniedDiscovery : createRelayDiscovery(relay),
+    discovery: createRelayDiscovery(relay),
     crypto: browserCrypto,
     secretStorage: createPlainSecretStorage(AsyncStorage),
     networkStatus: createRelayNetworkStatus(relay),

@@ -16,10 +16,9 @@ export interface NodeNetworkOptions extends Partial<InterfaceSelection> {
 /** Without `interfaces` or PLUGHOP_INTERFACES, it uses only loopback and sends no multicast. */
 export function createNodeNetworkPlatform({
   interfaces = process.env.PLUGHOP_INTERFACES ?? 'lo',
-  cableInterfaces,
   storage = createMemoryStorage(),
 }: NodeNetworkOptions = {}): NetworkPlatform {
-  const selection = { interfaces, cableInterfaces };
+  const selection = { interfaces };
   return {
     tcp: createNodeTcp(isLoopbackOnly(selection) ? '127.0.0.1' : '0.0.0.0'),
     httpTransport: { adapter: 'http', proxy: false, maxRedirects: 0 },

@@ -13,18 +13,13 @@ const NO_HARDWARE_ADDRESS = '00:00:00:00:00:00';
 export interface InterfaceSelection {
   /** Interface names with commas between them, as in PLUGHOP_INTERFACES. An empty string selects all. */
   interfaces: string;
-  /** The names of the interfaces that count as a cable. */
-  cableInterfaces?: string[];
 }
 
 export function isLoopbackOnly({ interfaces }: InterfaceSelection): boolean {
   return /^lo0?$/.test(interfaces);
 }
 
-function classifyInterface(name: string, { cableInterfaces }: InterfaceSelection): InterfaceKind {
-  if (cableInterfaces?.includes(name)) {
-    return 'cable';
-  }
+function classifyInterface(name: string): InterfaceKind {
   return existsSync(`/sys/class/net/${name}/wireless`) ? 'wifi' : 'other';
 }
 
@@ -38,7 +33,7 @@ export function listInterfaces(selection: InterfaceSelection): NetworkInterface[
     .flatMap(([name, addresses = []]) =>
       addresses
         .filter(({ family, mac }) => family === 'IPv4' && mac !== NO_HARDWARE_ADDRESS)
-        .map(({ address, netmask }) => ({ address, netmask, kind: classifyInterface(name, selection) })),
+        .map(({ address, netmask }) => ({ address, netmask, kind: classifyInterface(name) })),
     );
 }
 

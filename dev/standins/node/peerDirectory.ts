@@ -36,11 +36,3 @@ export async function pairWithPeer(peer: Peer, getCode: () => Promise<string>): 
   await peer.connect();
   return peer;
 }
-
-export async function pairByAddress(
-  directory: PeerDirectory,
-  address: string,
-  getCode: () => Promise<string>,
-): Promise<Peer> {
-  return pairWithPeer(await directory.addPeerByAddress(address), getCode);
-}

@@ -1,13 +1,15 @@
-import { join } from 'node:path';
-
-import axios from 'axios';
-
 import { TestServer } from '@/dev/harness/testServer';
-import { CALF_BUNDLE, defineTestPlugin, describeWithRequirements, WORKER } from '@/dev/testing/requirements';
+import {
+  CALF_BUNDLE,
+  defineTestPlugin,
+  describeWithRequirements,
+  PROBE_BUNDLE,
+  WORKER,
+} from '@/dev/testing/requirements';
 
 import { defineConformanceTests } from './suite';
 
-const BUNDLES = [CALF_BUNDLE, defineTestPlugin('lv2/probe.lv2'), defineTestPlugin('lv2/gain.lv2')];
+const BUNDLES = [CALF_BUNDLE, PROBE_BUNDLE, defineTestPlugin('lv2/gain.lv2')];
 /** Hides this computer's sound server and sound cards, because the suite expects a host without a sound output. */
 const NO_SOUND_ENVIRONMENT = { PULSE_SERVER: 'unix:/dev/null', ALSA_CONFIG_PATH: '/dev/null' };
 
@@ -26,10 +28,7 @@ describeWithRequirements('the Go host', [WORKER, ...BUNDLES], () => {
         silentEffectValues: { gain: 0 },
       },
       takePairingCode: () => server.takePairingCode(),
-      async stopSession(sessionId) {
-        const socketPath = join(server.dataDirectory, 'sockets/admin.sock');
-        await axios.delete(`http://localhost/local/v1/sessions/${sessionId}`, { socketPath, proxy: false });
-      },
+      stopSession: (sessionId) => server.sendAdminRequest('DELETE', `/local/v1/sessions/${sessionId}`),
       async unpairPlayer(playerId) {
         await server.runCommand('unpair-device', playerId);
       },

@@ -1,21 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
-import { Host } from '@lib/host/host';
 import { DELAY_PLUGIN_ID, SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
 
-import { startNodeEndpoint } from '@/dev/standins/node/endpoint';
+import { startPhoneHost } from '@/dev/harness/phoneHost';
 
 import { defineConformanceTests } from './suite';
 
 describe('the TypeScript host', () => {
   defineConformanceTests(async () => {
-    const deviceId = randomUUID();
-    const host = new Host({ deviceId });
-    const identity = { id: deviceId, name: 'Host tablet', kind: 'tablet' } as const;
-    const { endpoint, port, waitForPairingCode, close } = await startNodeEndpoint({ host, identity, interfaces: 'lo' });
+    const { host, endpoint, ...phone } = await startPhoneHost();
     return {
-      deviceId,
-      port,
+      ...phone,
       plugins: {
         synthId: SYNTH_PLUGIN_ID,
         exactInstrumentId: SYNTH_PLUGIN_ID,
@@ -23,14 +16,9 @@ describe('the TypeScript host', () => {
         neutralEffectValues: { mix: 0 },
         silentEffectValues: { mix: 100, time: 2000 },
       },
-      takePairingCode: waitForPairingCode,
       stopSession: async (sessionId) => host.stopSession(sessionId),
       unpairPlayer: (playerId) => endpoint.unpairPlayer(playerId),
       shutDown: async () => host.close(),
-      async dispose() {
-        host.close();
-        await close();
-      },
     };
   });
 });

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { devNull, tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 
-import { type ProcessGroup, startProcessGroup } from '@/dev/harness/processGroup';
+import type { ProcessGroup } from '@/dev/harness/processGroup';
+import { startPulseAudio } from '@/dev/harness/pulseAudio';
 import { createMemoryRecordingFiles } from '@/dev/testing/memoryRecordingFiles';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
 import { waitForValue } from '@/dev/testing/network/waitForValue';
@@ -23,15 +22,7 @@ describeWithRequirements('the route there on the real server', [WORKER, PROBE_BU
   afterEach(() => pulseAudio?.stop());
 
   async function startNullSink() {
-    const commandLine = [
-      ...[PULSEAUDIO.path, '-n', '--daemonize=no', '--exit-idle-time=-1', '--disable-shm=yes', '--use-pid-file=no'],
-      ...['--realtime=no', '--high-priority=no', '--log-target=file:/dev/null', '--load=module-null-sink norewinds=1'],
-      `--load=module-native-protocol-unix auth-anonymous=1 socket=${socketPath}`,
-    ];
-    pulseAudio = startProcessGroup('pulseaudio', commandLine, { env: getServer().environment });
-    while (!existsSync(socketPath)) {
-      expect(await Promise.race([sleep(10, 'running'), pulseAudio.exitCode])).toBe('running');
-    }
+    pulseAudio = await startPulseAudio(socketPath, ['Speakers'], getServer().environment);
   }
 
   /** The probe then outputs the constant 0.5. */

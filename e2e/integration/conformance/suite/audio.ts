@@ -1,15 +1,21 @@
 import type { RenderEvent } from '@lib/audio/audioMessages';
 import { MAIN_INSTANCE_ID, MAX_EVENT_COUNT, MAX_FRAME_COUNT } from '@lib/constants/protocol';
-import { CONTROL_CHANGE, NOTE_OFF, NOTE_ON, SUSTAIN_CONTROLLER } from '@lib/midi/messages';
+import { CONTROL_CHANGE, NOTE_ON, SUSTAIN_CONTROLLER } from '@lib/midi/messages';
 
 import { findOnsetIndex, generateSine, measurePeak, measurePitch } from '@/dev/testing/audioAnalysis';
 import { SAMPLE_RATE } from '@/dev/testing/host/sessionDriver';
 
 import type { Fixture } from '../support/fixture';
 import { matchError } from '../support/matchError';
-import { AUDIBLE_LEVEL, measureSettledRms, NOTE_ON_A4, PEDAL_DOWN, SILENT_LEVEL } from '../support/signals';
+import {
+  AUDIBLE_LEVEL,
+  measureSettledRms,
+  NOTE_OFF_A4,
+  NOTE_ON_A4,
+  PEDAL_DOWN,
+  SILENT_LEVEL,
+} from '../support/signals';
 
-const NOTE_OFF_A4 = [NOTE_OFF, 69, 0];
 const TRANSPORT = {
   beatsPerMinute: 90,
   positionQuarterNotes: 5,
@@ -130,11 +136,15 @@ export function defineAudioTests(fixture: Fixture): void {
     expect(block).toMatchObject({ ...input, peakLeft: measurePeak(input.left), peakRight: measurePeak(input.right) });
   });
 
-  it('accepts a tempo, and rejects one that is out of range by name', async () => {
+  it('accepts the highest tempo', async () => {
     const session = await fixture.openSession();
     session.sendNotification('tempo', { beatsPerMinute: 300 });
     await session.flushMessages();
     expect(session.hostMessages.items).toEqual([]);
+  });
+
+  it('rejects a tempo that is out of range by name', async () => {
+    const session = await fixture.openSession();
     session.sendNotification('tempo', { beatsPerMinute: 301 });
     expect((await session.waitForMessage('error')).body).toMatchObject(matchError('invalid_message', /beatsPerMinute/));
   });

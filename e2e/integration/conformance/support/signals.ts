@@ -1,9 +1,10 @@
-import { CONTROL_CHANGE, NOTE_ON, SUSTAIN_CONTROLLER } from '@lib/midi/messages';
+import { CONTROL_CHANGE, NOTE_OFF, NOTE_ON, SUSTAIN_CONTROLLER } from '@lib/midi/messages';
 
 import { measureRms } from '@/dev/testing/audioAnalysis';
 import type { SessionDriver } from '@/dev/testing/host/sessionDriver';
 
 export const NOTE_ON_A4 = [NOTE_ON, 69, 100];
+export const NOTE_OFF_A4 = [NOTE_OFF, 69, 0];
 export const PEDAL_DOWN = [CONTROL_CHANGE, SUSTAIN_CONTROLLER, 127];
 /** -80 dBFS and -40 dBFS. */
 export const SILENT_LEVEL = 0.0001;

@@ -9,17 +9,19 @@ import { Route } from '@lib/network/directory/route';
 import { LocalDevice } from '@lib/network/localDevice';
 import type { Pairing } from '@lib/network/peer';
 import { HOST_KEY_RECORD, KeyStore } from '@lib/network/security/keyStore';
-import { getControlSocketSettings, secureWebSocket } from '@lib/network/security/secureHandshake';
+import { getControlSocketSettings, secureWebSocket, type SocketSettings } from '@lib/network/security/secureHandshake';
 import type { SecureSocket } from '@lib/network/security/secureSocket';
 import type { WebSocketConnection } from '@lib/network/websocket/webSocketConnection';
 import { connectWebSocket } from '@lib/network/websocket/webSocketHandshake';
 
 import { createNodeNetworkPlatform } from '@/dev/standins/node/networkPlatform';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
+import type { TcpSocket } from '@lib/platform/tcp';
 
 import type { HostUnderTest } from './hostUnderTest';
 
 const HOST_ADDRESS = '127.0.0.1';
+const CONNECT_TIMEOUT_MS = 10_000;
 
 /** A device that pairs and connects with the app's own code, but never by itself. */
 export class TestPlayer {
@@ -70,25 +72,31 @@ export class TestPlayer {
     return client;
   }
 
-  async openWebSocket(path: string): Promise<WebSocketConnection> {
-    const webSocket = await connectWebSocket(this.context.platform, this.route.target, path);
+  /** Opens the control socket's WebSocket, without the Noise handshake. */
+  async openWebSocket(keyId: string = this.keyId): Promise<{ tcpSocket: TcpSocket; webSocket: WebSocketConnection }> {
+    const { platform } = this.context;
+    const tcpSocket = await platform.tcp.connect(this.route.target, CONNECT_TIMEOUT_MS);
+    const tcp = { ...platform.tcp, connect: async () => tcpSocket };
+    const webSocket = await connectWebSocket({ ...platform, tcp }, this.route.target, `/v1/control?keyId=${keyId}`);
     this.sockets.push(webSocket);
-    return webSocket;
+    return { tcpSocket, webSocket };
   }
 
-  /** Returns a control socket on which nothing has been sent. `pairingKey` replaces the real key. */
-  async openControlSocket(pairingKey?: Uint8Array): Promise<SecureSocket> {
-    const key = pairingKey ?? (await this.context.keyStore.readSecret(this.keyId));
-    if (!key) {
+  async readSocketSettings(): Promise<SocketSettings> {
+    const pairingKey = await this.context.keyStore.readSecret(this.keyId);
+    if (!pairingKey) {
       throw new Error(`key ${this.keyId} has no secret`);
     }
-    const settings = getControlSocketSettings({
-      playerId: this.identity.id,
-      hostId: this.host.deviceId,
-      pairingKey: key,
-    });
-    const webSocket = await this.openWebSocket(`/v1/control?keyId=${this.keyId}`);
-    return secureWebSocket(webSocket, this.context.platform.crypto, 'initiator', settings);
+    return getControlSocketSettings({ playerId: this.identity.id, hostId: this.host.deviceId, pairingKey });
+  }
+
+  /** Returns a control socket on which nothing has been sent, and the TCP socket under it. */
+  async openControlSocket(
+    overrides: Partial<SocketSettings> = {},
+  ): Promise<{ tcpSocket: TcpSocket; socket: SecureSocket }> {
+    const settings = { ...(await this.readSocketSettings()), ...overrides };
+    const { tcpSocket, webSocket } = await this.openWebSocket();
+    return { tcpSocket, socket: await secureWebSocket(webSocket, this.context.platform.crypto, 'initiator', settings) };
   }
 
   closeSockets(): void {
