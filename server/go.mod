@@ -11,6 +11,7 @@ require (
 	github.com/gen2brain/beeep v0.12.0
 	github.com/gen2brain/malgo v0.11.24
 	github.com/getkin/kin-openapi v0.153.0
+	github.com/go-json-experiment/json v1.27.2
 	github.com/golang-migrate/migrate/v4 v4.20.1
 	github.com/google/uuid v1.6.0
 	github.com/gtank/ristretto255 v0.1.2

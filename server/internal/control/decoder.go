@@ -2,12 +2,12 @@ package control
 
 import (
 	"bytes"
-	"encoding/json"
 	"errors"
 	"math"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	json "github.com/go-json-experiment/json/v1"
 
 	"plughop/server/api"
 	"plughop/server/internal/schema"
@@ -55,7 +55,7 @@ func (d *Decoder) DecodeMessage(data []byte) (Envelope, error) {
 	}
 	var value any
 	parseError := json.Unmarshal(data, &value)
-	// Unmarshal reports a number that overflows float64 in this way, and decodes it as null.
+	// Unmarshal reports a number that overflows float64 in this way, and decodes the rest.
 	overflow, hasOverflow := errors.AsType[*json.UnmarshalTypeError](parseError)
 	if parseError != nil && !hasOverflow {
 		return d.rejectMessage(nil, "message is not valid JSON: %v", parseError)
@@ -69,11 +69,11 @@ func (d *Decoder) DecodeMessage(data []byte) (Envelope, error) {
 	if !isKnown {
 		return d.rejectMessage(message, "type %.80q is not a message type", messageType)
 	}
+	if hasOverflow {
+		number := strings.TrimPrefix(overflow.Value, "number ")
+		return d.rejectMessage(message, "%.200s is %.80s: value must be a finite number", overflow.Field, number)
+	}
 	if err := schema.ValidateValue(messageSchema, message); err != nil {
-		if property, violation := schema.FindViolation(err); hasOverflow && violation != nil && violation.Value == nil {
-			number := strings.TrimPrefix(overflow.Value, "number ")
-			return d.rejectMessage(message, "%s is %.80s: value must be a finite number", property, number)
-		}
 		return d.rejectMessage(message, "%s", schema.DescribeError(err))
 	}
 

@@ -3,12 +3,13 @@
 package dawstate
 
 import (
-	"encoding/json"
 	"errors"
 	"fmt"
 	"maps"
 	"reflect"
 	"slices"
+
+	json "github.com/go-json-experiment/json/v1"
 
 	"plughop/server/api"
 	"plughop/server/internal/dawprotocol"

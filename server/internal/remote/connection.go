@@ -2,12 +2,12 @@ package remote
 
 import (
 	"context"
-	"encoding/json"
 	"maps"
 	"slices"
 	"sync"
 
 	"github.com/coder/websocket"
+	json "github.com/go-json-experiment/json/v1"
 	"github.com/google/uuid"
 
 	"plughop/server/api"

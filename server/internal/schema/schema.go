@@ -43,8 +43,8 @@ func ValidateValue(schema *openapi3.Schema, value any) error {
 	return schema.VisitJSON(value, skipBase64Check)
 }
 
-// FindViolation returns the innermost schema error in err, or nil, and the path of its property.
-func FindViolation(err error) (property string, violation *openapi3.SchemaError) {
+// findViolation returns the innermost schema error in err, or nil, and the path of its property.
+func findViolation(err error) (property string, violation *openapi3.SchemaError) {
 	var path []string
 	for cause := err; errors.As(cause, &violation); cause = violation.Origin {
 		path = append(path, violation.JSONPointer()...)
@@ -57,7 +57,7 @@ func FindViolation(err error) (property string, violation *openapi3.SchemaError)
 
 // DescribeError returns one line that names the offending property and its value.
 func DescribeError(err error) string {
-	property, violation := FindViolation(err)
+	property, violation := findViolation(err)
 	switch {
 	case violation == nil:
 		return err.Error()
