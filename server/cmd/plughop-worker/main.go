@@ -5,6 +5,7 @@
 package main
 
 import (
+	"context"
 	"encoding/gob"
 	"encoding/json"
 	"errors"
@@ -17,6 +18,7 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/engine"
+	"plughop/server/internal/heaptrim"
 	"plughop/server/internal/plugin/formats"
 	"plughop/server/internal/soundcard"
 	"plughop/server/internal/workeraudio"
@@ -92,6 +94,7 @@ func serveSession() error {
 	debug.SetGCPercent(garbageCollectionPercent)
 	debug.SetMemoryLimit(memoryLimitBytes)
 	runtime.GOMAXPROCS(max(runtime.GOMAXPROCS(0), minProcessorCount))
+	go heaptrim.Run(context.Background())
 
 	var options workerprotocol.SessionOptions
 	if err := json.NewDecoder(os.Stdin).Decode(&options); err != nil {

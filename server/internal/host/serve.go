@@ -19,6 +19,7 @@ import (
 	"plughop/server/internal/desktop"
 	"plughop/server/internal/discovery"
 	"plughop/server/internal/endpoint"
+	"plughop/server/internal/heaptrim"
 	"plughop/server/internal/interfaces"
 	"plughop/server/internal/localsocket"
 	"plughop/server/internal/pairing"
@@ -155,6 +156,7 @@ func (s *server) run(ctx context.Context, adminListener net.Listener, dawListene
 	announcer := discovery.Announcer{DeviceID: identity.ID, Port: s.endpoint.Port(), Interfaces: s.monitor, Logger: logger}
 	var tasks sync.WaitGroup
 	defer tasks.Wait()
+	tasks.Go(func() { heaptrim.Run(ctx) })
 	tasks.Go(func() { s.monitor.Run(ctx) })
 	tasks.Go(func() { announcer.Run(ctx) })
 	tasks.Go(func() { s.storage.catalog.Run(ctx) })

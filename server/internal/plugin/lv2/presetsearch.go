@@ -20,12 +20,13 @@ func findPresetBundles(pluginURI string) []string {
 	lastSegment := []byte(trimmedURI[strings.LastIndexAny(trimmedURI, "/#:")+1:])
 
 	var bundlePaths []string
+	var buffer bytes.Buffer
 	for _, directory := range plugin.ListSearchPaths(api.PluginFormatLv2) {
 		// A directory or manifest that cannot be read has no presets.
 		entries, _ := os.ReadDir(directory)
 		for _, entry := range entries {
 			bundlePath := filepath.Join(directory, entry.Name())
-			manifest, _ := os.ReadFile(filepath.Join(bundlePath, manifestFileName))
+			manifest := readManifest(bundlePath, &buffer)
 			if bytes.Contains(manifest, []byte("appliesTo")) && bytes.Contains(manifest, lastSegment) &&
 				!bytes.Contains(manifest, []byte(":binary")) {
 				bundlePaths = append(bundlePaths, bundlePath)
@@ -33,4 +34,18 @@ func findPresetBundles(pluginURI string) []string {
 		}
 	}
 	return bundlePaths
+}
+
+// readManifest reuses buffer, because a worker rarely collects garbage. It returns nil after an error.
+func readManifest(bundlePath string, buffer *bytes.Buffer) []byte {
+	file, err := os.Open(filepath.Join(bundlePath, manifestFileName))
+	if err != nil {
+		return nil
+	}
+	defer file.Close()
+	buffer.Reset()
+	if _, err := buffer.ReadFrom(file); err != nil {
+		return nil
+	}
+	return buffer.Bytes()
 }
