@@ -86,7 +86,9 @@ func newDirection(name string, trap uintptr, poll func(func(uintptr) bool) error
 
 func (d *direction) transferBytes(buffer []byte) (int, error) {
 	d.buffer = buffer
-	if err := d.poll(d.attemptCall); err != nil {
+	err := d.poll(d.attemptCall)
+	d.buffer = nil
+	if err != nil {
 		return 0, err
 	}
 	if d.errno != 0 {

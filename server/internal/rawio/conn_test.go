@@ -6,8 +6,10 @@ import (
 	"io"
 	"net"
 	"os"
+	"runtime"
 	"testing"
 	"time"
+	"weak"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -71,6 +73,19 @@ func TestWriteFailsAfterThePeerHasClosed(t *testing.T) {
 	_, err := client.Write(make([]byte, 16<<20))
 
 	assert.Error(t, err)
+}
+
+func TestWriteDoesNotRetainItsBuffer(t *testing.T) {
+	client, _ := connectPair(t)
+	defer client.Close()
+	buffer := new([1024]byte)
+	reference := weak.Make(buffer)
+
+	_, err := client.Write(buffer[:])
+	runtime.GC()
+
+	require.NoError(t, err)
+	assert.Nil(t, reference.Value())
 }
 
 func TestReadAndWriteDoNotAllocate(t *testing.T) {
