@@ -52,4 +52,7 @@ typedef struct {
 extern const Vst3EventListVtable host_event_list_vtable;
 extern const Vst3ParameterChangesVtable host_parameter_changes_vtable;
 
+// Sets the value at frame 0, in constant time. changes must have no queue for id yet.
+void host_append_parameter_value(HostParameterChanges *changes, Vst3ParameterId id, double value);
+// Searches every queue for id.
 void host_add_parameter_point(HostParameterChanges *changes, Vst3ParameterId id, int32_t frame_offset, double value);

@@ -103,7 +103,7 @@ func (p *instance) ProcessBlock(block *plugin.Block) {
 	p.inputEvents.event_count, p.inputChanges.queue_count, p.outputChanges.queue_count = 0, 0, 0
 	for index, value := range p.Values.ToProcessor.Drain {
 		binding := parameters.bindings[index]
-		C.host_add_parameter_point(p.inputChanges, binding.id, 0, binding.normalize(value))
+		C.host_append_parameter_value(p.inputChanges, binding.id, binding.normalize(value))
 	}
 	for _, event := range block.MIDIEvents {
 		p.writeMIDIEvent(event)

@@ -1,4 +1,4 @@
-// go:build linux && cgo
+//go:build linux && cgo
 
 // The objects of a process call. They are C because a plugin calls them many times per block.
 #include "host.h"
@@ -65,6 +65,15 @@ static void *get_queue(void *self, int32_t index) {
   return index >= 0 && index < changes->queue_count ? &changes->queues[index] : NULL;
 }
 
+static HostValueQueue *append_queue(HostParameterChanges *changes, Vst3ParameterId id) {
+  if (changes->queue_count == changes->queue_capacity) {
+    return NULL;
+  }
+  HostValueQueue *queue = &changes->queues[changes->queue_count++];
+  *queue = (HostValueQueue){.vtable = &value_queue_vtable, .id = id};
+  return queue;
+}
+
 static void *add_queue(void *self, const Vst3ParameterId *id, int32_t *index) {
   HostParameterChanges *changes = self;
   for (*index = 0; *index < changes->queue_count; (*index)++) {
@@ -72,16 +81,18 @@ static void *add_queue(void *self, const Vst3ParameterId *id, int32_t *index) {
       return &changes->queues[*index];
     }
   }
-  if (changes->queue_count == changes->queue_capacity) {
-    return NULL;
-  }
-  HostValueQueue *queue = &changes->queues[changes->queue_count++];
-  *queue = (HostValueQueue){.vtable = &value_queue_vtable, .id = *id};
-  return queue;
+  return append_queue(changes, *id);
 }
 
 const Vst3ParameterChangesVtable host_parameter_changes_vtable = {UNKNOWN_METHODS, get_queue_count, get_queue,
                                                                   add_queue};
+
+void host_append_parameter_value(HostParameterChanges *changes, Vst3ParameterId id, double value) {
+  HostValueQueue *queue = append_queue(changes, id);
+  if (queue) {
+    add_point(queue, 0, value, &(int32_t){0});
+  }
+}
 
 void host_add_parameter_point(HostParameterChanges *changes, Vst3ParameterId id, int32_t frame_offset, double value) {
   int32_t index;
