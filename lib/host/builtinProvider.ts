@@ -1,6 +1,7 @@
 import { DELAY_PLUGIN } from '@lib/synth/effects/delay';
 import { REVERB_PLUGIN } from '@lib/synth/effects/reverb';
 import { SYNTH_PLUGIN } from '@lib/synth/instrument/synth';
+import { precomputeWavetables } from '@lib/synth/instrument/wavetables';
 import type { Plugin } from '@lib/synth/plugin';
 import { DELAY_PLUGIN_ID, REVERB_PLUGIN_ID, SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
 
@@ -24,5 +25,10 @@ const PLUGINS: Record<string, Plugin> = {
 
 export const BUILTIN_PROVIDER: PluginProvider = {
   getCatalog: () => CATALOG,
-  loadPlugin: async (entry) => PLUGINS[entry.id],
+  async loadPlugin({ id }) {
+    if (id === SYNTH_PLUGIN_ID) {
+      await precomputeWavetables();
+    }
+    return PLUGINS[id];
+  },
 };

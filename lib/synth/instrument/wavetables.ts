@@ -1,3 +1,5 @@
+import { sleep } from '@lib/util/sleep';
+
 export const WAVEFORMS = ['Saw', 'Square', 'Pulse', 'Triangle', 'Sine'] as const;
 export type Waveform = (typeof WAVEFORMS)[number];
 
@@ -29,19 +31,30 @@ export const SILENT_WAVETABLE: Wavetable = {
   slopes: new Float32Array(CYCLE_LENGTH),
 };
 
-let sharedWavetables: Wavetable[][] | undefined;
+const sharedWavetables: Wavetable[][] = [];
+let sharedSine: Wavetable | undefined;
 
-/** Returns the tables by band and then by waveform index. The first call computes them for every sample rate. */
+/** Returns the tables by band and then by waveform index. They serve every sample rate. */
 export function loadWavetables(): Wavetable[][] {
-  if (!sharedWavetables) {
-    const sine = createWavetable(
-      new Float32Array(CYCLE_LENGTH).map((_, index) => Math.sin(index * RADIANS_PER_SAMPLE)),
-    );
-    sharedWavetables = Array.from({ length: MAX_BAND + 1 }, (_, band) =>
-      createBand(Math.floor(2 ** (band / BANDS_PER_OCTAVE)), sine),
-    );
+  while (sharedWavetables.length <= MAX_BAND) {
+    addNextBand();
   }
   return sharedWavetables;
+}
+
+/** Does the work of the first `loadWavetables` in one task per band, so that other sessions keep playing. */
+export async function precomputeWavetables(): Promise<void> {
+  while (sharedWavetables.length <= MAX_BAND) {
+    addNextBand();
+    await sleep(0);
+  }
+}
+
+function addNextBand(): void {
+  sharedSine ??= createWavetable(
+    new Float32Array(CYCLE_LENGTH).map((_, index) => Math.sin(index * RADIANS_PER_SAMPLE)),
+  );
+  sharedWavetables.push(createBand(Math.floor(2 ** (sharedWavetables.length / BANDS_PER_OCTAVE)), sharedSine));
 }
 
 /** Returns the highest band whose harmonics are all below the Nyquist frequency. It is negative if there is none. */
