@@ -49,7 +49,10 @@ export class InstanceTable {
   }
 
   createSound({ instanceId, pluginId, presetIndex, parameters }: Instance): Sound {
-    const values = Object.fromEntries(parameters.map(({ id, value }) => [id, value]));
+    const values: Sound['values'] = {};
+    for (const { id, value } of parameters) {
+      values[id] = value;
+    }
     const stateHash = this.stateHashes.get(instanceId);
     return { instanceId, pluginId, presetIndex, values, ...(stateHash !== undefined && { stateHash }) };
   }
@@ -138,7 +141,7 @@ export class InstanceTable {
     const parameters = this.getInstance(instanceId)?.parameters;
     const parameter = parameters?.[index];
     if (parameters && parameter) {
-      parameters[index] = { ...parameter, value: value ?? parameter.value, ...(display !== undefined && { display }) };
+      parameters[index] = { ...parameter, value: value ?? parameter.value, display: display ?? parameter.display };
       this.parameterEvents.emit(getParameterKey(change));
     }
   }
