@@ -12,7 +12,7 @@ import { PairedPlayer } from './pairedPlayer';
 import type { TestServer, TestServerOptions } from './testServer';
 
 export const NOTE_ON_C4 = [0x90, 60, 127];
-/** A host releases held notes when a session resumes, so the note is struck again at this interval. */
+/** A host releases held notes when it loses the player, so the note is struck again at this interval. */
 const NOTE_INTERVAL_MS = 10;
 /** Longer than the audio that is still buffered when a fault occurs. */
 const STEADY_SOUND_MS = 500;

@@ -138,6 +138,10 @@ export class TestPeer implements Peer {
     await this.connect();
   }
 
+  moveToOtherLink(): void {
+    this.loopback.openConnection();
+  }
+
   close(): void {
     this.host.close();
     this.loopback.close();

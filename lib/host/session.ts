@@ -60,6 +60,9 @@ export class Session {
       );
     }
     this.setConnection(connection);
+    if (!message.body.keepsNotes) {
+      this.loaded?.audio.releaseNotes();
+    }
     connection.send({ ...message, body: { state: 'loading' } });
     this.tasks.addTask(async () => {
       try {
@@ -86,6 +89,7 @@ export class Session {
 
   detachConnection(): void {
     this.setConnection(undefined);
+    this.loaded?.audio.releaseNotes();
     this.detachedTimer = setTimeout(() => this.close(), DETACHED_TIMEOUT_MS);
   }
 
@@ -110,7 +114,7 @@ export class Session {
     clearTimeout(this.detachedTimer);
     this.connection = connection;
     this.player = connection?.player ?? this.player;
-    this.loaded?.audio.detachPlayer();
+    this.loaded?.audio.detachSocket();
     this.options.onChange();
   }
 

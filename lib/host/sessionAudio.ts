@@ -43,10 +43,12 @@ export class SessionAudio {
     });
   }
 
-  /** Closes the audio socket and releases held notes. */
-  detachPlayer(): void {
+  detachSocket(): void {
     this.socket?.close();
     this.socket = undefined;
+  }
+
+  releaseNotes(): void {
     this.stopRequestTimer();
     this.chain.renderer.releaseNotes();
   }
@@ -96,8 +98,7 @@ export class SessionAudio {
     if (remainingMs > 0) {
       this.requestTimer = setTimeout(() => this.checkRequestTimeout(), Math.ceil(remainingMs));
     } else {
-      this.requestTimer = undefined;
-      this.chain.renderer.releaseNotes();
+      this.releaseNotes();
     }
   }
 
@@ -134,8 +135,7 @@ export class SessionAudio {
     const { renderer } = this.chain;
     this.remainingPushMs -= (1000 * frameCount) / renderer.sampleRate;
     if (this.remainingPushMs < 0) {
-      this.remainingPushMs = Infinity;
-      renderer.releaseNotes();
+      this.releaseNotes();
     }
     try {
       // The frames of queued events belong to the player's clock.

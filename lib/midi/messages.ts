@@ -10,6 +10,7 @@ export const PITCH_BEND = 0xe0;
 
 export const MOD_WHEEL_CONTROLLER = 1;
 export const SUSTAIN_CONTROLLER = 64;
+export const SOSTENUTO_CONTROLLER = 66;
 /** This controller and those above it are channel mode messages. */
 export const ALL_SOUND_OFF_CONTROLLER = 120;
 export const RESET_ALL_CONTROLLER = 121;

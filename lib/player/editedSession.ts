@@ -31,10 +31,10 @@ export function createEditedSession({
   editor,
   settings,
 }: EditingParts): EditedSession {
-  function reportWindowInput(): void {
+  function reportWindowInput(source: 'pointer' | 'keyboard'): void {
     if (settings.windowInstanceId !== undefined) {
       unrestored.discardState(settings.windowInstanceId);
-      store.events.emit('windowInput');
+      store.events.emit('windowInput', source);
     }
   }
 
@@ -54,12 +54,12 @@ export function createEditedSession({
       channel.send('window-pointer', pointer);
       // A mouse that only hovers edits nothing.
       if (pointer.buttonMask !== 0 || pointer.scrollSteps) {
-        reportWindowInput();
+        reportWindowInput('pointer');
       }
     },
     sendWindowKeyboard(input) {
       channel.send('window-keyboard', input);
-      reportWindowInput();
+      reportWindowInput('keyboard');
     },
   };
 }

@@ -113,9 +113,12 @@ export interface SessionEvents {
   audio(samples: StereoSamples, peak: number): void;
   windowFrame(frame: WindowFrame): void;
   /** The user operated the plugin's window. */
-  windowInput(): void;
-  /** The host has opened or resumed the session. It holds no note, and may have missed the latest MIDI messages. */
-  attach(): void;
+  windowInput(source: 'pointer' | 'keyboard'): void;
+  /**
+   * The host has opened or resumed the session, and may have missed the latest MIDI messages. It has kept its notes
+   * only after a move to another link, and the sender of the notes must then repeat their releases.
+   */
+  attach(hasKeptNotes: boolean): void;
 }
 
 /**

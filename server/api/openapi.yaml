@@ -397,6 +397,9 @@ components:
         sampleRate: { type: integer, minimum: 8000, maximum: 384000 }
         effects: { type: array, items: { $ref: '#/components/schemas/EffectSlot' } }
         sounds: { type: array, items: { $ref: '#/components/schemas/Sound' } }
+        keepsNotes:
+          description: A resume releases no note or pedal. The player repeats each release that the host may have missed.
+          type: boolean
     OpenState: { type: string, enum: [loading, open] }
     OpenResponse:
       description: Sent twice, with `loading` and then with `open`. Only the second has the other properties.

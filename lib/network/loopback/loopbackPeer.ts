@@ -112,7 +112,8 @@ export class LoopbackPeer implements Peer {
     this.events.emit('connection', connection);
   }
 
-  private openConnection(): ControlClient {
+  /** Replaces the connection and leaves the previous one open, as a move to another link does. */
+  openConnection(): ControlClient {
     const { playerSocket, hostSocket } = this.createSockets();
     const server = new ControlServer({
       socket: hostSocket,

@@ -1,18 +1,21 @@
 import { measurePeak, measurePitch } from '@/dev/testing/audioAnalysis';
-import { setUpBuiltInControls } from '@/dev/testing/builtInControls';
 import { openControlsDriver, SAMPLE_RATE } from '@/dev/testing/controlsDriver';
 import { waitForSessionState } from '@/dev/testing/sessionListener';
 import { TestPeer } from '@/dev/testPeer/testPeer';
 
-const openSynth = setUpBuiltInControls();
+beforeEach(() => jest.useFakeTimers({ advanceTimers: 1 }));
+afterEach(() => jest.useRealTimers());
 
 async function openKeyboard() {
-  const { controls, setValue, captureSeconds } = await openSynth();
+  const peer = new TestPeer({ latencyMs: 0 });
+  const { controls, setValue, captureSeconds } = await openControlsDriver(peer, peer.getPluginList().plugins[0]);
   const { keyboard } = controls;
   setValue('release', 10);
   return {
+    peer,
     controls,
     keyboard,
+    captureSeconds,
     tapKey(note) {
       keyboard.pressKey(note, 100);
       keyboard.releaseKey(note);
@@ -77,8 +80,7 @@ it("reports a controller's notes, so that their keys light", async () => {
 });
 
 it('plays in tune after the pitch wheel returned while the link was down', async () => {
-  const peer = new TestPeer({ latencyMs: 0 });
-  const { controls, captureSeconds } = await openControlsDriver(peer, peer.getPluginList().plugins[0]);
+  const { peer, controls, captureSeconds } = await openKeyboard();
   controls.keyboard.setPitchBend(1);
   await captureSeconds(0.1);
   peer.dropLink();
@@ -91,4 +93,25 @@ it('plays in tune after the pitch wheel returned while the link was down', async
   await captureSeconds(0.2);
 
   expect(measurePitch(await captureSeconds(0.2), SAMPLE_RATE)).toBeCloseTo(440, -1);
+});
+
+it('keeps a held note through a move to another link', async () => {
+  const { peer, keyboard, isAudible } = await openKeyboard();
+  keyboard.pressKey(60, 100);
+  peer.moveToOtherLink();
+  await jest.advanceTimersByTimeAsync(10);
+  expect(await isAudible()).toBe(true);
+  keyboard.releaseKey(60);
+  expect(await isAudible()).toBe(false);
+});
+
+it('ends a note whose key and pedal went up during a move to another link', async () => {
+  const { peer, keyboard, isAudible } = await openKeyboard();
+  keyboard.sendMessage([0xb0, 64, 127]);
+  keyboard.pressKey(60, 100);
+  peer.moveToOtherLink();
+  keyboard.releaseKey(60);
+  keyboard.sendMessage([0xb0, 64, 0]);
+  await jest.advanceTimersByTimeAsync(10);
+  expect(await isAudible()).toBe(false);
 });

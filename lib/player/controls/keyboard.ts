@@ -51,8 +51,12 @@ export class Keyboard {
         this.releaseAllNotes();
       }
     });
-    session.on('attach', () => {
-      this.releaseAllNotes();
+    session.on('attach', (hasKeptNotes) => {
+      if (hasKeptNotes) {
+        this.soundingNotes.listPastReleaseMessages().forEach((message) => session.sendMidi(message));
+      } else {
+        this.releaseAllNotes();
+      }
       this.expressionMessages.forEach((message) => session.sendMidi(message));
     });
   }

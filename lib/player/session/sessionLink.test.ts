@@ -2,10 +2,7 @@ import { LockstepAudioOutput } from '@/dev/standins/node/lockstepAudioOutput';
 import { measurePitch, measureRms } from '@/dev/testing/audioAnalysis';
 import { waitForSessionState } from '@/dev/testing/sessionListener';
 import { closeTestPeerSessions, openTestPeerSession, startTestPeerSession } from '@/dev/testing/testPeerSessions';
-import { TestSession } from '@/dev/testing/testSession';
 import { HELPER_ENTRY } from '@/dev/testPeer/catalogs';
-import { TestPeer } from '@/dev/testPeer/testPeer';
-import { LoopbackPeer } from '@lib/network/loopback/loopbackPeer';
 
 import type { PlayerSession } from '../playerSession';
 import { MAX_RESTART_COUNT } from './sessionLink';
@@ -149,15 +146,10 @@ describe('a move to another link', () => {
   });
 
   it('keeps the session open and fails no request', async () => {
-    const peer = new TestPeer({ latencyMs: 0 });
-    const subscribeToConnection = jest.spyOn(peer, 'subscribeToConnection');
-    const { session, captureAudio } = new TestSession({ peer, plugin: peer.getPluginList().plugins[0] });
-    await session.waitUntilOpen();
+    const { session, peer, captureAudio } = await openTestPeerSession();
     const states = collectStates(session);
 
-    const otherLink = new LoopbackPeer({ host: peer.host, identity: peer.getDevice(), roundTripDelayMs: 0 });
-    jest.spyOn(peer, 'getConnection').mockReturnValue(await otherLink.connect());
-    subscribeToConnection.mock.calls[0][0](peer.getConnection());
+    peer.moveToOtherLink();
     await session.loadPreset(0, 0);
     session.sendMidi([0x90, 69, 100]);
 

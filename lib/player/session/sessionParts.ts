@@ -87,12 +87,14 @@ export function createSessionParts(options: PlayerSessionOptions): SessionParts 
       sampleRate: store.status.sampleRate,
       effects: unrestored.completeEffects(store.status.effects),
       sounds: unrestored.completeSounds(table.getSounds()),
+      // The session stays open during a move to another link.
+      keepsNotes: store.status.state === 'open',
     }),
     onOpen: (request, hostChain, isResumed) => {
       unrestored.handleOpen(request, hostChain, isResumed);
       editor.synchronizeChain(hostChain);
       settings.sendAllSettings();
-      store.events.emit('attach');
+      store.events.emit('attach', isResumed && request.keepsNotes === true);
     },
     onAudioSocket: (socket) => audio.attachSocket(socket),
     onMessage: handleMessage,

@@ -33,8 +33,12 @@ type audioStream struct {
 
 // requestRelay holds the state of forwardRequests. It allocates nothing per block.
 type requestRelay struct {
-	player               *Player
-	heldNotes            heldnotes.Tracker
+	player *Player
+	// stream is where the previous request went, or nil.
+	stream    *audioStream
+	heldNotes heldnotes.Tracker
+	// playedNotes also holds the notes and pedals that have been released.
+	playedNotes          heldnotes.Tracker
 	nextFrame            int64
 	isOffline            bool
 	hasTimedOut          bool
@@ -73,13 +77,17 @@ func (r *requestRelay) forwardRequest(request audiomessage.Request) {
 		request.Transport.AlignBarStart()
 	}
 	r.nextFrame = request.StartFrame + int64(request.FrameCount)
-	if stream := r.player.stream.Load(); (stream == nil || r.sendRequest(stream, request) != nil) && request.IsOffline {
+	if (r.stream == nil || r.sendRequest(r.stream, request) != nil) && request.IsOffline {
 		r.player.abandonFrames(r.nextFrame)
 	}
 }
 
 func (r *requestRelay) translateEvents(request audiomessage.Request) audiomessage.Events {
 	r.events = r.events[:0]
+	if stream := r.player.stream.Load(); stream != r.stream {
+		r.stream = stream
+		r.repeatReleases()
+	}
 	// The DAW was reset, or blocks were dropped with their note-offs.
 	if request.StartFrame != r.nextFrame {
 		for release := range r.heldNotes.Releases {
@@ -92,7 +100,7 @@ func (r *requestRelay) translateEvents(request audiomessage.Request) audiomessag
 		if event.Kind == audiomessage.EventParameter {
 			event.Index, event.Value, isForwarded = r.player.recordDawPosition(event.Index, event.Value)
 		} else {
-			r.heldNotes.RecordEvent(event.MIDIMessage())
+			r.recordMIDIEvent(event.MIDIMessage())
 			if canChangeState(event.MIDIMessage()) {
 				r.player.requestExport()
 			}
@@ -102,6 +110,22 @@ func (r *requestRelay) translateEvents(request audiomessage.Request) audiomessag
 		}
 	}
 	return r.events
+}
+
+func (r *requestRelay) recordMIDIEvent(message plugin.MIDIEvent) {
+	r.heldNotes.RecordEvent(message)
+	if !r.playedNotes.IsRelease(message) {
+		r.playedNotes.RecordEvent(message)
+	}
+}
+
+// repeatReleases ends the notes and pedals whose releases were lost with an earlier stream.
+func (r *requestRelay) repeatReleases() {
+	for release := range r.playedNotes.Releases {
+		if !r.heldNotes.IsRelease(release) {
+			r.events = audiomessage.AppendEvent(r.events, audiomessage.NewMIDIEvent(release))
+		}
+	}
 }
 
 // canChangeState reports a controller that a plugin, such as an organ, may keep outside its parameters.

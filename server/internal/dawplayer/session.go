@@ -143,9 +143,10 @@ func (s *session) formatLoadingStatus() string {
 	return "Loading " + s.pluginName + "…"
 }
 
-// createOpenMessage includes the saved sound if it belongs to pluginID.
+// createOpenMessage includes the saved sound if it belongs to pluginID. A resume keeps the host's notes,
+// because requestRelay repeats the releases on each new stream.
 func (p *Player) createOpenMessage(sessionID api.UUID, pluginID api.PluginID) control.Message {
-	request := api.OpenRequest{PluginID: pluginID, SampleRate: int(p.config.Connection.Hello.SampleRate)}
+	request := api.OpenRequest{PluginID: pluginID, SampleRate: int(p.config.Connection.Hello.SampleRate), KeepsNotes: new(true)}
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	if p.pluginState != nil && p.pluginState.PluginID == pluginID {

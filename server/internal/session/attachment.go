@@ -5,7 +5,6 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/internal/control"
-	"plughop/server/internal/worker"
 	"plughop/server/internal/workerprotocol"
 )
 
@@ -13,17 +12,19 @@ import (
 const closeTimeout = 10 * time.Second
 
 // attach makes connection the session's control connection, and queues its open request.
-func (s *session) attach(connection Connection, request control.Envelope) error {
+func (s *session) attach(connection Connection, request control.Envelope, keepsNotes bool) error {
 	connection.Send(request.NewReply(api.OpenResponse{State: api.OpenStateLoading}))
 
 	s.mutex.Lock()
 	s.resetAttachmentLocked()
 	s.connection = connection
 	s.sequence++
-	client, next := s.client, task{connection: connection, request: request, sequence: s.sequence}
+	next := task{connection: connection, request: request, sequence: s.sequence}
 	s.mutex.Unlock()
 
-	releaseNotes(client)
+	if !keepsNotes {
+		s.releaseNotes()
+	}
 	return s.queue.push(next)
 }
 
@@ -37,10 +38,9 @@ func (s *session) detach(connection Connection) {
 	s.resetAttachmentLocked()
 	s.connection = nil
 	s.detachTimer = time.AfterFunc(s.manager.config.DetachTimeout, func() { s.end(newNotFoundError(s.key.sessionID)) })
-	client := s.client
 	s.mutex.Unlock()
 
-	releaseNotes(client)
+	s.releaseNotes()
 }
 
 // resetAttachmentLocked ends everything that belongs to the current connection or to its absence.
@@ -48,14 +48,18 @@ func (s *session) resetAttachmentLocked() {
 	if s.detachTimer != nil {
 		s.detachTimer.Stop()
 	}
-	if s.subscription != nil {
-		s.subscription.ReleaseNotes()
-	}
 	s.relay.replaceSocket(nil)
 	s.stopWindowStreamLocked()
 }
 
-func releaseNotes(client *worker.Client) {
+func (s *session) releaseNotes() {
+	s.mutex.Lock()
+	client, subscription := s.client, s.subscription
+	s.mutex.Unlock()
+
+	if subscription != nil {
+		subscription.ReleaseNotes()
+	}
 	if client != nil {
 		client.SendEvents(workerprotocol.EventPacket{Kind: workerprotocol.PacketRelease})
 	}

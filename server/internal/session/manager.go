@@ -99,19 +99,22 @@ func (m *Manager) dispatchRequest(connection Connection, request control.Envelop
 }
 
 func (m *Manager) openSession(connection Connection, request control.Envelope) error {
-	target, err := decodeBody[openTarget](request)
+	body, err := decodeBody[struct {
+		openTarget
+		KeepsNotes bool `json:"keepsNotes"`
+	}](request)
 	if err != nil {
 		return err
 	}
-	s, err := m.findOrCreateSession(connection.Player(), request.SessionID, target)
+	s, err := m.findOrCreateSession(connection.Player(), request.SessionID, body.openTarget)
 	if err != nil {
 		return err
 	}
-	if target != s.target {
+	if body.openTarget != s.target {
 		return api.Errorf(api.ErrorCodeInvalidMessage, "session %s is already open with pluginId %s and sampleRate %d",
 			request.SessionID, s.target.PluginID, s.target.SampleRate)
 	}
-	return s.attach(connection, request)
+	return s.attach(connection, request, body.KeepsNotes)
 }
 
 func (m *Manager) findOrCreateSession(player Player, sessionID api.UUID, target openTarget) (*session, error) {

@@ -21,8 +21,8 @@ export function defineSessionTests(fixture: Fixture): void {
     return session;
   }
 
-  async function resumeSession({ sessionId }: SessionDriver): Promise<SessionDriver> {
-    return fixture.openSession({ sessionId }, await fixture.player.openConnection());
+  async function resumeSession({ sessionId }: SessionDriver, { keepsNotes = false } = {}): Promise<SessionDriver> {
+    return fixture.openSession({ sessionId, keepsNotes }, await fixture.player.openConnection());
   }
 
   it('answers open with loading, and then with the instance', async () => {
@@ -89,6 +89,14 @@ export function defineSessionTests(fixture: Fixture): void {
   it('releases keys and the pedal when a session is resumed', async () => {
     const session = await resumeSession(await openWithHeldNote());
     expect(await measureSettledRms(session)).toBeLessThan(SILENT_LEVEL);
+  });
+
+  it('keeps a held note when a session is resumed with keepsNotes', async () => {
+    // Without a render request, no timeout can release the note.
+    const session = await fixture.openSession();
+    session.sendMidi(NOTE_ON_A4);
+    await session.flushMessages();
+    expect(await measureSettledRms(await resumeSession(session, { keepsNotes: true }))).toBeGreaterThan(AUDIBLE_LEVEL);
   });
 
   it('keeps playing a resumed session when its previous connection closes', async () => {
