@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ParameterAddress } from '@lib/api/types.gen';
-import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
+import { MAIN_INSTANCE_ID, MAX_SNAPSHOT_COUNT } from '@lib/constants/protocol';
 import { openPlayerSession, type PlayerSessionOptions } from '@lib/player/openPlayerSession';
 import type { PlayerSession, SessionNotice } from '@lib/player/playerSession';
 
@@ -39,7 +39,7 @@ export class TestSession {
 
   /** Returns the value that the host has, which the player's own copy could differ from. */
   readonly readHostValue = async (parameterId: string, instanceId: number = MAIN_INSTANCE_ID): Promise<number> => {
-    const sounds = await this.session.saveSnapshot('last');
+    const sounds = await this.session.saveSnapshot(MAX_SNAPSHOT_COUNT - 1);
     return sounds.find((sound) => sound.instanceId === instanceId)?.values[parameterId] ?? NaN;
   };
 }

@@ -66,7 +66,10 @@ export function applyChainMessage(
 }
 
 /** A Plugin's values are its whole state and the player stores those, so the host keeps nothing for a slot. */
-function applySnapshotRequest(chain: PluginChain, { action, slot, sounds }: SnapshotRequest): SnapshotResponse {
+function applySnapshotRequest(
+  chain: PluginChain,
+  { action, slot, sounds, omitsValues }: SnapshotRequest,
+): SnapshotResponse {
   if (action === 'recall') {
     if (!sounds) {
       throw new PeerError('invalid_message', 'snapshot action recall requires sounds');
@@ -80,5 +83,8 @@ function applySnapshotRequest(chain: PluginChain, { action, slot, sounds }: Snap
     throw new PeerError('limit_exceeded', `snapshot slot ${slot} exceeds the limit of ${MAX_SNAPSHOT_COUNT} snapshots`);
   }
   const currentSounds = action === 'delete' ? [] : chain.listInstances().map((instance) => instance.getSound());
+  if (action === 'save' && omitsValues) {
+    currentSounds.forEach((sound) => (sound.values = {}));
+  }
   return { sounds: currentSounds, changes: [], problems: [] };
 }

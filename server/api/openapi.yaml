@@ -496,6 +496,9 @@ components:
             the sounds that were not restored, whose states the slot keeps as well.
           type: array
           items: { $ref: '#/components/schemas/Sound' }
+        omitsValues:
+          description: With `save`, leaves each sound's `values` empty in the reply, for a player that needs only the hashes.
+          type: boolean
     SnapshotResponse:
       type: object
       required: [sounds, changes, problems]

@@ -103,7 +103,12 @@ export class SoundEditor {
   private async saveLastSound(): Promise<SnapshotResponse> {
     try {
       const sounds = this.unrestored.listSounds();
-      const response = await this.channel.request('snapshot', { action: 'save', slot: 'last', sounds });
+      const response = await this.channel.request('snapshot', {
+        action: 'save',
+        slot: 'last',
+        sounds,
+        omitsValues: true,
+      });
       this.isAutosaveRefused = false;
       return response;
     } catch (error) {

@@ -34,6 +34,11 @@ func (s *session) executeSnapshot(next task) error {
 		err = api.Errorf(api.ErrorCodeLimitExceeded, "snapshot slot %s exceeds the limit of %d snapshots", *request.Slot, api.MaxSnapshotCount)
 	case request.Action == api.SnapshotActionSave:
 		response.Sounds, err = s.saveSounds(s.newStateSlot(*request.Slot, request.Sounds), next.sequence)
+		if request.OmitsValues != nil && *request.OmitsValues {
+			for _, sound := range response.Sounds {
+				clear(sound.Values)
+			}
+		}
 	default:
 		_, err = s.saveStates(s.newStateSlot(*request.Slot, nil), nil)
 	}

@@ -96,6 +96,13 @@ export function defineSoundTests(fixture: Fixture): void {
     expect(sounds).toMatchObject([{ instanceId: MAIN_INSTANCE_ID }, effectSound]);
   });
 
+  it('omits the values from the reply to a save on request', async () => {
+    const session = await fixture.openSession();
+    const { sounds } = await session.sendRequest('snapshot', { action: 'save', slot: 'last' });
+    const reply = await session.sendRequest('snapshot', { action: 'save', slot: 'last', omitsValues: true });
+    expect(reply.sounds).toEqual([{ ...sounds[0], values: {} }]);
+  });
+
   it('deletes a slot, even an empty one', async () => {
     const reply = await (await fixture.openSession()).sendRequest('snapshot', { action: 'delete', slot: '2' });
     expect(reply).toEqual({ sounds: [], changes: [], problems: [] });
