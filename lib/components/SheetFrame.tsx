@@ -1,11 +1,13 @@
+import IconChevronCompactDown from '@tabler/icons-react-native/IconChevronCompactDown';
 import { useReducer, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import ActionSheet, { ScrollView, useSheetRef } from 'react-native-actions-sheet';
 
 import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
-import { PAGE_MARGIN, RADII } from '@lib/theme/theme';
+import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADII } from '@lib/theme/theme';
 
+import { IconButton } from './IconButton';
 import { PairingCodeBanner } from './pairing/PairingCodeBanner';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
@@ -43,6 +45,7 @@ export function SheetFrame({
   children,
 }: SheetFrameProps): ReactElement {
   const { colors } = useTheme();
+  const sheet = useSheetRef();
   const { height } = useWindowDimensions();
   const maxWidth = useFormFactor() === 'phoneLandscape' && hasColumns ? MAX_TWO_COLUMN_WIDTH : MAX_SHEET_WIDTH;
   // The library positions a sheet only when the sheet's own size changes, so rotating a tablet would leave it off
@@ -59,10 +62,28 @@ export function SheetFrame({
       </View>
     </View>
   );
+  const canDrag = isDraggable && !isTall;
+  // A sheet can cover a small phone's whole backdrop, and iOS has no back button.
+  const dismissButton = !canDrag && (
+    <IconButton
+      icon={IconChevronCompactDown}
+      iconSize={36}
+      label="Dismiss"
+      color="secondaryText"
+      style={[styles.dismissButton, { marginTop: extraMargin }]}
+      onPress={() => {
+        if (onRequestClose?.() !== false) {
+          sheet.current.hide();
+        }
+      }}
+    />
+  );
+
   return (
     <ActionSheet
-      gestureEnabled={isDraggable && !isTall}
+      gestureEnabled={canDrag}
       headerAlwaysVisible
+      CustomHeaderComponent={dismissButton}
       overdrawEnabled={false}
       defaultOverlayOpacity={0.55}
       backdropProps={{ role: 'button', 'aria-label': 'Close sheet' }}
@@ -96,6 +117,14 @@ const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
   sheet: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   handle: { width: 48, height: 5 },
+  // The touch target reaches over the content's padding, so that it takes no more height than the handle.
+  dismissButton: {
+    width: 2 * MIN_TOUCH_SIZE,
+    marginBottom: -24,
+    alignSelf: 'center',
+    justifyContent: 'flex-start',
+    zIndex: 1,
+  },
   content: { padding: PAGE_MARGIN, paddingTop: 12, gap: 16 },
   tallContent: { flexShrink: 1, paddingBottom: 0, gap: 12 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
