@@ -7,9 +7,8 @@ import { BackButton } from '@lib/components/BackButton';
 import { Badge } from '@lib/components/Badge';
 import { Button } from '@lib/components/Button';
 import { EmptyState } from '@lib/components/EmptyState';
+import { PageScrollView } from '@lib/components/PageScrollView';
 import { Screen } from '@lib/components/Screen';
-import { Text } from '@lib/components/Text';
-import { usePageLayout } from '@lib/hooks/usePageLayout';
 import { joinDetails } from '@lib/text/details';
 
 import { findSelectedInstance, useDawInstances, useDawStore } from './dawStore';
@@ -23,18 +22,19 @@ export function DawInstanceScreen(): ReactElement {
   const navigation = useNavigation();
   // Behind another screen, no editor is connected and no window is streamed.
   const isFocused = useIsFocused();
-  const { horizontalPadding, paddingBottom } = usePageLayout();
 
   if (!instance) {
     return (
       <Screen title="In your DAW" leading={<BackButton />}>
-        <EmptyState
-          icon={IconPlugOff}
-          title="This plugin has left your DAW"
-          message="It was removed, or its project was closed or reloaded."
-        >
-          <Button label="Show Devices" variant="secondary" onPress={() => navigation.navigate('Devices')} />
-        </EmptyState>
+        <PageScrollView>
+          <EmptyState
+            icon={IconPlugOff}
+            title="This plugin has left your DAW"
+            message="It was removed, or its project was closed or reloaded."
+          >
+            <Button label="Show Devices" variant="secondary" onPress={() => navigation.navigate('Devices')} />
+          </EmptyState>
+        </PageScrollView>
       </Screen>
     );
   }
@@ -42,23 +42,17 @@ export function DawInstanceScreen(): ReactElement {
   return (
     <Screen
       title={getInstanceTitle(instance)}
+      subtitle={joinDetails(instance.trackName !== '' && KIND_NAMES[instance.kind], instance.dawName)}
       leading={<BackButton />}
-      trailing={
-        <>
-          <Text variant="detail" color="secondaryText">
-            {joinDetails(instance.trackName !== '' && KIND_NAMES[instance.kind], instance.dawName)}
-          </Text>
-          <Badge {...STATE_BADGES[instance.state]} />
-        </>
-      }
+      trailing={<Badge {...STATE_BADGES[instance.state]} />}
     >
-      <View style={[styles.content, horizontalPadding, { paddingBottom }]}>
-        {isFocused && <Content key={instance.id} instance={instance} />}
-      </View>
+      <PageScrollView>
+        <View style={styles.content}>{isFocused && <Content key={instance.id} instance={instance} />}</View>
+      </PageScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, paddingTop: 10, gap: 12 },
+  content: { flexGrow: 1, paddingTop: 4, gap: 12 },
 });

@@ -17,6 +17,7 @@ import { useFavoritesStore } from '@lib/stores/favorites';
 import { useServerState } from '../windowStore';
 import { replacePlugin } from './dawFlows';
 import { findSelectedInstance, useDawStore } from './dawStore';
+import { getInstanceTitle } from './dawText';
 
 /** A shared channel has its own clock, and this computer's built-in plugins run only inside the window. */
 function canDawPlay({ format, deviceId }: PluginEntry, ownDeviceId: string): boolean {
@@ -31,6 +32,10 @@ export function DawPickerScreen(): ReactNode {
 function DawPicker(): ReactElement {
   const navigation = useNavigation();
   const filter = useDawStore((state) => (findSelectedInstance(state)?.kind === 'effect' ? 'effect' : 'instrument'));
+  const instanceTitle = useDawStore((state) => {
+    const instance = findSelectedInstance(state);
+    return instance ? getInstanceTitle(instance) : '';
+  });
   const ownDeviceId = useServerState((state) => state.server.deviceId);
   const allPluginLists = useDevicesStore((state) => state.pluginLists);
   const favoritePluginIds = useFavoritesStore((state) => state.favoritePluginIds);
@@ -62,18 +67,23 @@ function DawPicker(): ReactElement {
     [navigation],
   );
 
+  const isWide = columnCount > 2;
+  const searchField = (
+    <SearchField
+      placeholder="Search by name or maker"
+      value={searchText}
+      style={isWide && styles.wideSearchField}
+      onChangeText={setSearchText}
+    />
+  );
+
   return (
     <Screen
       title={`Choose an ${filter}`}
+      subtitle={instanceTitle}
       leading={<BackButton />}
-      trailing={
-        <SearchField
-          placeholder="Search by name or maker"
-          value={searchText}
-          style={styles.search}
-          onChangeText={setSearchText}
-        />
-      }
+      trailing={isWide && searchField}
+      toolbar={!isWide && searchField}
     >
       <PluginChooserContext value={choosePlugin}>
         {items.length > 0 ? <PluginList key={query} ref={null} items={items} /> : <NoMatches query={query} />}
@@ -83,5 +93,5 @@ function DawPicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { width: 340, flexShrink: 1 },
+  wideSearchField: { width: 340 },
 });

@@ -50,7 +50,12 @@ function EditorConnection({ id, onRetry }: { id: string; onRetry: () => void }):
   }
   if (connection === 'closed') {
     return (
-      <PaneMessage icon={IconAlertTriangle} tone="warning" title="Editing was interrupted">
+      <PaneMessage
+        icon={IconAlertTriangle}
+        tone="warning"
+        title="Editing was interrupted"
+        message="Your sound is safe in the project."
+      >
         <Button label="Try again" variant="secondary" onPress={onRetry} />
       </PaneMessage>
     );
@@ -65,7 +70,7 @@ function EditorConnection({ id, onRetry }: { id: string; onRetry: () => void }):
 function EditorPanes(): ReactNode {
   const { colors } = useTheme();
   const instance = useEditedInstance(MAIN_INSTANCE_ID);
-  const columnCount = Math.min(usePageLayout().columnCount, 2);
+  const { columnCount } = usePageLayout();
   const [pane, setPane] = useState<'parameters' | 'window'>('parameters');
   const [query, setQuery] = useState('');
   const [isTyping, setIsTyping] = useState(false);
@@ -91,7 +96,9 @@ function EditorPanes(): ReactNode {
         {pane === 'parameters' ? (
           <SearchField
             aria-label="Search parameters"
-            placeholder={`Search ${formatCount(instance.parameters.length, 'parameter')}`}
+            placeholder={
+              columnCount === 2 ? 'Search' : `Search ${formatCount(instance.parameters.length, 'parameter')}`
+            }
             value={query}
             style={styles.tool}
             onChangeText={setQuery}
@@ -110,17 +117,19 @@ function EditorPanes(): ReactNode {
       </View>
       {pane === 'window' && isTyping && <WindowTextInput />}
       {pane === 'window' ? (
-        <View style={[styles.window, { backgroundColor: colors.card }]}>
+        <View style={[styles.pane, styles.window, { backgroundColor: colors.card }]}>
           <StreamedWindow instance={instance} isScrollMode={false} onShowParameters={() => setPane('parameters')} />
         </View>
       ) : (
-        <ParameterList
-          instanceId={instance.instanceId}
-          parameters={instance.parameters}
-          query={query}
-          columnCount={columnCount}
-          Action={SlotButton}
-        />
+        <View style={styles.pane}>
+          <ParameterList
+            instanceId={instance.instanceId}
+            parameters={instance.parameters}
+            query={query}
+            columnCount={Math.min(columnCount, 2)}
+            Action={SlotButton}
+          />
+        </View>
       )}
     </>
   );
@@ -128,7 +137,9 @@ function EditorPanes(): ReactNode {
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
-  tool: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  tool: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   windowTools: { alignItems: 'flex-end' },
-  window: { flex: 1, borderRadius: RADII.card, overflow: 'hidden' },
+  // In a low window the page scrolls, and the pane keeps this height.
+  pane: { flexGrow: 1, flexBasis: 280 },
+  window: { borderRadius: RADII.card, overflow: 'hidden' },
 });

@@ -5,23 +5,22 @@ import IconPlug from '@tabler/icons-react-native/IconPlug';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@lib/components/Badge';
 import { Banner } from '@lib/components/Banner';
 import { Button } from '@lib/components/Button';
 import { Card } from '@lib/components/Card';
-import { Chevron } from '@lib/components/Chevron';
 import { LinkChip } from '@lib/components/LinkChip';
 import { ListRow } from '@lib/components/ListRow';
 import { PaneMessage } from '@lib/components/player/PaneMessage';
 import { SettingRow } from '@lib/components/settings/SettingRow';
 import { Spinner } from '@lib/components/Spinner';
+import { usePageLayout } from '@lib/hooks/usePageLayout';
 import { useDevice } from '@lib/stores/devices';
 import { formatCount } from '@lib/text/count';
 
 import type { ChosenPlugin, DawInstance } from '../api/daw';
 import { chooseLinkLatency, openPluginOnDevice } from './dawFlows';
 import { showDawScreen } from './dawStore';
-import { formatInstanceLatency } from './dawText';
+import { describeStatus, formatInstanceLatency } from './dawText';
 import { InstanceEditor } from './InstanceEditor';
 import { InstanceTile } from './InstanceTile';
 
@@ -33,6 +32,7 @@ interface InstanceProps {
 export function PlayerView({ instance }: InstanceProps): ReactElement {
   const { id, state, status, player } = instance;
   const device = useDevice(player?.plugin?.deviceId);
+  const hasRoomForLink = usePageLayout().columnCount > 2;
   if (!player?.plugin) {
     return <NoPluginMessage instance={instance} />;
   }
@@ -46,7 +46,11 @@ export function PlayerView({ instance }: InstanceProps): ReactElement {
               title={plugin.name}
               detail={plugin.deviceName}
               leading={<InstanceTile instance={instance} />}
-              trailing={device && state === 'open' && <LinkChip link={device.link} latencyMs={device.latencyMs} />}
+              trailing={
+                hasRoomForLink &&
+                device &&
+                state === 'open' && <LinkChip link={device.link} latencyMs={device.latencyMs} />
+              }
               actions={
                 <Button label="Change" variant="secondary" isCompact onPress={() => showDawScreen('DawPicker', id)} />
               }
@@ -76,13 +80,11 @@ function LatencyRow({ instance }: InstanceProps): ReactElement {
     <SettingRow
       icon={IconClock}
       title={`Latency ${formatInstanceLatency(instance)}`}
-      detail="Your DAW makes up for it"
-      trailing={
-        <>
-          {dropoutCount > 0 && <Badge label={formatCount(dropoutCount, 'dropout')} tone="warning" />}
-          <Chevron />
-        </>
+      detail={
+        dropoutCount > 0 ? `${formatCount(dropoutCount, 'dropout')}. Allow more time.` : 'Your DAW makes up for it'
       }
+      detailColor={dropoutCount > 0 ? 'warning' : 'secondaryText'}
+
       style={styles.row}
       onPress={() => chooseLinkLatency(instance)}
     />
@@ -110,10 +112,8 @@ function NoPluginMessage({ instance: { id, kind, state, status } }: InstanceProp
   );
 }
 
-function InterruptionMessage({
-  instance: { id, state, status },
-  plugin,
-}: InstanceProps & { plugin: ChosenPlugin }): ReactElement {
+function InterruptionMessage({ instance, plugin }: InstanceProps & { plugin: ChosenPlugin }): ReactElement {
+  const { id, state } = instance;
   const [isRetrying, setIsRetrying] = useState(false);
   const isWaiting = state === 'waiting';
 
@@ -127,7 +127,7 @@ function InterruptionMessage({
     <PaneMessage
       icon={isWaiting ? IconDevicesOff : IconAlertTriangle}
       tone="warning"
-      title={status}
+      title={describeStatus(instance)}
       message={
         isWaiting
           ? `Your sound is safe in the project. It comes back when Plughop is open on ${plugin.deviceName}.`
@@ -142,6 +142,6 @@ function InterruptionMessage({
 
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-  row: { minHeight: 64 },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  row: { minHeight: 64, gap: 12 },
 });

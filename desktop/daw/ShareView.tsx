@@ -1,11 +1,12 @@
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
 import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconLink from '@tabler/icons-react-native/IconLink';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@lib/components/Banner';
 import { Card } from '@lib/components/Card';
@@ -14,23 +15,27 @@ import { PaneMessage } from '@lib/components/player/PaneMessage';
 import { Section } from '@lib/components/Section';
 import { SettingRow } from '@lib/components/settings/SettingRow';
 import { Text } from '@lib/components/Text';
+import { usePageLayout } from '@lib/hooks/usePageLayout';
 import { useTheme } from '@lib/hooks/useTheme';
 import { RADII, SECTION_GAP } from '@lib/theme/theme';
 
 import type { DawInstance } from '../api/daw';
 import { chooseShareLink, chooseShareRole, renameShare } from './dawFlows';
-import { getShareName, KIND_NAMES, ROLE_TEXTS } from './dawText';
+import { describeStatus, getShareName, KIND_NAMES, ROLE_TEXTS } from './dawText';
 
 export function ShareView({ instance }: { instance: DawInstance }): ReactElement {
-  const { id, share, state, status } = instance;
+  const { id, share, state } = instance;
+  const status = describeStatus(instance);
+  const isWide = usePageLayout().columnCount > 1;
   if (!share) {
     return (
       <PaneMessage icon={IconAlertTriangle} tone="warning" title="Couldn’t restore this plugin" message={status} />
     );
   }
   const isLinked = state === 'open';
+  const arrow = <Icon icon={isWide ? IconArrowRight : IconArrowDown} color="secondaryText" />;
   return (
-    <ScrollView contentContainerStyle={styles.sections}>
+    <View style={styles.sections}>
       {isLinked ? (
         <Banner
           icon={IconCheck}
@@ -41,11 +46,11 @@ export function ShareView({ instance }: { instance: DawInstance }): ReactElement
         <Banner icon={IconAlertTriangle} tone="warning" message={status} />
       )}
       <Section title="On the track">
-        <View style={styles.chain}>
+        <View style={[styles.chain, isWide && styles.wideChain]}>
           <ChainStep title={KIND_NAMES.share} detail={ROLE_TEXTS.notes.detail} isCurrent={share.role === 'notes'} />
-          <Icon icon={IconArrowRight} color="secondaryText" />
+          {arrow}
           <ChainStep title="Your synth" detail="With any effects after it" />
-          <Icon icon={IconArrowRight} color="secondaryText" />
+          {arrow}
           <ChainStep title={KIND_NAMES.share} detail={ROLE_TEXTS.audio.detail} isCurrent={share.role === 'audio'} />
         </View>
       </Section>
@@ -71,7 +76,7 @@ export function ShareView({ instance }: { instance: DawInstance }): ReactElement
           />
         </Card>
       </Section>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -93,11 +98,12 @@ function ChainStep({ title, detail, isCurrent }: { title: string; detail: string
 
 const styles = StyleSheet.create({
   sections: { gap: SECTION_GAP },
-  chain: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  chain: { alignItems: 'center', gap: 6 },
+  wideChain: { flexDirection: 'row', gap: 10 },
   step: {
     flex: 1,
     alignSelf: 'stretch',
-    padding: 18,
+    padding: 14,
     borderWidth: 1.5,
     borderRadius: RADII.card,
     justifyContent: 'center',

@@ -58,7 +58,7 @@ export function SlotButton(props: ParameterActionProps): ReactElement {
     <Touchable
       aria-label={`${label}, ${props.parameterName}`}
       accessibilityHint="Chooses the slot that your DAW automates"
-      style={[styles.button, { borderColor: colors.border }, slotIndex < 0 && styles.unassigned]}
+      style={[styles.button, { borderColor: colors.fillStrong }, slotIndex < 0 && styles.unassigned]}
       onPress={() => chooseSlot(session, props)}
     >
       <ControlText weight="medium" color={slotIndex >= 0 ? 'accent' : 'secondaryText'}>

@@ -2,12 +2,14 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePageLayout } from '@lib/hooks/usePageLayout';
-import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE } from '@lib/theme/theme';
+import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
-import { Text } from './Text';
+import { ControlText } from './controls/ControlText';
 
 interface ScreenProps extends PropsWithChildren {
   title: string;
+  /** With it, even if it is empty, the title is smaller and may have any length. */
+  subtitle?: string;
   /** Before the title, such as a back button. */
   leading?: ReactNode;
   /** After the title. */
@@ -17,16 +19,23 @@ interface ScreenProps extends PropsWithChildren {
 }
 
 /** A fixed header above `children`, which scroll themselves. */
-export function Screen({ title, leading, trailing, toolbar, children }: ScreenProps): ReactElement {
+export function Screen({ title, subtitle, leading, trailing, toolbar, children }: ScreenProps): ReactElement {
   const { horizontalPadding, paddingTop } = usePageLayout();
   return (
     <View style={styles.screen}>
       <View style={[styles.header, horizontalPadding, { paddingTop }]}>
         <View style={styles.titleRow}>
           {leading}
-          <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.title}>
-            {title}
-          </Text>
+          <View style={subtitle === undefined ? styles.title : styles.flexibleTitle}>
+            <ControlText variant={subtitle === undefined ? 'title' : 'section'} role="heading" align="left">
+              {title}
+            </ControlText>
+            {subtitle ? (
+              <ControlText color="secondaryText" align="left">
+                {subtitle}
+              </ControlText>
+            ) : null}
+          </View>
           {trailing}
         </View>
         {toolbar}
@@ -41,4 +50,5 @@ const styles = StyleSheet.create({
   header: { paddingBottom: 6, gap: 8 },
   titleRow: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12 },
   title: { flexGrow: 1 },
+  flexibleTitle: { flex: 1 },
 });
