@@ -58,8 +58,8 @@ function DeviceSections(): ReactElement {
         first={
           <>
             <PlayLastCard />
-            <TryOutSection />
             <HostedSessionsSection />
+            <TryOutSection />
           </>
         }
         second={

@@ -1,13 +1,16 @@
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconDots from '@tabler/icons-react-native/IconDots';
 import IconFolder from '@tabler/icons-react-native/IconFolder';
+import IconListSearch from '@tabler/icons-react-native/IconListSearch';
 import IconLock from '@tabler/icons-react-native/IconLock';
 import IconPiano from '@tabler/icons-react-native/IconPiano';
+import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@lib/components/Button';
 import { Card } from '@lib/components/Card';
+import { DisclosureChevron } from '@lib/components/Chevron';
 import { Section } from '@lib/components/Section';
 import { SettingRow } from '@lib/components/settings/SettingRow';
 import { showErrorToast, showToast } from '@lib/feedback/toast';
@@ -28,8 +31,13 @@ async function chooseAndRunScan(): Promise<void> {
     title: 'Rescan plugins',
     message: 'Anyone who is playing can carry on.',
     options: [
-      { value: 'failed', label: 'New and failed plugins', detail: 'Quick. Use it after you fix a plugin.' },
-      { value: 'all', label: 'Every plugin', detail: 'Slower. Use it if the list looks wrong.' },
+      {
+        value: 'failed',
+        icon: IconRefresh,
+        label: 'New and failed plugins',
+        detail: 'Quick. Use it after you fix a plugin.',
+      },
+      { value: 'all', icon: IconListSearch, label: 'Every plugin', detail: 'Slower. Use it if the list looks wrong.' },
     ],
   });
   if (scope === undefined) {
@@ -63,7 +71,7 @@ export function PluginScanSection(): ReactElement {
             detailColor={hostingError === undefined ? undefined : 'warning'}
             actions={
               hostingError === undefined && (
-                <Button label="Rescan" variant="secondary" isCompact isBusy={isScanning} onPress={chooseAndRunScan} />
+                <Button label="Rescan" variant="secondary" isCompact disabled={isScanning} onPress={chooseAndRunScan} />
               )
             }
           />
@@ -84,6 +92,7 @@ export function PluginScanSection(): ReactElement {
           title="Where Plughop looks"
           detail={areDirectoriesShown ? searchDirectories.join('\n') : formatCount(searchDirectories.length, 'folder')}
           aria-expanded={areDirectoriesShown}
+          trailing={<DisclosureChevron isExpanded={areDirectoriesShown} />}
           onPress={() => setAreDirectoriesShown(!areDirectoriesShown)}
         />
       </Card>

@@ -60,6 +60,7 @@ export function SelectSheet(): ReactElement {
               aria-checked={isSelected}
               title={option.label}
               titleColor={color}
+              titleLineCount={2}
               detail={option.detail}
               detailLineCount={0}
               disabled={option.disabled}

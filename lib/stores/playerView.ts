@@ -22,6 +22,9 @@ interface PlayerView {
   isOptionalKeyboardShown: boolean;
   /** Whether the Window pane of a tablet also takes the space of the knobs. */
   isWindowEnlarged: boolean;
+  /** Whether a drag on the plugin's window turns the mouse wheel. */
+  isWindowScrollMode: boolean;
+  isWindowTextInputShown: boolean;
 }
 
 const C3_NOTE = 48;
@@ -36,6 +39,8 @@ const INITIAL_VIEW: PlayerView = {
   areWheelsShown: undefined,
   isOptionalKeyboardShown: false,
   isWindowEnlarged: false,
+  isWindowScrollMode: false,
+  isWindowTextInputShown: false,
 };
 
 /** What the Player shows. It outlives a rotation, which replaces the Player's components, but not the session. */

@@ -10,8 +10,12 @@ import { Text } from '../Text';
 import { DeviceList } from './DeviceList';
 import { SearchAnimation } from './SearchAnimation';
 
-export function NearbySection(): ReactElement {
+export function NearbySection(): ReactElement | null {
   const hasDevices = useDevicesStore((state) => state.devices.length > 0);
+  const isDenied = useDevicesStore((state) => state.localNetworkAccess === 'denied');
+  if (isDenied && !hasDevices) {
+    return null;
+  }
   return (
     <Section title="Nearby">
       {hasDevices ? (

@@ -1,11 +1,10 @@
-import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
-import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@lib/hooks/useTheme';
 import { MAX_CONTROL_FONT_SCALE } from '@lib/theme/theme';
 
+import { DisclosureChevron } from '../Chevron';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
@@ -22,7 +21,7 @@ export function GuideRow({ guide, children }: PropsWithChildren<{ guide: Guide }
         detail={guide.summary}
         aria-expanded={isExpanded}
         leading={<Icon icon={guide.icon} size={22} />}
-        trailing={<Icon icon={isExpanded ? IconChevronUp : IconChevronDown} size={18} color="secondaryText" />}
+        trailing={<DisclosureChevron isExpanded={isExpanded} />}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (

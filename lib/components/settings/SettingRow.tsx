@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsTextLarge } from '@lib/hooks/useIsTextLarge';
 import type { IconComponent } from '@lib/types/icon';
 
 import { Chevron } from '../Chevron';
@@ -7,9 +8,11 @@ import { Icon } from '../Icon';
 import { ListRow, type ListRowProps } from '../ListRow';
 
 export function SettingRow({ icon, ...props }: ListRowProps & { icon: IconComponent }): ReactElement {
+  // Large text needs the icon's width to keep a word on one line beside a button.
+  const hasIcon = !useIsTextLarge();
   return (
     <ListRow
-      leading={<Icon icon={icon} size={22} />}
+      leading={hasIcon && <Icon icon={icon} size={22} />}
       trailing={props.onPress && <Chevron />}
       detailLineCount={0}
       {...props}

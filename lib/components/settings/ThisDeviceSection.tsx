@@ -36,7 +36,7 @@ export function ThisDeviceSection(): ReactElement {
           <SettingRow
             icon={IconAlertTriangle}
             title="Others can’t find this device"
-            detail={hostingError}
+            detail={`Close Plughop and open it again.\n${hostingError}`}
             detailColor="warning"
           />
         )}

@@ -5,10 +5,10 @@ import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { ScrollView, useSheetPayload, useSheetRef } from 'react-native-actions-sheet';
 
 import { Artwork } from '@lib/components/Artwork';
+import { Button } from '@lib/components/Button';
 import { Icon } from '@lib/components/Icon';
 import { ListRow } from '@lib/components/ListRow';
 import { NoMatches } from '@lib/components/player/NoMatches';
-import { PaneMessage } from '@lib/components/player/PaneMessage';
 import { SearchField } from '@lib/components/SearchField';
 import { SheetFrame } from '@lib/components/SheetFrame';
 import { Text } from '@lib/components/Text';
@@ -54,9 +54,14 @@ function getSearchText({ label, detail, note }: SearchOption<unknown>): string {
 
 export function SearchSheet(): ReactElement {
   const { title, noun, options, emptyMessage } = useSheetPayload('search');
-  return (
+  const sheet = useSheetRef('search');
+  return options.length > 0 ? (
     <SheetFrame title={title} isTall>
-      {options.length > 0 ? <SearchableOptions /> : <PaneMessage title={`No ${noun}s`} message={emptyMessage} />}
+      <SearchableOptions />
+    </SheetFrame>
+  ) : (
+    <SheetFrame title={`No ${noun}s`} message={emptyMessage}>
+      <Button label="OK" variant="secondary" onPress={() => sheet.current.hide()} />
     </SheetFrame>
   );
 }

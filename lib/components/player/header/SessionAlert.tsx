@@ -8,6 +8,7 @@ import { ListRow } from '@lib/components/ListRow';
 import { Spinner } from '@lib/components/Spinner';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
 import { useAnnouncement } from '@lib/hooks/useAnnouncement';
+import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
 import { resumeAudioOutput, useAudioOutputStatus } from '@lib/stores/audioOutput';
 import { FLOATING_SHADOW, PAGE_MARGIN, RADII } from '@lib/theme/theme';
@@ -42,7 +43,7 @@ export function SessionAlert(): ReactNode {
           detail="A call or another app took over."
           detailLineCount={2}
           leading={<Icon icon={IconPlayerPause} color="warning" />}
-          actions={<Button label="Resume" variant="link" onPress={resumeAudioOutput} />}
+          actions={<Button label="Resume" variant="link" isCompact onPress={resumeAudioOutput} />}
         />
       </AlertCard>
     )
@@ -51,8 +52,9 @@ export function SessionAlert(): ReactNode {
 
 function AlertCard({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
+  const isTablet = useFormFactor() === 'tablet';
   return (
-    <View style={styles.overlay}>
+    <View style={[styles.overlay, isTablet && styles.tabletOverlay]}>
       <View role="alert" style={[styles.card, { backgroundColor: colors.raised }]}>
         {children}
       </View>
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  tabletOverlay: { marginTop: 24 },
   card: { width: '100%', maxWidth: 420, paddingHorizontal: 16, borderRadius: RADII.button, boxShadow: FLOATING_SHADOW },
 });

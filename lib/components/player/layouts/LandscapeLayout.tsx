@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CONTROL_CHIP_HEIGHT } from '../../controls/ControlChip';
 import { PlayerHeader } from '../header/PlayerHeader';
 import { RecordButton } from '../header/RecordButton';
 import { KeyboardToolbar } from '../keyboard/KeyboardToolbar';
@@ -51,7 +52,9 @@ function PaneAndKeyboard({ hasSnapshots }: { hasSnapshots: boolean }): ReactElem
       </RetainedPane>
       <PaneStack pane={pane} style={styles.fill} />
       <RetainedPane isVisible={hasToolbar} style={styles.toolbar}>
-        <KeyboardToolbar hasWheelsSwitch={isPlayPane}>{hasSnapshots && <SnapshotBar />}</KeyboardToolbar>
+        <KeyboardToolbar hasWheelsSwitch={isPlayPane}>
+          {hasSnapshots && <SnapshotBar slotHeight={CONTROL_CHIP_HEIGHT} />}
+        </KeyboardToolbar>
       </RetainedPane>
       <RetainedPane isVisible={hasKeyboard} style={[styles.keyboard, isPlayPane ? styles.fill : styles.shortKeyboard]}>
         <SessionKeyboard isShort={!isPlayPane} />

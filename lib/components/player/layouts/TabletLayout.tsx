@@ -31,7 +31,10 @@ const MAX_KEYBOARD_HEIGHT = 260;
 const SHORT_KEYBOARD_HEIGHT = 84;
 
 /** Play is always on screen, so it is not among the choices. */
-const SIDE_PANES = PANES.filter(({ value }) => value !== 'play');
+const SIDE_PANES = PANES.filter(({ value }) => value !== 'play').map(({ value, label, fullLabel }) => ({
+  value,
+  label: fullLabel ?? label,
+}));
 
 export function TabletLayout(): ReactElement {
   const { width, height } = useWindowDimensions();

@@ -8,12 +8,12 @@ import { useDeferredValue } from 'react';
 import { type PlayerPane, usePlayerViewStore } from '@lib/stores/playerView';
 import type { IconComponent } from '@lib/types/icon';
 
-export const PANES: { value: PlayerPane; label: string; icon: IconComponent }[] = [
+export const PANES: { value: PlayerPane; label: string; fullLabel?: string; icon: IconComponent }[] = [
   { value: 'play', label: 'Play', icon: IconPiano },
   { value: 'xyPad', label: 'XY pad', icon: IconArrowsMove },
   { value: 'parameters', label: 'Parameters', icon: IconAdjustmentsHorizontal },
   { value: 'effects', label: 'Effects', icon: IconStack2 },
-  { value: 'window', label: 'Window', icon: IconAppWindow },
+  { value: 'window', label: 'Window', fullLabel: 'Plugin window', icon: IconAppWindow },
 ];
 
 /** Returns the pane to draw. It follows the selected one at low priority, so React yields to audio while it renders. */

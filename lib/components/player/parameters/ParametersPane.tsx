@@ -33,16 +33,18 @@ function InstanceParameters({ instance: { instanceId, parameters } }: { instance
       <View style={styles.toolbar}>
         <InstancePicker />
         {instanceId !== MAIN_INSTANCE_ID && <PresetStepper instanceId={instanceId} style={styles.toolbarItem} />}
-        <View style={[styles.toolbarItem, styles.search]}>
-          <SearchField
-            aria-label="Search parameters"
-            placeholder={areAllKnobsInUse ? 'Search' : `Search ${formatCount(parameters.length, 'parameter')}`}
-            value={query}
-            style={styles.fill}
-            onChangeText={(text) => updatePlayerView({ parameterQueries: { ...queries, [instanceId]: text } })}
-          />
-          {areAllKnobsInUse && <Badge label={KNOB_LIMIT_MESSAGE} tone="warning" />}
-        </View>
+        {parameters.length > 0 && (
+          <View style={[styles.toolbarItem, styles.search]}>
+            <SearchField
+              aria-label="Search parameters"
+              placeholder={areAllKnobsInUse ? 'Search' : `Search ${formatCount(parameters.length, 'parameter')}`}
+              value={query}
+              style={styles.fill}
+              onChangeText={(text) => updatePlayerView({ parameterQueries: { ...queries, [instanceId]: text } })}
+            />
+            {areAllKnobsInUse && <Badge label={KNOB_LIMIT_MESSAGE} tone="warning" />}
+          </View>
+        )}
       </View>
       <ParameterList
         instanceId={instanceId}

@@ -23,10 +23,12 @@ interface KnobGridProps {
 export const KnobGrid = memo(function KnobGrid({ rowCount, knobSize }: KnobGridProps): ReactElement {
   const modulatedValues = useModulatedValues();
   const columnCount = MAX_KNOB_COUNT / rowCount;
+  // A row of empty slots has no values to show, but the rows below must not move when it gets one.
+  const minHeight = knobSize + useKnobLabelHeight();
   return (
     <View role="group" aria-label="Knobs">
       {Array.from({ length: rowCount }, (_, row) => (
-        <View key={row} style={styles.row}>
+        <View key={row} style={[styles.row, { minHeight }]}>
           {Array.from({ length: columnCount }, (_, column) => (
             <KnobCell
               key={column}

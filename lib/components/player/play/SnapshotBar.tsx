@@ -17,11 +17,11 @@ const SLOT_GAP = 6;
 /** The width at which each slot is a full touch target. */
 export const SNAPSHOT_BAR_MIN_WIDTH = MAX_SNAPSHOT_COUNT * MIN_TOUCH_SIZE - SLOT_GAP;
 
-export const SnapshotBar = memo(function SnapshotBar(): ReactElement {
+export const SnapshotBar = memo(function SnapshotBar({ slotHeight = 42 }: { slotHeight?: number }): ReactElement {
   return (
     <View role="group" aria-label="Snapshots" style={styles.bar}>
       {Array.from({ length: MAX_SNAPSHOT_COUNT }, (_, slot) => (
-        <SnapshotButton key={slot} slot={slot} />
+        <SnapshotButton key={slot} slot={slot} height={slotHeight} />
       ))}
     </View>
   );
@@ -34,7 +34,7 @@ function findMorphEnd({ aSlot, bSlot }: MorphState, slot: number): 'A' | 'B' | u
   return slot === bSlot ? 'B' : undefined;
 }
 
-function SnapshotButton({ slot }: { slot: number }): ReactElement {
+function SnapshotButton({ slot, height }: { slot: number; height: number }): ReactElement {
   const { colors } = useTheme();
   const { snapshots, morph } = useSessionControls();
   const isFilled = useStore(snapshots.store, (state) => state.slots[slot] !== undefined);
@@ -53,6 +53,7 @@ function SnapshotButton({ slot }: { slot: number }): ReactElement {
       <View
         style={[
           styles.slot,
+          { height },
           isFilled
             ? { backgroundColor: applyOpacity(colors.white, 0.11), borderColor: 'transparent' }
             : { borderStyle: 'dashed', borderColor: applyOpacity(colors.white, 0.22) },
@@ -77,7 +78,7 @@ function SnapshotButton({ slot }: { slot: number }): ReactElement {
 const styles = StyleSheet.create({
   bar: { marginHorizontal: -SLOT_GAP / 2, flexDirection: 'row' },
   target: { flex: 1, minWidth: 0, paddingHorizontal: SLOT_GAP / 2, alignItems: 'stretch' },
-  slot: { height: 42, borderRadius: RADII.chip, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+  slot: { borderRadius: RADII.chip, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
   morphEnd: {
     position: 'absolute',
     top: -4,

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import type { Instance } from '@lib/api/types.gen';
 import { Spinner } from '@lib/components/Spinner';
@@ -12,11 +12,18 @@ import { WindowUnavailable } from './WindowUnavailable';
 interface StreamedWindowProps {
   instance: Instance;
   isScrollMode: boolean;
+  /** Shown under the picture. */
+  footer?: ReactNode;
   onShowParameters: () => void;
 }
 
 /** The host streams only while this is mounted and visible. */
-export function StreamedWindow({ instance, isScrollMode, onShowParameters }: StreamedWindowProps): ReactElement {
+export function StreamedWindow({
+  instance,
+  isScrollMode,
+  footer,
+  onShowParameters,
+}: StreamedWindowProps): ReactElement {
   const session = useEditedSession();
   const stream = useMemo(() => new WindowStream(session, instance.instanceId), [session, instance.instanceId]);
   const pendingState = useSyncExternalStore(stream.subscribe, () => {
@@ -30,7 +37,12 @@ export function StreamedWindow({ instance, isScrollMode, onShowParameters }: Str
   }, [stream]);
 
   if (pendingState === undefined) {
-    return <WindowCanvas stream={stream} pluginName={instance.name} isScrollMode={isScrollMode} />;
+    return (
+      <>
+        <WindowCanvas stream={stream} pluginName={instance.name} isScrollMode={isScrollMode} />
+        {footer}
+      </>
+    );
   }
   if (pendingState.phase === 'failed') {
     return (

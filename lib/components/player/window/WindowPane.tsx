@@ -1,7 +1,7 @@
 import IconArrowsMaximize from '@tabler/icons-react-native/IconArrowsMaximize';
 import IconKeyboard from '@tabler/icons-react-native/IconKeyboard';
 import IconMouse from '@tabler/icons-react-native/IconMouse';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ControlChip } from '@lib/components/controls/ControlChip';
@@ -31,8 +31,8 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
   const isWindowEnlarged = usePlayerViewStore((view) => view.isWindowEnlarged);
   const formFactor = useFormFactor();
   const isLandscape = formFactor === 'phoneLandscape';
-  const [isScrollMode, setIsScrollMode] = useState(false);
-  const [isTyping, setIsTyping] = useState(false);
+  const isScrollMode = usePlayerViewStore((view) => view.isWindowScrollMode);
+  const isTyping = usePlayerViewStore((view) => view.isWindowTextInputShown);
   const { hasWindow } = instance;
   const hasMouse = getComputerInput() !== undefined;
   const touchHint = isScrollMode ? SCROLL_HINT : POINTER_HINT;
@@ -52,7 +52,7 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
             label="Drag to scroll"
             icon={IconMouse}
             isOn={isScrollMode}
-            onPress={() => setIsScrollMode(!isScrollMode)}
+            onPress={() => updatePlayerView({ isWindowScrollMode: !isScrollMode })}
             {...toolProps}
           />
         )}
@@ -60,7 +60,7 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
           label="Type text"
           icon={IconKeyboard}
           isOn={isTyping}
-          onPress={() => setIsTyping(!isTyping)}
+          onPress={() => updatePlayerView({ isWindowTextInputShown: !isTyping })}
           {...toolProps}
         />
         <KeyboardSwitch height={MIN_TOUCH_SIZE} />
@@ -82,6 +82,19 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
               key={instance.instanceId}
               instance={instance}
               isScrollMode={isScrollMode}
+              footer={
+                !isLandscape && (
+                  <ControlText
+                    variant="caption"
+                    weight="regular"
+                    color="secondaryText"
+                    align="center"
+                    style={styles.hint}
+                  >
+                    {hasMouse ? MOUSE_HINT : touchHint}
+                  </ControlText>
+                )
+              }
               onShowParameters={showParametersPane}
             />
           ) : (
@@ -89,11 +102,6 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
               reason={`${instance.name} has no window of its own.`}
               onShowParameters={showParametersPane}
             />
-          )}
-          {hasWindow && !isLandscape && (
-            <ControlText variant="caption" weight="regular" color="secondaryText" align="center" style={styles.hint}>
-              {hasMouse ? MOUSE_HINT : touchHint}
-            </ControlText>
           )}
         </View>
       </View>

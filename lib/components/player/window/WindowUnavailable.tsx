@@ -2,6 +2,7 @@ import IconAppWindow from '@tabler/icons-react-native/IconAppWindow';
 import type { ReactElement } from 'react';
 
 import { Button } from '@lib/components/Button';
+import { useFormFactor } from '@lib/hooks/useFormFactor';
 
 import { PaneMessage } from '../PaneMessage';
 
@@ -12,9 +13,10 @@ interface WindowUnavailableProps {
 }
 
 export function WindowUnavailable({ reason, onRetry, onShowParameters }: WindowUnavailableProps): ReactElement {
+  const hasRoomForIcon = useFormFactor() === 'phone' || !onRetry;
   return (
     <PaneMessage
-      icon={IconAppWindow}
+      icon={hasRoomForIcon ? IconAppWindow : undefined}
       tone={onRetry ? 'warning' : 'neutral'}
       title="Window unavailable"
       message={reason}
