@@ -1,14 +1,12 @@
 package audiomessage
 
 import (
-	"encoding/hex"
-	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"plughop/server/internal/apitest"
 	"plughop/server/internal/plugin"
 )
 
@@ -45,15 +43,12 @@ type vector struct {
 }
 
 func loadVectors(t testing.TB, groupName string) []vector {
-	content, err := os.ReadFile("../../api/vectors/audio.json")
-	require.NoError(t, err)
 	var groups map[string][]vector
-	require.NoError(t, json.Unmarshal(content, &groups))
+	apitest.LoadVectors(t, "audio.json", &groups)
 	vectors := groups[groupName]
 	require.NotEmpty(t, vectors)
 	for index := range vectors {
-		vectors[index].message, err = hex.DecodeString(vectors[index].Hex)
-		require.NoError(t, err)
+		vectors[index].message = apitest.DecodeHex(t, vectors[index].Hex)
 	}
 	return vectors
 }

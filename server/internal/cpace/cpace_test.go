@@ -7,6 +7,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"plughop/server/internal/apitest"
 )
 
 // The ristretto255 test vector of draft-irtf-cfrg-cpace.
@@ -19,21 +21,14 @@ const (
 		"2b38950a39dfd5d4a79164614c2984f7daa460b588c1e80c3fa2068af7900447"
 )
 
-func decodeHex(t *testing.T, text string) []byte {
-	t.Helper()
-	decoded, err := hex.DecodeString(text)
-	require.NoError(t, err)
-	return decoded
-}
-
 func createVectorParty(t *testing.T, role Role, scalar string) *Party {
 	t.Helper()
 	seed := make([]byte, scalarSeedBytes)
-	copy(seed, decodeHex(t, scalar))
+	copy(seed, apitest.DecodeHex(t, scalar))
 	party, err := NewParty(role, Inputs{
 		Password:      []byte("Password"),
 		ChannelID:     []byte("\x0bA_initiator\x0bB_responder"),
-		SessionID:     decodeHex(t, "7e4b4791d6a8ef019b936c79fb7f2c57"),
+		SessionID:     apitest.DecodeHex(t, "7e4b4791d6a8ef019b936c79fb7f2c57"),
 		InitiatorData: []byte("ADa"),
 		ResponderData: []byte("ADb"),
 	}, bytes.NewReader(seed))
@@ -52,7 +47,7 @@ func TestPartiesMatchPublishedVector(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			party := createVectorParty(t, testCase.role, testCase.scalar)
 
-			key, err := party.DeriveKey(decodeHex(t, testCase.peerShare))
+			key, err := party.DeriveKey(apitest.DecodeHex(t, testCase.peerShare))
 
 			require.NoError(t, err)
 			assert.Equal(t, testCase.share, hex.EncodeToString(party.Share))
@@ -68,7 +63,7 @@ func TestDeriveKeyRejectsInvalidShare(t *testing.T) {
 		"truncated":        responderShare[:62],
 	} {
 		t.Run(name, func(t *testing.T) {
-			_, err := createVectorParty(t, Initiator, initiatorScalar).DeriveKey(decodeHex(t, share))
+			_, err := createVectorParty(t, Initiator, initiatorScalar).DeriveKey(apitest.DecodeHex(t, share))
 
 			assert.ErrorIs(t, err, ErrInvalidShare)
 		})

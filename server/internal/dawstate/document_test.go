@@ -61,7 +61,7 @@ func TestParseDocumentRejectsWhatItCannotFullyRead(t *testing.T) {
 	}
 }
 
-func TestAdoptInstanceLeavesAnUnchangedPluginAlone(t *testing.T) {
+func TestAdoptInstanceReportsNoChangeForAnUnchangedPlugin(t *testing.T) {
 	assert.False(t, parseVersion1(t).AdoptInstance(api.Instance{Name: "Synth", Parameters: []api.Parameter{cutoff, mute}}))
 }
 

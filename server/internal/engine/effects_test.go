@@ -38,7 +38,7 @@ func TestEditsDuringAFadeAreClickFreeAndEndAtTheLastChain(t *testing.T) {
 			newFakeInstance(1, 0.25, addValue), newFakeInstance(2, 0.5, multiplyByValue),
 			newFakeInstance(3, 0.125, addValue), newFakeInstance(4, 0.75, multiplyByValue),
 		}
-		samples, expectedLevel := render(e, 1), float32(0)
+		samples, expectedLevel := renderFrames(e, 1), float32(0)
 		for range rapid.IntRange(1, 6).Draw(t, "editCount") {
 			var effects []Effect
 			expectedLevel = 0.5
@@ -49,9 +49,9 @@ func TestEditsDuringAFadeAreClickFreeAndEndAtTheLastChain(t *testing.T) {
 				}
 			}
 			e.SetEffects(effects)
-			samples = append(samples, render(e, rapid.IntRange(1, 1500).Draw(t, "frameCount"))...)
+			samples = append(samples, renderFrames(e, rapid.IntRange(1, 1500).Draw(t, "frameCount"))...)
 		}
-		samples = append(samples, render(e, settleFrameCount)...)
+		samples = append(samples, renderFrames(e, settleFrameCount)...)
 		assert.Less(t, findLargestStep(samples), clickThreshold)
 		assert.Equal(t, expectedLevel, samples[len(samples)-1])
 	})

@@ -11,16 +11,23 @@ import (
 	"plughop/server/internal/plugin"
 )
 
-func TestVolumeFadesAndIsBitExactAtZeroDecibels(t *testing.T) {
+func TestVolumeFadesToSilence(t *testing.T) {
+	e := newTestEngine(emitValue)
+
+	level, largestStep := renderChange(e, func() { e.SetVolume(silentGainDB) })
+
+	assert.Zero(t, level)
+	assert.Less(t, largestStep, clickThreshold)
+}
+
+func TestVolumeIsBitExactAfterReturningToZeroDecibels(t *testing.T) {
 	const levelAboveFullScale = float32(1.2345678)
 	e := newTestEngine(emitValue)
 	getFake(e.main).value = levelAboveFullScale
+	renderChange(e, func() { e.SetVolume(silentGainDB) })
 
-	level, largestStep := renderChange(e, func() { e.SetVolume(silentGainDB) })
-	assert.Zero(t, level)
-	assert.Less(t, largestStep, clickThreshold)
+	level, _ := renderChange(e, func() { e.SetVolume(0) })
 
-	level, _ = renderChange(e, func() { e.SetVolume(0) })
 	assert.Equal(t, levelAboveFullScale, level)
 }
 
@@ -29,10 +36,10 @@ func TestTransportRunsAndKeepsItsPositionAcrossATempoChange(t *testing.T) {
 	for _, beatsPerMinute := range []float64{120, 180} {
 		e.SetTempo(beatsPerMinute)
 		for range 10 {
-			render(e, sampleRate/10)
+			renderFrames(e, sampleRate/10)
 		}
 	}
-	render(e, 1)
+	renderFrames(e, 1)
 	assert.InDelta(t, 5, getFake(e.main).transport.PositionQuarterNotes, 1e-9)
 	assert.Equal(t, 4.0, getFake(e.main).transport.BarStartQuarterNotes)
 }
@@ -47,10 +54,10 @@ func TestStoppedTransportOfARequestReachesThePluginUnchanged(t *testing.T) {
 func TestLFOMovesAroundTheBaseValueAndRestoresIt(t *testing.T) {
 	e := newTestEngine(emitValue)
 	e.SetKnobs([]api.Knob{newKnob(api.ModulationTypeLfo, 0.25)})
-	assert.Equal(t, []float32{0.75, 0.25, 0.75}, slices.Compact(render(e, 6000)))
+	assert.Equal(t, []float32{0.75, 0.25, 0.75}, slices.Compact(renderFrames(e, 6000)))
 
 	e.SetKnobs(nil)
-	assert.Equal(t, []float32{0.5}, render(e, 1))
+	assert.Equal(t, []float32{0.5}, renderFrames(e, 1))
 }
 
 func TestBlockReportsPeaksAndModulatedValues(t *testing.T) {
@@ -67,7 +74,7 @@ func TestSwellRestartsAtTheFrameOfEachNote(t *testing.T) {
 	e.SetKnobs([]api.Knob{newKnob(api.ModulationTypeSwell, 0.5)})
 	e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn, 60, 1))
 	e.PushEvent(newMIDIEvent(6001, plugin.MIDINoteOn, 62, 1))
-	assert.Equal(t, []float32{1, 0.5}, render(e, 6002)[6000:])
+	assert.Equal(t, []float32{1, 0.5}, renderFrames(e, 6002)[6000:])
 }
 
 func TestFollowerHearsTheLevelBeforeTheVolume(t *testing.T) {
@@ -82,10 +89,10 @@ func TestOfflineRenderDoesNotDependOnEarlierAudio(t *testing.T) {
 	renderOffline := func(earlierFrameCount int) []float32 {
 		e := newTestEngine(emitValue)
 		e.SetKnobs([]api.Knob{newKnob(api.ModulationTypeRandom, 0.5)})
-		render(e, 1)
+		renderFrames(e, 1)
 		e.SetVolume(-6)
 		e.SetEffects([]Effect{{Instance: newFakeInstance(1, 0.25, addValue)}})
-		render(e, earlierFrameCount)
+		renderFrames(e, earlierFrameCount)
 		_, output := e.Render(audiomessage.Request{FrameCount: api.MaxFrameCount, IsOffline: true})
 		return output[0]
 	}

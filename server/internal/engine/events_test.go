@@ -13,15 +13,15 @@ import (
 func TestEventAppliesAtItsFrameInALaterRequest(t *testing.T) {
 	e := newTestEngine(emitValuePerNote)
 	e.PushEvent(newMIDIEvent(5, plugin.MIDINoteOn, 60, 1))
-	assert.Equal(t, []float32{0, 0, 0, 0}, render(e, 4))
-	assert.Equal(t, []float32{0, 0.5, 0.5}, render(e, 3))
+	assert.Equal(t, []float32{0, 0, 0, 0}, renderFrames(e, 4))
+	assert.Equal(t, []float32{0, 0.5, 0.5}, renderFrames(e, 3))
 }
 
 func TestLateEventDoesNotOvertakeAScheduledOne(t *testing.T) {
 	e := newTestEngine(emitValue)
 	e.PushEvent(newValueEvent(2, 2, 0.25))
 	e.PushEvent(newValueEvent(0, 3, 1))
-	assert.Equal(t, []float32{0.5, 0.5, 1}, render(e, 3))
+	assert.Equal(t, []float32{0.5, 0.5, 1}, renderFrames(e, 3))
 }
 
 func TestJumpInTheTimelineAppliesPendingEventsAtOnce(t *testing.T) {
@@ -36,7 +36,7 @@ func TestMoreNotesThanOneBlockHoldsAreAllDelivered(t *testing.T) {
 	for range EventQueueCapacity {
 		e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn, 60, 1))
 	}
-	render(e, 2*MaxBlockFrameCount)
+	renderFrames(e, 2*MaxBlockFrameCount)
 	assert.Equal(t, EventQueueCapacity, getFake(e.main).heldNoteCount)
 	assert.False(t, e.TakeMIDIOverflow())
 }
@@ -44,12 +44,12 @@ func TestMoreNotesThanOneBlockHoldsAreAllDelivered(t *testing.T) {
 func TestOverflowIsReportedAndLeavesNoNoteHeld(t *testing.T) {
 	e := newTestEngine(emitValuePerNote)
 	e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn, 60, 1))
-	render(e, 1)
+	renderFrames(e, 1)
 	e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOff, 60, 0))
 	for range 3 * EventQueueCapacity {
 		e.PushEvent(newMIDIEvent(0, plugin.MIDIControlChange, 1, 1))
 	}
-	assert.Equal(t, []float32{0}, render(e, 1))
+	assert.Equal(t, []float32{0}, renderFrames(e, 1))
 	assert.True(t, e.TakeMIDIOverflow())
 }
 
@@ -58,10 +58,10 @@ func TestReleaseEndsHeldNotesAndPedalsAndCancelsScheduledNotes(t *testing.T) {
 	e.PushEvent(newMIDIEvent(0, plugin.MIDIControlChange|3, plugin.MIDISustainController, 127))
 	e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn|3, 60, 1))
 	e.PushEvent(newMIDIEvent(50, plugin.MIDINoteOn, 72, 1))
-	render(e, 1)
+	renderFrames(e, 1)
 
 	e.ReleaseNotes()
-	render(e, 100)
+	renderFrames(e, 100)
 	assert.Equal(t, [][3]byte{{plugin.MIDIControlChange | 3, plugin.MIDISustainController, 0}, {plugin.MIDINoteOff | 3, 60, 0}}, getFake(e.main).midiData[2:])
 }
 
@@ -78,26 +78,26 @@ func TestPresetSupersedesAnEarlierChangeThatIsStillScheduled(t *testing.T) {
 	e := newTestEngine(emitValue)
 	e.PushEvent(newValueEvent(1, 2, 1))
 	loadPreset(e, 3, func() {})
-	assert.Equal(t, []float32{0.125, 0.125}, render(e, 2))
+	assert.Equal(t, []float32{0.125, 0.125}, renderFrames(e, 2))
 }
 
 func TestChangeThatOvertookAPresetStillWins(t *testing.T) {
 	e := newTestEngine(emitValue)
 	e.PushEvent(newValueEvent(0, 3, 1))
-	render(e, 1)
+	renderFrames(e, 1)
 	loadPreset(e, 2, func() {})
-	assert.Equal(t, []float32{1}, render(e, 1))
+	assert.Equal(t, []float32{1}, renderFrames(e, 1))
 }
 
 func TestSuspendedPluginFadesAndKeepsItsNotes(t *testing.T) {
 	e := newTestEngine(emitValuePerNote)
 	e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn, 60, 1))
-	samples := render(e, 100)
+	samples := renderFrames(e, 100)
 	loadPreset(e, 2, func() {
 		e.PushEvent(newMIDIEvent(0, plugin.MIDINoteOn, 64, 1))
-		samples = append(samples, render(e, 500)...)
+		samples = append(samples, renderFrames(e, 500)...)
 	})
-	samples = append(samples, render(e, settleFrameCount)...)
+	samples = append(samples, renderFrames(e, settleFrameCount)...)
 
 	assert.Less(t, findLargestStep(samples), clickThreshold)
 	assert.Equal(t, float32(0.25), samples[len(samples)-1])

@@ -67,17 +67,17 @@ func newTestEngine(transfer func(*fakeProcessor, float32) float32) *Engine {
 	return New(sampleRate, newFakeInstance(0, 0.5, transfer))
 }
 
-// render returns the left channel of the next frameCount frames.
-func render(e *Engine, frameCount int) []float32 {
+// renderFrames returns the left channel of the next frameCount frames.
+func renderFrames(e *Engine, frameCount int) []float32 {
 	_, output := e.Render(audiomessage.Request{StartFrame: e.NextFrame(), FrameCount: frameCount})
 	return slices.Clone(output[0])
 }
 
 // renderChange returns the level after change, and the largest step between two frames around it.
 func renderChange(e *Engine, change func()) (level float32, largestStep float64) {
-	samples := render(e, settleFrameCount)
+	samples := renderFrames(e, settleFrameCount)
 	change()
-	samples = append(samples, render(e, settleFrameCount)...)
+	samples = append(samples, renderFrames(e, settleFrameCount)...)
 	return samples[len(samples)-1], findLargestStep(samples)
 }
 

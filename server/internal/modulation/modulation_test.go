@@ -1,14 +1,13 @@
 package modulation
 
 import (
-	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"plughop/server/api"
+	"plughop/server/internal/apitest"
 )
 
 type vectorFile struct {
@@ -39,10 +38,8 @@ func (s *scriptedSource) Float64() float64 {
 }
 
 func loadVectors(t *testing.T) vectorFile {
-	content, err := os.ReadFile("../../api/vectors/modulation.json")
-	require.NoError(t, err)
 	var vectors vectorFile
-	require.NoError(t, json.Unmarshal(content, &vectors))
+	apitest.LoadVectors(t, "modulation.json", &vectors)
 	require.NotEmpty(t, vectors.Values)
 	require.NotEmpty(t, vectors.Modulators)
 	return vectors

@@ -3,14 +3,13 @@ package pairing
 import (
 	"bytes"
 	"encoding/hex"
-	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"plughop/server/api"
+	"plughop/server/internal/apitest"
 	"plughop/server/internal/cpace"
 )
 
@@ -20,9 +19,7 @@ func TestExchangeMatchesSharedVector(t *testing.T) {
 		PlayerScalar, HostScalar, PlayerShare, HostShare     string
 		PlayerTag, HostTag, PairingKey                       string
 	}
-	content, err := os.ReadFile("../../api/vectors/pairing.json")
-	require.NoError(t, err)
-	require.NoError(t, json.Unmarshal(content, &vector))
+	apitest.LoadVectors(t, "pairing.json", &vector)
 	player := api.DeviceIdentity{ID: vector.PlayerID, Name: vector.PlayerName}
 	inputs := exchangeInputs{code: vector.Code, pairingID: vector.PairingID, player: player, hostID: vector.HostID}
 

@@ -153,15 +153,15 @@ func TestFailuresOfOtherPlayersDelayEveryone(t *testing.T) {
 	})
 }
 
-func TestBackoffAllowsFewGuessesPerDayAtAnyPace(t *testing.T) {
-	for _, pause := range []time.Duration{0, time.Minute, failureDecayInterval} {
+func TestBackoffAllowsFewGuessesPerDayAtAnyRate(t *testing.T) {
+	for _, guessInterval := range []time.Duration{0, time.Minute, failureDecayInterval} {
 		synctest.Test(t, func(t *testing.T) {
 			var delays backoff
 			guessCount := 0
 
 			for start := time.Now(); time.Since(start) < 24*time.Hour; guessCount++ {
 				delays.addFailure()
-				time.Sleep(max(pause, delays.getRemainingDelay()))
+				time.Sleep(max(guessInterval, delays.getRemainingDelay()))
 			}
 
 			assert.Less(t, guessCount, 400)

@@ -26,13 +26,18 @@ const probePluginID = servertest.TestPluginPrefix + "probe"
 
 var pingMessage = control.Message{Type: api.MessageTypePing, Body: api.EmptyBody{}}
 
-func TestUnpairedHostIsListedButRefusesAConnection(t *testing.T) {
+func TestPluginsOfAnUnpairedHostAreListed(t *testing.T) {
 	peer := addHost(t, newDesktop(t).startDirectory(), servertest.NewInstallation(t, "probe").StartServer())
 
 	waitUntil(t, func() bool {
 		list, _ := peer.WatchPluginList()
 		return list != nil && len(list.Plugins) == 1 && list.Plugins[0].ID == probePluginID
 	})
+}
+
+func TestUnpairedHostRefusesAConnection(t *testing.T) {
+	peer := addHost(t, newDesktop(t).startDirectory(), servertest.NewInstallation(t).StartServer())
+
 	_, err := peer.Connect(t.Context())
 
 	apitest.RequireErrorCode(t, api.ErrorCodeNotPaired, err)
@@ -94,13 +99,19 @@ func TestConnectionReturnsAfterTheHostRestartsOnAnotherPort(t *testing.T) {
 	assert.ErrorIs(t, err, remote.ErrConnectionClosed)
 }
 
-func TestStoredKeyConnectsOnlyWithTheSameKeyFile(t *testing.T) {
+func TestStoredKeyConnectsAfterARestart(t *testing.T) {
 	laptop, host := newDesktop(t), servertest.NewInstallation(t).StartServer()
 	pairWithHost(t, laptop.startDirectory(), host)
 
 	waitForConnection(t, laptop.startDirectory().FindPeer(host.DeviceID), nil)
+}
+
+func TestStoredKeyIsUnusableWithAnotherKeyFile(t *testing.T) {
+	laptop, host := newDesktop(t), servertest.NewInstallation(t).StartServer()
+	pairWithHost(t, laptop.startDirectory(), host)
 
 	laptop.identity.SealingKey = bytes.Repeat([]byte{2}, 32)
+
 	assert.False(t, laptop.startDirectory().FindPeer(host.DeviceID).GetDevice().IsPaired)
 }
 

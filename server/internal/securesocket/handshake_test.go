@@ -3,13 +3,13 @@ package securesocket
 import (
 	"bytes"
 	"encoding/hex"
-	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/coder/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"plughop/server/internal/apitest"
 )
 
 type socketVector struct {
@@ -19,19 +19,12 @@ type socketVector struct {
 	HostPlaintext, HostCiphertext                      string
 }
 
-func decodeHex(t *testing.T, text string) []byte {
-	t.Helper()
-	decoded, err := hex.DecodeString(text)
-	require.NoError(t, err)
-	return decoded
-}
-
 // assertVector returns the handshake hash.
 func assertVector(t *testing.T, config Config, vector socketVector) []byte {
 	t.Helper()
-	player, err := newHandshake(config, true, bytes.NewReader(decodeHex(t, vector.PlayerEphemeralPrivateKey)))
+	player, err := newHandshake(config, true, bytes.NewReader(apitest.DecodeHex(t, vector.PlayerEphemeralPrivateKey)))
 	require.NoError(t, err)
-	host, err := newHandshake(config, false, bytes.NewReader(decodeHex(t, vector.HostEphemeralPrivateKey)))
+	host, err := newHandshake(config, false, bytes.NewReader(apitest.DecodeHex(t, vector.HostEphemeralPrivateKey)))
 	require.NoError(t, err)
 
 	request, _, _, err := player.WriteMessage(nil, nil)
@@ -40,9 +33,9 @@ func assertVector(t *testing.T, config Config, vector socketVector) []byte {
 	require.NoError(t, err)
 	response, playerCipher, hostCipher, err := host.WriteMessage(nil, nil)
 	require.NoError(t, err)
-	playerCiphertext, err := playerCipher.Encrypt(nil, nil, decodeHex(t, vector.PlayerPlaintext))
+	playerCiphertext, err := playerCipher.Encrypt(nil, nil, apitest.DecodeHex(t, vector.PlayerPlaintext))
 	require.NoError(t, err)
-	hostCiphertext, err := hostCipher.Encrypt(nil, nil, decodeHex(t, vector.HostPlaintext))
+	hostCiphertext, err := hostCipher.Encrypt(nil, nil, apitest.DecodeHex(t, vector.HostPlaintext))
 	require.NoError(t, err)
 
 	assert.Equal(t, vector.PlayerHandshakeMessage, hex.EncodeToString(request))
@@ -71,10 +64,8 @@ func TestProloguesMatchSharedVector(t *testing.T) {
 		PlayerID, HostID, SessionID, PairingKey string
 		ControlSocket, AudioSocket              socketVector
 	}
-	content, err := os.ReadFile("../../api/vectors/pairing.json")
-	require.NoError(t, err)
-	require.NoError(t, json.Unmarshal(content, &vector))
-	credentials := Credentials{PlayerID: vector.PlayerID, HostID: vector.HostID, PresharedKey: decodeHex(t, vector.PairingKey)}
+	apitest.LoadVectors(t, "pairing.json", &vector)
+	credentials := Credentials{PlayerID: vector.PlayerID, HostID: vector.HostID, PresharedKey: apitest.DecodeHex(t, vector.PairingKey)}
 
 	controlHash := assertVector(t, NewControlConfig(credentials), vector.ControlSocket)
 	assertVector(t, NewAudioConfig(credentials, vector.SessionID, controlHash), vector.AudioSocket)

@@ -32,9 +32,9 @@ func TestRealInstrumentSoundsOnlyAfterNoteOn(t *testing.T) {
 	host := startHost(t)
 	player := host.openPlugin(installMonosynth(host))
 
-	assert.Zero(t, slices.Max(player.render(1024)))
+	assert.Zero(t, slices.Max(player.renderFrames(1024)))
 	player.playNote()
-	assert.Greater(t, slices.Max(player.render(8192)), float32(0.05))
+	assert.Greater(t, slices.Max(player.renderFrames(8192)), float32(0.05))
 }
 
 func TestEventsApplyAtTheirFrameInTheRequestThatFollows(t *testing.T) {
@@ -47,7 +47,7 @@ func TestEventsApplyAtTheirFrameInTheRequestThatFollows(t *testing.T) {
 		player.sendRequest("midi", api.MidiBody{Frame: new(startFrame + 1), Data: []int{0x90, 60, 127}})
 		player.sendRequest("param", api.ParamBody{Frame: new(startFrame + 3), Changes: []api.ParameterChange{{Index: levelIndex, Value: 0.25}}})
 		player.sendRequest("midi", api.MidiBody{Frame: new(startFrame + 4), Data: []int{0x80, 60, 0}})
-		require.Equal(t, []float32{0, 0.5, 0.5, 0.25, 0, 0}, player.render(6))
+		require.Equal(t, []float32{0, 0.5, 0.5, 0.25, 0, 0}, player.renderFrames(6))
 	}
 }
 
@@ -111,7 +111,7 @@ func TestMalformedRequestEndsOnlyTheAudioSocket(t *testing.T) {
 	t.Parallel()
 	player := startHost(t).openPlugin(probeID)
 	player.sendRenderRequest(audiomessage.Request{FrameCount: api.MaxFrameCount + 1})
-	assert.ErrorIs(t, receive(t, player.socket.result), audiomessage.ErrMalformed)
+	assert.ErrorIs(t, receiveValue(t, player.socket.result), audiomessage.ErrMalformed)
 
 	player.openAudioSocket()
 	player.playNote()
@@ -127,34 +127,34 @@ func TestNewAudioSocketReceivesNoBlockOfThePreviousOne(t *testing.T) {
 	previousSocket := player.socket
 
 	player.openAudioSocket()
-	assert.Len(t, player.render(7), 7)
-	assert.ErrorIs(t, receive(t, previousSocket.result), net.ErrClosed)
+	assert.Len(t, player.renderFrames(7), 7)
+	assert.ErrorIs(t, receiveValue(t, previousSocket.result), net.ErrClosed)
 }
 
 func TestPlayerThatFloodsAndNeverReadsBlocksNeitherItsControlMessagesNorOthers(t *testing.T) {
 	t.Parallel()
 	host := startHost(t)
-	flooder, listener := host.openPlugin(probeID), host.openPlugin(probeID)
+	floodingPlayer, otherPlayer := host.openPlugin(probeID), host.openPlugin(probeID)
 	request := audiomessage.AppendRequest(nil, audiomessage.Request{FrameCount: api.MaxFrameCount})
 	go func() {
 		for {
 			select {
-			case flooder.socket.requests <- request:
-			case <-flooder.socket.closed:
+			case floodingPlayer.socket.requests <- request:
+			case <-floodingPlayer.socket.closed:
 				return
 			}
 		}
 	}()
 
-	waitUntil(t, "the flooder's event queue overflows", func() bool {
+	waitUntil(t, "the event queue overflows", func() bool {
 		for range 2000 {
-			flooder.playNote()
+			floodingPlayer.playNote()
 		}
-		return flooder.hasMessage("error")
+		return floodingPlayer.hasMessage("error")
 	})
-	assert.Equal(t, api.ErrorCodeLimitExceeded, waitForBody[api.ErrorBody](flooder, 0, "error").Code)
-	listener.playNote()
-	assert.Equal(t, 0.5, listener.renderLevel())
+	assert.Equal(t, api.ErrorCodeLimitExceeded, waitForBody[api.ErrorBody](floodingPlayer, 0, "error").Code)
+	otherPlayer.playNote()
+	assert.Equal(t, 0.5, otherPlayer.renderLevel())
 }
 
 // countingSocket signals each block without copying it.
@@ -169,7 +169,7 @@ func (s countingSocket) WriteMessage([]byte) error {
 
 func TestRelayDoesNotAllocate(t *testing.T) {
 	player := startHost(t).openPlugin(probeID)
-	player.render(1)
+	player.renderFrames(1)
 	socket := countingSocket{&testSocket{requests: make(chan []byte), blocks: make(chan []byte), closed: make(chan struct{})}}
 	go func() { _ = player.host.ServeAudio(player, player.sessionID, socket) }()
 	request := audiomessage.AppendRequest(nil, audiomessage.Request{FrameCount: 128})

@@ -65,7 +65,7 @@ func TestOpenReportsUnavailableEffectsAndRestoresTheRest(t *testing.T) {
 	host := startHost(t)
 	host.editPlugin(inverter.PluginID, removeBundle)
 	effects := []api.EffectSlot{inverter, firstGain, {InstanceID: 4, PluginID: "lv2:missing"}}
-	chain := host.connectPlayer().open(api.OpenRequest{PluginID: probeID, SampleRate: sampleRate, Effects: effects}).opened.Chain
+	chain := host.connectPlayer().openSession(api.OpenRequest{PluginID: probeID, SampleRate: sampleRate, Effects: effects}).opened.Chain
 
 	assert.Equal(t, []api.EffectSlot{firstGain}, chain.Effects)
 	assert.Len(t, chain.Problems, 2)
@@ -75,7 +75,7 @@ func TestLatencyChangeIsAnnounced(t *testing.T) {
 	t.Parallel()
 	player := startHost(t).openPlugin(gainID)
 	player.setParameter(0, delayIndex, 100)
-	player.render(1)
+	player.renderFrames(1)
 	assert.Equal(t, 100, waitForBody[api.Instance](player, 0, "instance").LatencyFrames)
 }
 
@@ -89,7 +89,7 @@ func TestGatedEffectMovesTheSessionToAHelperWorkerWithItsSoundAndSettings(t *tes
 	player.sendMIDI(0xB0, 7, 50)
 	player.sendRequest("volume", api.VolumeBody{GainDB: -20})
 	player.sendRequest("knobs", api.KnobsBody{Knobs: []api.Knob{newSquareKnob(0)}})
-	player.render(1)
+	player.renderFrames(1)
 	previousProcessID := host.ListSessions()[0].WorkerProcessID
 
 	assert.Len(t, player.setEffects(firstGain, inverter).Instances, 1)

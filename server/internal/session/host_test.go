@@ -156,7 +156,7 @@ func (h *testHost) LoadState(_ context.Context, _ session.Player, hash api.Hex32
 	return state, nil
 }
 
-func receive[Value any](t testing.TB, channel <-chan Value) Value {
+func receiveValue[Value any](t testing.TB, channel <-chan Value) Value {
 	t.Helper()
 	select {
 	case value := <-channel:

@@ -79,10 +79,10 @@ func TestNotesAreReleasedWhenRenderRequestsStopForOneSecond(t *testing.T) {
 func TestPreviousConnectionLosesTheSessionAfterAHandover(t *testing.T) {
 	t.Parallel()
 	previous := startHost(t).openPlugin(probeID)
-	previous.render(1)
+	previous.renderFrames(1)
 	current := previous.reconnect()
 
-	assert.ErrorIs(t, receive(t, previous.socket.result), net.ErrClosed)
+	assert.ErrorIs(t, receiveValue(t, previous.socket.result), net.ErrClosed)
 	assert.Equal(t, api.ErrorCodeSessionNotFound, previous.requestError("volume", api.VolumeBody{GainDB: -60}).Code)
 	previous.host.DetachConnection(previous)
 	current.playNote()
@@ -136,7 +136,7 @@ func TestHostTellsThePlayerWhyItClosedASession(t *testing.T) {
 		player := startHost(t).openPlugin(probeID)
 		closeSession(player)
 		assert.Equal(t, reason, waitForBody[api.CloseBody](player, 0, "close").Reason)
-		assert.Error(t, receive(t, player.socket.result))
+		assert.Error(t, receiveValue(t, player.socket.result))
 		assert.False(t, player.hasMessage("error"))
 	}
 }
@@ -162,17 +162,32 @@ func TestWaitingRequestsPastTheLimitAreRefused(t *testing.T) {
 	assert.Equal(t, api.ErrorCodeLimitExceeded, waitForBody[api.ErrorBody](player, player.lastID, "error").Code)
 }
 
-func TestCrashEndsOnlyItsSessionAndTheNextOpenRestartsIt(t *testing.T) {
-	t.Parallel()
-	host := startHost(t)
-	player, other := host.openPlugin(faultsID), host.openPlugin(probeID)
+// crashNewSession returns once the session's player has been told of the crash.
+func (h *testHost) crashNewSession() *testPlayer {
+	h.t.Helper()
+	player := h.openPlugin(faultsID)
 	player.sendMIDI(0x90, crashNote, 127)
 	player.sendRenderRequest(audiomessage.Request{FrameCount: 1})
+	require.Equal(h.t, api.ErrorCodePluginCrashed, waitForBody[api.ErrorBody](player, 0, "error").Code)
+	return player
+}
 
-	assert.Equal(t, api.ErrorCodePluginCrashed, waitForBody[api.ErrorBody](player, 0, "error").Code)
+func TestCrashEndsOnlyItsSession(t *testing.T) {
+	t.Parallel()
+	host := startHost(t)
+	otherPlayer := host.openPlugin(probeID)
+
+	host.crashNewSession()
+
+	otherPlayer.playNote()
+	assert.Equal(t, 0.5, otherPlayer.renderLevel())
+}
+
+func TestOpenAfterACrashStartsANewWorker(t *testing.T) {
+	t.Parallel()
+	player := startHost(t).crashNewSession()
+
 	assert.False(t, *player.reconnect().opened.IsResumed)
-	other.playNote()
-	assert.Equal(t, 0.5, other.renderLevel())
 }
 
 func TestHungRenderEndsTheSession(t *testing.T) {

@@ -61,7 +61,7 @@ func TestOutputTherePlaysOnTheHostAndPushesBlocks(t *testing.T) {
 	host := startHost(t)
 	readSamples := recordNullSink(t)
 	player := host.openPlugin(probeID)
-	player.render(100)
+	player.renderFrames(100)
 
 	requestReply[api.OutputBody](player, "output", api.OutputBody{Route: api.OutputRouteThere})
 	header, _ := player.receiveBlock()
@@ -105,8 +105,17 @@ func TestSwitchingTheOutputFadesTheHostInAndOut(t *testing.T) {
 	fadeOut := recordUntil(0)
 	assert.IsIncreasing(t, fadeIn)
 	assert.IsDecreasing(t, fadeOut)
+}
+
+func TestRenderRequestsAreAnsweredAgainAfterOutputThere(t *testing.T) {
+	host := startHost(t)
+	recordNullSink(t)
+	player := host.openPlugin(probeID)
+	requestReply[api.OutputBody](player, "output", api.OutputBody{Route: api.OutputRouteThere})
+	requestReply[api.OutputBody](player, "output", api.OutputBody{Route: api.OutputRouteHere})
 
 	player.sendRenderRequest(audiomessage.Request{FrameCount: 1})
+
 	waitUntil(t, "the request is answered", func() bool {
 		header, _ := player.receiveBlock()
 		return !header.IsPushed

@@ -49,7 +49,7 @@ func (h *testHost) connectPlayer() *testPlayer {
 }
 
 func (h *testHost) openPlugin(pluginID api.PluginID) *testPlayer {
-	return h.connectPlayer().open(api.OpenRequest{PluginID: pluginID, SampleRate: sampleRate})
+	return h.connectPlayer().openSession(api.OpenRequest{PluginID: pluginID, SampleRate: sampleRate})
 }
 
 func (p *testPlayer) Player() session.Player { return p.identity }
@@ -124,7 +124,7 @@ func (p *testPlayer) beginOpen(request api.OpenRequest) api.MessageID {
 	return id
 }
 
-func (p *testPlayer) open(request api.OpenRequest) *testPlayer {
+func (p *testPlayer) openSession(request api.OpenRequest) *testPlayer {
 	p.t.Helper()
 	p.openRequest, p.opened = request, waitForBody[api.OpenResponse](p, p.beginOpen(request), "open")
 	p.openAudioSocket()
@@ -134,7 +134,7 @@ func (p *testPlayer) open(request api.OpenRequest) *testPlayer {
 // reconnect opens the same session on a new connection.
 func (p *testPlayer) reconnect() *testPlayer {
 	p.t.Helper()
-	return (&testPlayer{t: p.t, host: p.host, identity: p.identity, sessionID: p.sessionID}).open(p.openRequest)
+	return (&testPlayer{t: p.t, host: p.host, identity: p.identity, sessionID: p.sessionID}).openSession(p.openRequest)
 }
 
 func (p *testPlayer) sendMIDI(data ...int) {
@@ -178,15 +178,15 @@ func (p *testPlayer) sendRenderRequest(request audiomessage.Request) {
 
 func (p *testPlayer) receiveBlock() (audiomessage.BlockHeader, plugin.StereoBuffer) {
 	p.t.Helper()
-	header, samples, err := audiomessage.DecodeBlock(receive(p.t, p.socket.blocks))
+	header, samples, err := audiomessage.DecodeBlock(receiveValue(p.t, p.socket.blocks))
 	require.NoError(p.t, err)
 	buffer := plugin.NewStereoBuffer(samples.FrameCount())
 	samples.CopyTo(buffer, 0)
 	return header, buffer
 }
 
-// render returns the left channel of the next frameCount frames.
-func (p *testPlayer) render(frameCount int) []float32 {
+// renderFrames returns the left channel of the next frameCount frames.
+func (p *testPlayer) renderFrames(frameCount int) []float32 {
 	p.t.Helper()
 	p.sendRenderRequest(audiomessage.Request{FrameCount: frameCount})
 	_, buffer := p.receiveBlock()
@@ -196,7 +196,7 @@ func (p *testPlayer) render(frameCount int) []float32 {
 // renderLevel returns a sample from after any fade.
 func (p *testPlayer) renderLevel() float64 {
 	p.t.Helper()
-	return float64(p.render(settleFrameCount)[settleFrameCount-1])
+	return float64(p.renderFrames(settleFrameCount)[settleFrameCount-1])
 }
 
 // testSocket is an audio socket that blocks the host's writes until the test receives them.

@@ -58,14 +58,14 @@ func TestParameterSentAfterAPresetWinsAlthoughItArrivesFirst(t *testing.T) {
 	assert.Equal(t, 0.75, player.renderLevel())
 }
 
-func TestModulationIsAudibleAndDoesNotReachASavedSound(t *testing.T) {
+func TestModulationDoesNotReachASavedSound(t *testing.T) {
 	t.Parallel()
 	player := startHost(t).openPlugin(stateID)
 	requestReply[api.EmptyBody](player, "knobs", api.KnobsBody{Knobs: []api.Knob{newSquareKnob(0)}})
 	player.playNote()
-	assert.Equal(t, 0.75, player.renderLevel())
+	require.Equal(t, 0.75, player.renderLevel())
 
-	restored := player.host.connectPlayer().open(api.OpenRequest{PluginID: stateID, SampleRate: sampleRate, Sounds: player.saveSounds()})
+	restored := player.host.connectPlayer().openSession(api.OpenRequest{PluginID: stateID, SampleRate: sampleRate, Sounds: player.saveSounds()})
 	restored.playNote()
 	assert.Equal(t, 0.5, restored.renderLevel())
 }
@@ -84,13 +84,13 @@ func TestRecallRestoresStateThatParametersDoNotHold(t *testing.T) {
 	for _, action := range []api.SnapshotAction{api.SnapshotActionSave, api.SnapshotActionExport} {
 		player := startHost(t).openPlugin(stateID)
 		player.sendMIDI(0xB0, 7, 50)
-		player.render(1)
+		player.renderFrames(1)
 		sounds := requestReply[api.SnapshotResponse](player, "snapshot", api.SnapshotRequest{Action: action, Slot: new("3")}).Sounds
 		assert.Equal(t, action == api.SnapshotActionExport, sounds[0].StateBlob != nil)
 
 		player.sendMIDI(0xB0, 7, 127)
 		player.setParameter(0, levelIndex, 1)
-		player.render(1)
+		player.renderFrames(1)
 		assert.Equal(t, []api.ParameterChange{{Index: levelIndex, Value: 0.5}}, player.recallSounds(sounds).Changes)
 		player.playNote()
 		assert.InDelta(t, 0.5*50/127, player.renderLevel(), 1e-6, action)

@@ -39,7 +39,7 @@ func (h *testHost) openWindow(pluginID api.PluginID) *windowPlayer {
 func (p *windowPlayer) playUntil(condition string, isMet func() bool) {
 	p.t.Helper()
 	waitUntil(p.t, condition, func() bool {
-		p.render(128)
+		p.renderFrames(128)
 		for p.hasMessage("window-frame") {
 			frame := waitForBody[api.WindowFrame](p.testPlayer, 0, "window-frame")
 			p.DrawFrame(p.t, frame)
@@ -172,5 +172,5 @@ func TestMissingXvfbCostsOnlyTheWindow(t *testing.T) {
 	assert.Equal(t, api.ErrorCodeWindowUnavailable, refusal.Code)
 	assert.Contains(t, refusal.Message, "Xvfb is not installed")
 	player.playNote()
-	assert.Positive(t, slices.Max(player.render(settleFrameCount)))
+	assert.Positive(t, slices.Max(player.renderFrames(settleFrameCount)))
 }

@@ -34,7 +34,7 @@ func TestRecordsHoldTheLatestValuesOfOneHost(t *testing.T) {
 	assert.Equal(t, map[string]string{"sound/\x00音": "new"}, valuesByKey)
 }
 
-func createTake(t *testing.T) (recordings Recordings, readTake func() string) {
+func createRecording(t *testing.T) (recordings Recordings, readRecording func() string) {
 	recordings = Recordings(filepath.Join(t.TempDir(), "recordings"))
 	require.NoError(t, recordings.CreateFile("take.wav"))
 	require.NoError(t, recordings.WriteFile("take.wav", 0, strings.NewReader("....samples")))
@@ -46,24 +46,24 @@ func createTake(t *testing.T) (recordings Recordings, readTake func() string) {
 }
 
 func TestWritingTheHeaderKeepsTheSamples(t *testing.T) {
-	recordings, readTake := createTake(t)
+	recordings, readRecording := createRecording(t)
 
 	require.NoError(t, recordings.WriteFile("take.wav", 0, strings.NewReader("RIFF")))
 
-	assert.Equal(t, "RIFFsamples", readTake())
+	assert.Equal(t, "RIFFsamples", readRecording())
 }
 
 func TestRefusedChangeLeavesTheFileAsItWas(t *testing.T) {
-	recordings, readTake := createTake(t)
+	recordings, readRecording := createRecording(t)
 
 	apitest.RequireErrorCode(t, api.ErrorCodeInvalidMessage, recordings.CreateFile("take.wav"))
 	apitest.RequireErrorCode(t, api.ErrorCodeInvalidMessage, recordings.WriteFile("take.wav", 100, strings.NewReader("gap")))
 
-	assert.Equal(t, "....samples", readTake())
+	assert.Equal(t, "....samples", readRecording())
 }
 
 func TestFileNameCannotLeaveTheDirectory(t *testing.T) {
-	recordings, _ := createTake(t)
+	recordings, _ := createRecording(t)
 
 	require.Error(t, recordings.CreateFile("../outside.wav"))
 

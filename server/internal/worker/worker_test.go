@@ -138,14 +138,20 @@ func TestNoProcessSurvivesTheServer(t *testing.T) {
 	assert.Eventually(t, func() bool { return hasWorkerExited(client, childProcessID) }, waitTimeout, pollInterval)
 }
 
-func TestChildOfAPluginInheritsNoSocketAndDoesNotHideACrash(t *testing.T) {
-	client, childProcessID := openHangingPlugin(t)
+func TestChildOfAPluginInheritsNoSocket(t *testing.T) {
+	_, childProcessID := openHangingPlugin(t)
+
 	assert.Eventually(t, func() bool {
 		_, err := os.Readlink(fmt.Sprintf("/proc/%d/fd/%d", childProcessID, workerprotocol.AudioDescriptor))
 		return os.IsNotExist(err)
 	}, waitTimeout, pollInterval)
+}
+
+func TestChildOfAPluginDoesNotHideACrash(t *testing.T) {
+	client, childProcessID := openHangingPlugin(t)
 
 	require.NoError(t, syscall.Kill(client.StartReport().ProcessID, syscall.SIGKILL))
+
 	<-client.Notifications()
 	assert.EqualError(t, client.Err(), "The plugin crashed (signal: killed)")
 	assert.True(t, hasWorkerExited(client, childProcessID))
