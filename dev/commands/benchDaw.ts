@@ -6,6 +6,7 @@ import { MAX_SESSION_COUNT } from '@lib/constants/protocol';
 
 import { LINK_PROFILES, type LinkProfileName } from '../bench/linkModel';
 import { MachineStallLog } from '../bench/machineStalls';
+import { printJsonLine } from '../bench/report/format';
 import { buildTestHost } from '../daw/builds';
 import { Studio } from '../daw/studio';
 import { type RenderResult, TestHost, type TestTrack } from '../daw/testHost';
@@ -94,7 +95,7 @@ async function runBenchmark({ skipBuild, ...options }: BenchOptions, addCleanup:
     machineStallCount: stallLog.stalls.length,
     longestProcessCallMs: Math.max(...results.map(({ longestCallMs }) => longestCallMs)),
   };
-  console.log(JSON.stringify(report));
+  printJsonLine(report);
 }
 
 new Command('bench:daw')

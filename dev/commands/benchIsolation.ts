@@ -9,6 +9,7 @@ import { ISOLATION_LOADS, type IsolationLoadName } from '../bench/isolationLoads
 import { runLatencyTrial, type TrialResult } from '../bench/latencyTrial';
 import { LINK_PROFILES, type LinkProfileName } from '../bench/linkModel';
 import { PLAYER_MODELS } from '../bench/playerModel';
+import { printJsonLine } from '../bench/report/format';
 import { buildServer, buildTestPlugins } from '../harness/build';
 import { type AddCleanup, createIntegerParser, runWithCleanup } from '../harness/commandLine';
 import { TEST_PLUGIN_DIRECTORY } from '../harness/paths';
@@ -70,7 +71,7 @@ async function runBenchmark({ loadNames, ...settings }: BenchOptions, addCleanup
     worstDropoutBlockPercent: getWorst('dropoutBlockPercent'),
   };
   const report = { ...settings, loads, ...worst };
-  console.log(JSON.stringify(report, (_, value: unknown) => (typeof value === 'number' ? +value.toFixed(3) : value)));
+  printJsonLine(report);
 }
 
 const allLoadNames = Object.keys(ISOLATION_LOADS);

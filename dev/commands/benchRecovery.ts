@@ -1,6 +1,7 @@
 import { program } from 'commander';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { printJsonLine } from '../bench/report/format';
 import { getMedian } from '../bench/statistics';
 import { buildServer, buildTestPlugins } from '../harness/build';
 import { createIntegerParser, runWithCleanup, trackDisposable } from '../harness/commandLine';
@@ -8,7 +9,7 @@ import { killWorker } from '../harness/namespaceDevices';
 import { NamespaceNetwork } from '../harness/namespaces';
 import { measureDiscoveryMs, NamespaceSession } from '../harness/namespaceSession';
 
-/** A session gives up on a plugin that crashes more than three times in a minute. */
+/** A session stops restarting a plugin that crashes more than three times in a minute. */
 const MIN_RUN_DURATION_MS = 21_000;
 /** One outage ends before the device counts as lost, and one after. */
 const SHORT_OUTAGE_MS = 2000;
@@ -24,37 +25,38 @@ interface Measurement {
   measureMs(runFraction: number): Promise<number>;
 }
 
-function defineMeasurements(network: NamespaceNetwork, playing: NamespaceSession): Measurement[] {
-  const { server } = playing;
+function defineMeasurements(network: NamespaceNetwork, probeSession: NamespaceSession): Measurement[] {
+  const { server } = probeSession;
   const measureLinkReturnMs = async (outageMs: number): Promise<number> => {
     await network.setWifiForwarding(false);
     await sleep(outageMs);
     await network.setWifiForwarding(true);
-    return playing.measureSilenceMs(async () => undefined);
+    return probeSession.measureSilenceMs(async () => undefined);
   };
   return [
     { name: 'hostAppearsMs', title: 'Host appears in Devices', targetMs: 1000, measureMs: measureDiscoveryMs },
     {
       name: 'cablePluggedInMs',
       title: 'Silence: cable plugged in',
-      measureMs: () => playing.measureSilenceMs(() => network.plugInCable().then(() => playing.waitForLink('cable'))),
+      measureMs: () =>
+        probeSession.measureSilenceMs(() => network.plugInCable().then(() => probeSession.waitForLink('cable'))),
     },
     {
       name: 'cableUnpluggedMs',
       title: 'Silence: cable unplugged',
       targetMs: 1000,
-      measureMs: () => playing.measureSilenceMs(() => network.unplugCable()),
+      measureMs: () => probeSession.measureSilenceMs(() => network.unplugCable()),
     },
     {
       name: 'workerKilledMs',
       title: 'Silence: worker killed',
       targetMs: 1000,
-      measureMs: () => playing.measureSilenceMs(() => killWorker(server)),
+      measureMs: () => probeSession.measureSilenceMs(() => killWorker(server)),
     },
     {
       name: 'serverRestartedMs',
       title: 'Silence: server killed and restarted',
-      measureMs: () => playing.measureSilenceMs(() => server.stop('SIGKILL').then(() => server.restart())),
+      measureMs: () => probeSession.measureSilenceMs(() => server.stop('SIGKILL').then(() => server.restart())),
     },
     {
       name: 'shortOutageMs',
@@ -81,10 +83,10 @@ void runWithCleanup(async (addCleanup) => {
   buildServer();
   buildTestPlugins('lv2');
   const network = await trackDisposable(addCleanup, NamespaceNetwork.create());
-  const playing = await NamespaceSession.start(network, addCleanup);
-  await playing.measureNoteLevel();
+  const probeSession = await NamespaceSession.start(network, addCleanup);
+  await probeSession.measureNoteLevel();
 
-  const results = defineMeasurements(network, playing).map((measurement) => ({
+  const results = defineMeasurements(network, probeSession).map((measurement) => ({
     ...measurement,
     timesMs: [] as number[],
   }));
@@ -103,5 +105,5 @@ void runWithCleanup(async (addCleanup) => {
       `${title.padEnd(38)}median ${median}   maximum ${maximum}${targetMs ? `   target ${targetMs} ms` : ''}`,
     );
   }
-  console.log(JSON.stringify(Object.fromEntries(results.map(({ name, timesMs }) => [name, getMedian(timesMs)]))));
+  printJsonLine(Object.fromEntries(results.map(({ name, timesMs }) => [name, getMedian(timesMs)])));
 });

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 
+import { printJsonLine } from '../bench/report/format';
 import type { ResourceUsage } from '../bench/resourceUsage';
 import { runOpeningPhase, runPlayingPhase, type SoakPhase, type UsageByProgram } from '../bench/soakTrial';
 import { buildServer } from '../harness/build';
@@ -44,7 +45,7 @@ async function runBenchmark(options: BenchOptions, addCleanup: AddCleanup): Prom
   const opening = await runOpeningPhase(server, player, options.sessionCount);
 
   const growth = [...describeGrowth('playing', playing), ...describeGrowth('opening', opening)];
-  console.log(JSON.stringify({ ...options, playing, opening, grownResourceCount: growth.length }));
+  printJsonLine({ ...options, playing, opening, grownResourceCount: growth.length });
   if (growth.length > 0) {
     throw new Error(growth.join('; '));
   }

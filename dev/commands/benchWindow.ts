@@ -2,6 +2,7 @@ import { Command, Option } from 'commander';
 
 import { enterPlayerNamespace, startBenchLink } from '../bench/benchLink';
 import { LINK_PROFILES, type LinkProfileName } from '../bench/linkModel';
+import { printJsonLine } from '../bench/report/format';
 import { runWindowTrial, type WindowTrialOptions } from '../bench/windowTrial';
 import { buildServer } from '../harness/build';
 import { type AddCleanup, createIntegerParser, runWithCleanup } from '../harness/commandLine';
@@ -20,9 +21,7 @@ async function runBenchmark(options: BenchOptions, addCleanup: AddCleanup): Prom
   const serverOptions = { bundlePaths: [CALF_BUNDLE.path] };
   const { player } = await startBenchLink(LINK_PROFILES[options.linkProfile], options.seed, serverOptions, addCleanup);
   console.error(`Measuring for ${options.durationSeconds} s without the window, then as long while dragging a knob.`);
-  const figures = Object.entries(await runWindowTrial(player, options));
-  const roundedFigures = Object.fromEntries(figures.map(([name, value]) => [name, Number(value.toFixed(3))]));
-  console.log(JSON.stringify({ ...options, ...roundedFigures }));
+  printJsonLine({ ...options, ...(await runWindowTrial(player, options)) });
 }
 
 new Command('bench:window')
