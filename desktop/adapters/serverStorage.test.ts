@@ -1,3 +1,5 @@
+import { ignoreError } from '@lib/util/errors';
+
 import type { RecordChange } from '../api/desktop';
 import type { RequestData } from '../server/client';
 import { ServerStorage } from './serverStorage';
@@ -43,13 +45,16 @@ it('reads during a database outage', async () => {
   expect(await storage.getItem('settings')).toBe('stored');
 });
 
-it('reports a failed write, and repeats it once the database is back', async () => {
+it('rejects a write during a database outage', async () => {
   server.isDatabaseDown = true;
   await expect(storage.setItem('settings', 'changed')).rejects.toThrow('does not answer');
+});
 
+it('repeats a failed write once the database is back', async () => {
+  server.isDatabaseDown = true;
+  await storage.setItem('settings', 'changed').catch(ignoreError);
   server.isDatabaseDown = false;
   await jest.runOnlyPendingTimersAsync();
-
   expect(server.records.get('settings')).toBe('changed');
   expect(storage.hasUnsavedChanges).toBe(false);
 });

@@ -9,8 +9,8 @@ import { type WindowPicture, WindowStream } from '@lib/player/window/windowStrea
 import { type Rectangle, subtractRectangle } from '@lib/util/geometry';
 
 /** A window that sends no frame for this long has finished drawing. */
-const QUIET_DURATION_MS = 300;
-/** An animated window is never quiet, so its picture is taken once it has been complete for this many checks. */
+const IDLE_DURATION_MS = 300;
+/** An animated window is never idle, so its picture is taken once it has been complete for this many checks. */
 const MAX_COMPLETE_CHECK_COUNT = 10;
 const PICTURE_TIMEOUT_MS = 30_000;
 
@@ -41,7 +41,7 @@ export async function waitForPicture(stream: WindowStream): Promise<WindowPictur
   let completeCheckCount = 0;
   while (performance.now() < deadlineMs) {
     const previousState = stream.getState();
-    await sleep(QUIET_DURATION_MS);
+    await sleep(IDLE_DURATION_MS);
     const state = stream.getState();
     if (state.phase === 'failed') {
       throw new Error(`the window is unavailable: ${state.reason}`);

@@ -9,7 +9,7 @@ import { PeerError } from '@lib/network/peerError';
 import type { AudioOutput } from '@lib/platform/audioOutput';
 
 import { STUDIO_CATALOG } from './catalogs';
-import { type HostFault, type HostScript, TestHost } from './testHost';
+import { type HostFault, type HostScript, ScriptedHost } from './scriptedHost';
 
 export const TEST_PAIRING_CODE = '482913';
 const PAIRING_LIFETIME_MS = 120_000;
@@ -27,7 +27,7 @@ let peerCount = 0;
 
 /** Another device, simulated in this process on the loopback connection. By default it is a paired desktop on a cable. */
 export class TestPeer implements Peer {
-  readonly host: TestHost;
+  readonly host: ScriptedHost;
   /** Makes `startPairing` fail. */
   pairingRefusal: ErrorBody | undefined;
   private readonly events = createNanoEvents<PeerEvents>();
@@ -48,7 +48,7 @@ export class TestPeer implements Peer {
       helperPresent,
       fault,
     };
-    this.host = new TestHost(id, this.script, audioOutput);
+    this.host = new ScriptedHost(id, this.script, audioOutput);
     this.loopback = new LoopbackPeer({ host: this.host, identity: { id, name, kind }, roundTripDelayMs: latencyMs });
     const status = device.isPaired === false ? 'found' : 'connected';
     this.device = { ...this.loopback.getDevice(), link: 'cable', status, ...device };

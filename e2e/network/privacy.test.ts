@@ -52,12 +52,12 @@ describeWithRequirements('a packet capture', [defineTool('tcpdump', 'tcpdump')],
     const network = await createNetwork();
     const stopCapture = await startCapture(network);
     const storage = createMemoryStorage();
-    const playing = await NamespaceSession.start(network, addCleanup, { phone: { storage } });
-    const level = await playing.measureNoteLevel();
+    const probeSession = await NamespaceSession.start(network, addCleanup, { phone: { storage } });
+    const level = await probeSession.measureNoteLevel();
 
     const capture = await stopCapture();
 
-    const [, code] = /"code":"(\d{6})"/.exec(playing.server.process.getLog())!;
+    const [, code] = /"code":"(\d{6})"/.exec(probeSession.server.process.getLog())!;
     const key = (await storage.getItem((await storage.getAllKeys()).find((name) => name.startsWith('secret/'))!))!;
     const contents = {
       pairingRequest: '/confirmation HTTP/1.1',
@@ -78,14 +78,14 @@ describeWithRequirements('a packet capture', [defineTool('tcpdump', 'tcpdump')],
   it("holds no packet that leaves the link, also while the phone remembers an unplugged cable's address", async () => {
     const network = await createNetwork();
     const stopCapture = await startCapture(network);
-    const playing = await NamespaceSession.start(network, addCleanup);
+    const probeSession = await NamespaceSession.start(network, addCleanup);
     await network.plugInCable();
-    await playing.waitForLink('cable');
+    await probeSession.waitForLink('cable');
     await network.setHostWifi(false);
     await network.unplugCable();
-    await waitForSessionState(playing.session, 'reconnecting');
+    await waitForSessionState(probeSession.session, 'reconnecting');
     await network.setHostWifi(true);
-    await playing.measureNoteLevel();
+    await probeSession.measureNoteLevel();
 
     const capture = await stopCapture();
 

@@ -14,36 +14,36 @@ const EDITED_LEVEL = 0.25;
 const { addCleanup, createNetwork } = setUpNetworkTests();
 let network: NamespaceNetwork;
 let databaseProxy: DatabaseProxy;
-let playing: NamespaceSession;
+let probeSession: NamespaceSession;
 let notices: SessionNotice[];
 
 beforeEach(async () => {
   network = await createNetwork();
   databaseProxy = await trackDisposable(addCleanup, DatabaseProxy.start());
-  playing = await NamespaceSession.start(network, addCleanup, {
+  probeSession = await NamespaceSession.start(network, addCleanup, {
     server: { mapDatabaseUrl: (url) => databaseProxy.mapDatabaseUrl(url) },
   });
-  playing.session.setParameter({ instanceId: 0, index: 0 }, EDITED_LEVEL);
-  notices = collectNotices(playing.session);
+  probeSession.session.setParameter({ instanceId: 0, index: 0 }, EDITED_LEVEL);
+  notices = collectNotices(probeSession.session);
 });
 
 it('restarts a killed worker with the last sound, and tells the user', async () => {
-  await killWorker(playing.server);
+  await killWorker(probeSession.server);
 
-  expect(await playing.measureNoteLevel()).toBe(EDITED_LEVEL);
+  expect(await probeSession.measureNoteLevel()).toBe(EDITED_LEVEL);
   expect(notices).toMatchObject([{ kind: 'plugin_restarted' }]);
 });
 
 it.each(['SIGKILL', 'SIGTERM'] as const)(
   'reopens the last sound on a server that restarts after %s',
   async (signal) => {
-    await playing.server.stop(signal);
-    await waitForSessionState(playing.session, 'reconnecting');
-    await playing.server.restart();
+    await probeSession.server.stop(signal);
+    await waitForSessionState(probeSession.session, 'reconnecting');
+    await probeSession.server.restart();
 
-    expect(await playing.measureNoteLevel()).toBe(EDITED_LEVEL);
+    expect(await probeSession.measureNoteLevel()).toBe(EDITED_LEVEL);
     expect(notices).toMatchObject([{ kind: 'host_restarted' }]);
-    expect(await listWorkerProcessIds(playing.server)).toHaveLength(1);
+    expect(await listWorkerProcessIds(probeSession.server)).toHaveLength(1);
   },
 );
 
@@ -51,14 +51,14 @@ it('keeps a session playing, and moves it to a cable, during a database outage',
   databaseProxy.setAvailable(false);
 
   await network.plugInCable();
-  await playing.waitForLink('cable');
+  await probeSession.waitForLink('cable');
 
-  expect(await playing.measureNoteLevel()).toBe(EDITED_LEVEL);
+  expect(await probeSession.measureNoteLevel()).toBe(EDITED_LEVEL);
   expect(notices).toEqual([]);
 });
 
 it('refuses a pairing during a database outage, and accepts one afterwards', async () => {
-  const pairPhone = () => PairedPlayer.pair(playing.server, { ...PHONE_OPTIONS, hostAddress: HOST_WIFI_ADDRESS });
+  const pairPhone = () => PairedPlayer.pair(probeSession.server, { ...PHONE_OPTIONS, hostAddress: HOST_WIFI_ADDRESS });
   databaseProxy.setAvailable(false);
   await expect(pairPhone()).rejects.toMatchObject({ code: 'storage_unavailable' });
 

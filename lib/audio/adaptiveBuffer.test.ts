@@ -9,17 +9,17 @@ beforeEach(() => {
   buffer = new AdaptiveBuffer(SAMPLE_RATE);
   currentFrame = 0;
   buffer.reset(currentFrame);
-  receivePromptly(10);
+  receiveBlocksOnTime(10);
 });
 
-function receivePromptly(seconds: number, isSilent = false) {
+function receiveBlocksOnTime(seconds: number, isSilent = false) {
   for (const endFrame = currentFrame + seconds * SAMPLE_RATE; currentFrame < endFrame; currentFrame += 512) {
     buffer.addMeasurement(currentFrame, 0, 512, isSilent);
   }
 }
 
 /** The delayed blocks arrive as a burst, at eight times real time. */
-function receiveAfterStall(stallFrameCount: number, { isThreadStall = false, isSilent = false } = {}) {
+function receiveBlocksAfterStall(stallFrameCount: number, { isThreadStall = false, isSilent = false } = {}) {
   for (const endFrame = currentFrame + stallFrameCount; currentFrame < endFrame; currentFrame += 128) {
     if (!isThreadStall) {
       buffer.addWakeUp(currentFrame);
@@ -30,20 +30,20 @@ function receiveAfterStall(stallFrameCount: number, { isThreadStall = false, isS
   }
 }
 
-function receiveRecurringStalls(...stall: Parameters<typeof receiveAfterStall>) {
+function receiveRecurringStalls(...stall: Parameters<typeof receiveBlocksAfterStall>) {
   for (let count = 0; count < 3; count++) {
-    receiveAfterStall(...stall);
-    receivePromptly(1);
+    receiveBlocksAfterStall(...stall);
+    receiveBlocksOnTime(1);
   }
 }
 
-it('settles at one quantum on a prompt link', () => {
+it('settles at one quantum on a link without delay', () => {
   expect(buffer.getLeadFrameCount()).toBe(128);
 });
 
 it('does not grow after one stall', () => {
-  receiveAfterStall(2 * SAMPLE_RATE);
-  receivePromptly(1);
+  receiveBlocksAfterStall(2 * SAMPLE_RATE);
+  receiveBlocksOnTime(1);
   expect(buffer.getLeadFrameCount()).toBe(128);
 });
 
@@ -60,7 +60,7 @@ it('grows no further than half a second', () => {
 
 it('returns to one quantum after the stalls end', () => {
   receiveRecurringStalls(2048);
-  receivePromptly(29);
+  receiveBlocksOnTime(29);
   expect(buffer.getLeadFrameCount()).toBe(128);
 });
 
@@ -77,11 +77,11 @@ it('grows when the link stalls in silence', () => {
 it('covers audible stalls of its own thread for a few seconds only', () => {
   receiveRecurringStalls(2048, { isThreadStall: true });
   expect(buffer.getLeadFrameCount()).toBeGreaterThanOrEqual(2048);
-  receivePromptly(6, true);
+  receiveBlocksOnTime(6, true);
   expect(buffer.getLeadFrameCount()).toBe(128);
 });
 
-it('does not take an output with a large buffer for a stalling thread', () => {
+it('does not classify an output with a large buffer as a stalling thread', () => {
   for (let count = 0; count < 200; count++) {
     buffer.addMeasurement((currentFrame += 4096), 4096, 4096, true);
   }
@@ -91,7 +91,7 @@ it('does not take an output with a large buffer for a stalling thread', () => {
 it('shrinks faster in silence', () => {
   const [soundingLead, silentLead] = [false, true].map((isSilent) => {
     buffer.reset(currentFrame);
-    receivePromptly(6, isSilent);
+    receiveBlocksOnTime(6, isSilent);
     return buffer.getLeadFrameCount();
   });
   expect(silentLead).toBeLessThan(soundingLead);

@@ -33,7 +33,7 @@ function suspendNextLoad(): Promise<() => void> {
   });
 }
 
-describe('who is playing', () => {
+describe('the session list', () => {
   it('lists the player and the plugin of a session', async () => {
     const { sessionId } = await loopback.openSession();
     expect(loopback.host.listSessions()).toMatchObject([
@@ -139,13 +139,21 @@ describe('a faulty plugin', () => {
   });
 });
 
-it('refuses a session above the limit by name, and still resumes an existing one', async () => {
-  const [{ sessionId }] = await Promise.all(Array.from({ length: MAX_SESSION_COUNT }, () => loopback.openSession()));
-  await expect(loopback.openSession()).rejects.toMatchObject({
-    code: 'limit_exceeded',
-    message: expect.stringContaining('64 sessions'),
+describe('at the session limit', () => {
+  const openAllSessions = () => Promise.all(Array.from({ length: MAX_SESSION_COUNT }, () => loopback.openSession()));
+
+  it('refuses another session by the name of the limit', async () => {
+    await openAllSessions();
+    await expect(loopback.openSession()).rejects.toMatchObject({
+      code: 'limit_exceeded',
+      message: expect.stringContaining('64 sessions'),
+    });
   });
-  expect((await loopback.openSession({ sessionId })).isResumed).toBe(true);
+
+  it('still resumes an existing session', async () => {
+    const [{ sessionId }] = await openAllSessions();
+    expect((await loopback.openSession({ sessionId })).isResumed).toBe(true);
+  });
 });
 
 it("passes the player's tempo to a synced delay", async () => {

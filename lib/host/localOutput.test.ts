@@ -70,9 +70,8 @@ it.each([48_000, 44_100])(
   },
 );
 
-it('pushes contiguous blocks, and answers no render request', async () => {
+it('pushes its sound to the player in contiguous blocks', async () => {
   const session = await playNoteThere();
-  session.audioSocket.send(encodeRenderRequest({ startFrame: 9000, frameCount: 100 }));
   audioOutput.playFrames();
   await session.flushMessages();
   const blocks = session.blocks.items;
@@ -80,6 +79,13 @@ it('pushes contiguous blocks, and answers no render request', async () => {
     blocks.map(({ left }, index) => [true, index * left.length]),
   );
   expect(measureRms(blocks[5].left)).toBeGreaterThan(0.01);
+});
+
+it('answers no render request', async () => {
+  const session = await playNoteThere();
+  session.audioSocket.send(encodeRenderRequest({ startFrame: 9000, frameCount: 100 }));
+  await session.flushMessages();
+  expect(session.blocks.items.filter(({ isPushed }) => !isPushed)).toEqual([]);
 });
 
 it('limits the samples for the output to full scale', async () => {

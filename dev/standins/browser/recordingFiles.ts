@@ -22,26 +22,26 @@ export function createBrowserRecordingFiles(): RecordingFiles {
     openRequest.result.createObjectStore(STORE_NAME, { keyPath: ['fileName', 'index'] });
   const database = waitForRequest(openRequest);
 
-  async function query<Result>(createRequest: (store: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
+  async function runRequest<Result>(createRequest: (store: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
     return waitForRequest(createRequest((await database).transaction(STORE_NAME, 'readwrite').objectStore(STORE_NAME)));
   }
 
   async function readPages(fileName: string, firstIndex?: number, lastIndex?: number): Promise<Blob> {
-    const pages = await query<Page[]>((store) => store.getAll(createPageRange(fileName, firstIndex, lastIndex)));
+    const pages = await runRequest<Page[]>((store) => store.getAll(createPageRange(fileName, firstIndex, lastIndex)));
     const parts = pages.map(({ bytes }) => bytes);
     return new Blob(parts, { type: 'audio/wav' });
   }
 
   async function writePage(fileName: string, index: number, pageOffset: number, part: Uint8Array): Promise<void> {
-    const page = await query<Page | undefined>((store) => store.get([fileName, index]));
+    const page = await runRequest<Page | undefined>((store) => store.get([fileName, index]));
     const bytes = new Uint8Array(Math.max(page?.bytes.length ?? 0, pageOffset + part.length));
     bytes.set(page?.bytes ?? []);
     bytes.set(part, pageOffset);
-    await query((store) => store.put({ fileName, index, bytes } satisfies Page));
+    await runRequest((store) => store.put({ fileName, index, bytes } satisfies Page));
   }
 
   async function getByteCount(fileName: string): Promise<number> {
-    const cursor = await query((store) => store.openCursor(createPageRange(fileName), 'prev'));
+    const cursor = await runRequest((store) => store.openCursor(createPageRange(fileName), 'prev'));
     if (cursor === null) {
       throw new Error(`file ${fileName} does not exist`);
     }
@@ -73,12 +73,12 @@ export function createBrowserRecordingFiles(): RecordingFiles {
   return {
     openFile,
     async createFile(fileName) {
-      await query((store) => store.add({ fileName, index: 0, bytes: new Uint8Array() } satisfies Page));
+      await runRequest((store) => store.add({ fileName, index: 0, bytes: new Uint8Array() } satisfies Page));
       return openFile(fileName);
     },
-    deleteFile: (fileName) => query((store) => store.delete(createPageRange(fileName))),
+    deleteFile: (fileName) => runRequest((store) => store.delete(createPageRange(fileName))),
     async listFileNames() {
-      const keys = (await query((store) => store.getAllKeys())) as [string, number][];
+      const keys = (await runRequest((store) => store.getAllKeys())) as [string, number][];
       return keys.filter(([, index]) => index === 0).map(([fileName]) => fileName);
     },
     getFileUri: (fileName) => `indexeddb:${fileName}`,

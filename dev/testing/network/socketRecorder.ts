@@ -35,8 +35,3 @@ export class SocketRecorder {
     return waitForValue(this, () => this.closure);
   }
 }
-
-/** Returns bytes whose period is prime, so that a misplaced fragment changes them. */
-export function createPatternBytes(byteCount: number): Uint8Array {
-  return new Uint8Array(byteCount).map((_, index) => index % 251);
-}

@@ -80,7 +80,7 @@ describeWithRequirements('playing on the real server', [WORKER, ...BUNDLES], () 
     expect(measureLargestStep(samples)).toBeLessThan(0.01);
   });
 
-  it("hears a real reverb's tail after the note", async () => {
+  it("plays a real reverb's tail after the note", async () => {
     const { session, captureAudio } = await holdProbeNote();
     await session.addEffect('lv2:http://calf.sourceforge.net/plugins/Reverb');
     await captureAudio();
@@ -105,8 +105,8 @@ describeWithRequirements('playing on the real server', [WORKER, ...BUNDLES], () 
   it.each([
     ['NaN', 2],
     ['infinity', 3],
-    ['a runaway level', 4],
-  ])('does not blast the listener with %s', async (_, faultNote) => {
+    ['an excessive level', 4],
+  ])('mutes a plugin that outputs %s', async (_, faultNote) => {
     const { session, captureAudio } = await openSession('Test Faults');
     session.sendMidi([0x90, faultNote, 127]);
     expect(measurePeak(await captureAudio())).toBe(0);

@@ -42,7 +42,7 @@ describeWithRequirements('recovery on the real server', [WORKER, ...BUNDLES], ()
     expect(notices).toMatchObject([{ kind: 'host_restarted' }]);
   });
 
-  it('gives up on a plugin that crashes whenever its state is loaded, and keeps the state', async () => {
+  it('stops restarting a plugin that crashes whenever its state is loaded, and keeps the state', async () => {
     const { session } = await openSession('Test Crash On Restore');
     const [{ stateHash }] = await session.saveSnapshot('last');
     await getServer().restart();

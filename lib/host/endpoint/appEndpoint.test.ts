@@ -28,17 +28,25 @@ it('announces its id, version and port', async () => {
   expect(announce).toHaveBeenCalledWith({ name: `plughop-${id}`, port: DEFAULT_PORT, txt: { id, version: '1' } });
 });
 
-it('uses a free port if the default one is taken, and keeps it after the background', async () => {
-  const device = network.addDevice();
-  await device.platform.tcp.listen(DEFAULT_PORT, jest.fn());
-  const tablet = await startApp(device, 'Tablet');
-  await jest.advanceTimersByTimeAsync(1000);
-  const { port } = tablet.endpoint.getState();
+describe('when the default port is in use', () => {
+  async function startTablet() {
+    const device = network.addDevice();
+    await device.platform.tcp.listen(DEFAULT_PORT, jest.fn());
+    const tablet = await startApp(device, 'Tablet');
+    await jest.advanceTimersByTimeAsync(1000);
+    return tablet;
+  }
 
-  await tablet.resume();
+  it('listens on a free port', async () => {
+    expect((await startTablet()).endpoint.getState().port).toBeGreaterThan(DEFAULT_PORT);
+  });
 
-  expect(port).toBeGreaterThan(DEFAULT_PORT);
-  expect(tablet.endpoint.getState().addresses).toMatchObject([{ address: device.getAddress(), port }]);
+  it('keeps that port when the app returns from the background', async () => {
+    const tablet = await startTablet();
+    const { port } = tablet.endpoint.getState();
+    await tablet.resume();
+    expect(tablet.endpoint.getState().addresses).toMatchObject([{ address: tablet.device.getAddress(), port }]);
+  });
 });
 
 it('keeps its port if the system releases it late', async () => {

@@ -5,7 +5,7 @@ import { pairApps, runUntilSettled, type SimulatedApp, startApp, waitForPeer } f
 import { HostApi } from '@lib/network/http/hostApi';
 import type { Pairing, Peer } from '@lib/network/peer';
 
-const ZERO_BYTES = '00'.repeat(32);
+const ZERO_BYTES_HEX = '00'.repeat(32);
 
 let tablet: SimulatedApp;
 let phone: SimulatedApp;
@@ -19,13 +19,13 @@ function listCodes(): string[] {
   return tablet.endpoint.getState().pairingCodes.map((pairingCode) => pairingCode.code);
 }
 
-async function startStrangerPairing(): Promise<string> {
-  return (await runUntilSettled(api.startPairing({ id: randomUUID(), name: 'Stranger', kind: 'phone' }))).pairingId;
+async function startOtherPlayerPairing(): Promise<string> {
+  return (await runUntilSettled(api.startPairing({ id: randomUUID(), name: 'Other phone', kind: 'phone' }))).pairingId;
 }
 
 async function exhaustAttempts(exhaustedPairingId: string): Promise<void> {
   for (let count = 0; count < 5; count++) {
-    await expect(runUntilSettled(api.exchangeShares(exhaustedPairingId, ZERO_BYTES))).rejects.toThrow('identity');
+    await expect(runUntilSettled(api.exchangeShares(exhaustedPairingId, ZERO_BYTES_HEX))).rejects.toThrow('identity');
   }
 }
 
@@ -74,14 +74,14 @@ it.each<[string, () => unknown]>([
 });
 
 it('refuses a confirmation without an exchange', async () => {
-  const confirmation = api.confirmPairing(pairingId, ZERO_BYTES);
+  const confirmation = api.confirmPairing(pairingId, ZERO_BYTES_HEX);
 
   await expect(runUntilSettled(confirmation)).rejects.toMatchObject({ code: 'invalid_message' });
 });
 
 it("delays every caller after others' failures", async () => {
-  await exhaustAttempts(await startStrangerPairing());
-  await exhaustAttempts(await startStrangerPairing());
+  await exhaustAttempts(await startOtherPlayerPairing());
+  await exhaustAttempts(await startOtherPlayerPairing());
 
   const attempt = runUntilSettled(pairing.submitCode(code));
   await expect(attempt).rejects.toMatchObject({ code: 'rate_limited', retryAfterSeconds: 1 });
@@ -92,8 +92,8 @@ it("delays every caller after others' failures", async () => {
 
 it('shows at most eight codes', async () => {
   while (listCodes().length < 8) {
-    await startStrangerPairing();
+    await startOtherPlayerPairing();
   }
 
-  await expect(startStrangerPairing()).rejects.toThrow('at most 8');
+  await expect(startOtherPlayerPairing()).rejects.toThrow('at most 8');
 });

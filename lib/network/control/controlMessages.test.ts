@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { pollUntil } from '@/dev/daw/pollUntil';
 import { LOOPBACK_IDENTITY } from '@/dev/testing/host/loopbackHost';
 import type { HostMessage } from '@lib/api';
 import { Host } from '@lib/host/host';
@@ -77,10 +78,13 @@ it('makes a host send only valid replies, and no internal error, for any accepte
         setListener.mock.calls[0][0].onMessage(message);
       }
     }
-    await new Promise(setImmediate);
+    // The host handles a session's requests in order, so this is the last reply.
+    await pollUntil(
+      () => replies,
+      () => replies.some(({ type, body }) => type === 'open' && body.isResumed),
+    );
     host.close();
 
-    expect(replies).toContainEqual(expect.objectContaining({ body: expect.objectContaining({ isResumed: true }) }));
     for (const reply of replies) {
       expect(decodeHostMessage(encodeUtf8(JSON.stringify(reply)))).not.toMatchObject({ type: 'malformed' });
       expect(reply.body).not.toMatchObject({ code: 'internal' });

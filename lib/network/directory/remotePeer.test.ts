@@ -198,13 +198,17 @@ describe('reconnection', () => {
 });
 
 describe('keys', () => {
-  it('survive a refusal, after which pairing works again', async () => {
+  it('survive a refusal by the host', async () => {
     await tablet.endpoint.unpairPlayer(phone.identity.id);
     await jest.advanceTimersByTimeAsync(500);
-
     await expect(runUntilSettled(peer.connect())).rejects.toMatchObject({ code: 'not_paired' });
     expect(peer.getDevice()).toMatchObject({ status: 'found', isPaired: false });
     expect(phone.directory.getState().pairedDevices).toHaveLength(1);
+  });
+
+  it('do not prevent a new pairing after the host has refused them', async () => {
+    await tablet.endpoint.unpairPlayer(phone.identity.id);
+    await jest.advanceTimersByTimeAsync(500);
     expect((await pairApps(phone, tablet)).getDevice()).toMatchObject({ status: 'connected', isPaired: true });
   });
 
@@ -220,11 +224,11 @@ describe('keys', () => {
 
   it('still open the first host after pairing with another that has the same id', async () => {
     await tablet.close();
-    const namesake = await startApp(network.addDevice(), 'Tablet', { identity: tablet.identity });
+    const hostWithSameId = await startApp(network.addDevice(), 'Tablet', { identity: tablet.identity });
     await jest.advanceTimersByTimeAsync(500);
-    await pairApps(phone, namesake);
+    await pairApps(phone, hostWithSameId);
 
-    await namesake.close();
+    await hostWithSameId.close();
     await startApp(tablet.device, 'Tablet');
     await jest.advanceTimersByTimeAsync(1000);
 
@@ -258,13 +262,16 @@ describe('keys', () => {
 });
 
 describe('the device description', () => {
-  it('follows a new name on either device', async () => {
+  it("follows the host's new name on the player", async () => {
     tablet.setDeviceName('Stage tablet');
-    phone.setDeviceName('Stage phone');
     await jest.advanceTimersByTimeAsync(100);
-
     expect(peer.getDevice().name).toBe('Stage tablet');
     expect(phone.directory.getState().pairedDevices).toMatchObject([{ name: 'Stage tablet' }]);
+  });
+
+  it("follows the player's new name on the host", async () => {
+    phone.setDeviceName('Stage phone');
+    await jest.advanceTimersByTimeAsync(100);
     expect(tablet.endpoint.getState().pairedPlayers).toMatchObject([{ name: 'Stage phone' }]);
   });
 

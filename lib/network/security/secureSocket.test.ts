@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { nodeCrypto } from '@/dev/standins/node/crypto';
 import { FakeTcpSocket } from '@/dev/testing/network/fakeTcpSocket';
-import { createPatternBytes, SocketRecorder } from '@/dev/testing/network/socketRecorder';
+import { createPatternBytes } from '@/dev/testing/network/patternBytes';
+import { SocketRecorder } from '@/dev/testing/network/socketRecorder';
 import { EMPTY_BYTES } from '@lib/util/bytes';
 
 import { encodeFrame, Opcode } from '../websocket/frames';
@@ -12,7 +13,7 @@ import { FRAGMENT_BYTES, SecureSocket } from './secureSocket';
 
 const MAX_MESSAGE_BYTES = 4 * FRAGMENT_BYTES;
 
-function createEnd(createMask?: () => Uint8Array) {
+function createSecureSocket(createMask?: () => Uint8Array) {
   const tcpSocket = new FakeTcpSocket();
   const createCipher = () => new CipherState(nodeCrypto, new Uint8Array(32));
   const transport = { sendCipher: createCipher(), receiveCipher: createCipher(), handshakeHash: EMPTY_BYTES };
@@ -22,14 +23,14 @@ function createEnd(createMask?: () => Uint8Array) {
 
 /** Returns the TCP writes that `sendMessages` causes. */
 async function captureWrites(sendMessages: (socket: SecureSocket) => void): Promise<Uint8Array[]> {
-  const { socket, tcpSocket } = createEnd();
+  const { socket, tcpSocket } = createSecureSocket();
   sendMessages(socket);
   await new Promise(setImmediate);
   return tcpSocket.writes;
 }
 
 function receiveWrites(writes: Uint8Array[]): SocketRecorder {
-  const { socket, tcpSocket } = createEnd(() => new Uint8Array(4));
+  const { socket, tcpSocket } = createSecureSocket(() => new Uint8Array(4));
   writes.forEach((write) => tcpSocket.receiveData(write));
   return new SocketRecorder(socket);
 }

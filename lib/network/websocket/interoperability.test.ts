@@ -4,7 +4,8 @@ import { WebSocket, WebSocketServer } from 'ws';
 
 import { nodeCrypto } from '@/dev/standins/node/crypto';
 import { createNodeTcp } from '@/dev/standins/node/tcp';
-import { createPatternBytes, SocketRecorder } from '@/dev/testing/network/socketRecorder';
+import { createPatternBytes } from '@/dev/testing/network/patternBytes';
+import { SocketRecorder } from '@/dev/testing/network/socketRecorder';
 import { HttpConnection } from '@lib/host/endpoint/httpConnection';
 
 import type { WebSocketConnection } from './webSocketConnection';

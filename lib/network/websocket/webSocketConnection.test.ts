@@ -10,14 +10,14 @@ import { WebSocketConnection } from './webSocketConnection';
 
 const MASK = hex.decode('37fa213d');
 
-function createEnd(role: 'client' | 'server') {
+function createConnection(role: 'client' | 'server') {
   const socket = new FakeTcpSocket();
   const connection = new WebSocketConnection(socket, EMPTY_BYTES, role === 'client' ? () => MASK : undefined);
   return { socket, connection, recorder: new SocketRecorder(connection) };
 }
 
 it('masks a message as in the example of RFC 6455, with one write', () => {
-  const { socket, connection } = createEnd('client');
+  const { socket, connection } = createConnection('client');
 
   connection.send(Buffer.from('Hello'));
 
@@ -25,7 +25,7 @@ it('masks a message as in the example of RFC 6455, with one write', () => {
 });
 
 it('does not copy a message that arrives in one chunk', () => {
-  const { socket, recorder } = createEnd('client');
+  const { socket, recorder } = createConnection('client');
   const frame = encodeFrame(Opcode.binary, new Uint8Array(1000));
 
   socket.receiveData(frame);
@@ -37,7 +37,7 @@ it('delivers the same messages however the stream is split', () => {
   const messagesArbitrary = fc.array(fc.uint8Array({ maxLength: 300, size: 'max' }), { maxLength: 5 });
   fc.assert(
     fc.property(messagesArbitrary, fc.integer({ min: 1, max: 400 }), (messages, chunkLength) => {
-      const { socket, recorder } = createEnd('server');
+      const { socket, recorder } = createConnection('server');
       const stream = joinChunks(messages.map((message) => encodeFrame(Opcode.binary, message, MASK)));
       for (let offset = 0; offset < stream.length; offset += chunkLength) {
         socket.receiveData(stream.slice(offset, offset + chunkLength));
@@ -51,7 +51,7 @@ it('delivers the same messages however the stream is split', () => {
 it('never throws on arbitrary input', () => {
   fc.assert(
     fc.property(fc.array(fc.uint8Array()), fc.constantFrom('client', 'server'), (chunks, role) => {
-      const { socket } = createEnd(role);
+      const { socket } = createConnection(role);
       expect(() => chunks.forEach((chunk) => socket.receiveData(chunk))).not.toThrow();
     }),
     { seed: 1, numRuns: 500 },
@@ -71,7 +71,7 @@ it.each([
   ['the header of an oversized frame', '827f0000000000010000', 1009],
   ['oversized fragments', `027effff${'00'.repeat(MAX_PAYLOAD_BYTES)}800100`, 1009],
 ])('closes on %s', (_, input, status) => {
-  const { socket, recorder } = createEnd('client');
+  const { socket, recorder } = createConnection('client');
 
   socket.receiveData(hex.decode(input));
 
@@ -80,7 +80,7 @@ it.each([
 });
 
 it('closes when the peer stops reading', () => {
-  const { connection, recorder } = createEnd('server');
+  const { connection, recorder } = createConnection('server');
 
   for (let count = 0; count < 200; count++) {
     connection.send(new Uint8Array(MAX_PAYLOAD_BYTES));

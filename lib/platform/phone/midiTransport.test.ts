@@ -33,8 +33,9 @@ function createFakeLibrary(states = ['PoweredOn']) {
       listener(null, { id: 'pads', localName: 'Pads' }),
     connectToDevice: async () => device,
   }));
-  const notify: ResultListener = (...values) => device.monitorCharacteristicForService.mock.calls[0][2](...values);
-  return { device, notify, listener: { onMessage: jest.fn(), onDisconnect: jest.fn() } };
+  const sendNotification: ResultListener = (...values) =>
+    device.monitorCharacteristicForService.mock.calls[0][2](...values);
+  return { device, sendNotification, listener: { onMessage: jest.fn(), onDisconnect: jest.fn() } };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -75,16 +76,16 @@ it('finds advertising and already connected controllers', async () => {
 });
 
 it('delivers the messages of a notification', async () => {
-  const { notify, listener } = createFakeLibrary();
+  const { sendNotification, listener } = createFakeLibrary();
   await createPhoneMidiTransport().connect('keys', listener);
-  notify(null, { value: Buffer.from([0x80, 0x80, 0x92, 60, 100]).toString('base64') });
+  sendNotification(null, { value: Buffer.from([0x80, 0x80, 0x92, 60, 100]).toString('base64') });
   expect(listener.onMessage.mock.calls).toEqual([[[0x92, 60, 100]]]);
 });
 
 it('reports a lost connection once', async () => {
-  const { device, notify, listener } = createFakeLibrary();
+  const { device, sendNotification, listener } = createFakeLibrary();
   await createPhoneMidiTransport().connect('keys', listener);
-  notify(new Error('Device keys was disconnected'), null);
+  sendNotification(new Error('Device keys was disconnected'), null);
   device.onDisconnected.mock.calls[0][0](null, device);
   expect(listener.onDisconnect).toHaveBeenCalledTimes(1);
 });

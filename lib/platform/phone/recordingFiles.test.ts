@@ -40,11 +40,14 @@ it('does not create a file by opening it', async () => {
   await expect(files.openFile('missing.wav')).rejects.toThrow('does not exist');
 });
 
-it('deletes a file, and accepts a second delete', async () => {
+it('deletes a file', async () => {
   await createTake();
   await files.deleteFile('take.wav');
-  await files.deleteFile('take.wav');
   expect(await files.listFileNames()).toEqual([]);
+});
+
+it('accepts the deletion of a missing file', async () => {
+  await expect(files.deleteFile('missing.wav')).resolves.toBeUndefined();
 });
 
 it('shares a copy under the given name, and keeps only the latest copy', async () => {

@@ -16,7 +16,7 @@ async function openKeyboard() {
     controls,
     keyboard,
     captureSeconds,
-    tapKey(note) {
+    tapKey(note: number) {
       keyboard.pressKey(note, 100);
       keyboard.releaseKey(note);
     },

@@ -23,6 +23,11 @@ it('saves every sample in a complete WAV file', async () => {
   const { right } = decodeWavFrames(contents.subarray(WAV_HEADER_BYTES));
   expect(contents.subarray(0, WAV_HEADER_BYTES)).toEqual(encodeWavHeader(48_000, 24_000));
   expect(measurePeak(HALF_SECOND.map((sample, index) => sample - right[index]))).toBeLessThan(2 ** -22);
+});
+
+it('closes the file of a finished take', async () => {
+  const { recorder, files } = await startTake();
+  await recorder.stop();
   expect(files.openFileCount).toBe(0);
 });
 
@@ -98,7 +103,7 @@ it('keeps what was stored before a write failed', async () => {
 
 it('stops instead of filling memory when writes never finish', async () => {
   const fixture = new RecordingFixture();
-  const file = await fixture.files.createFile('stuck');
+  const file = await fixture.files.createFile('blocked.wav');
   jest.spyOn(fixture.files, 'createFile').mockResolvedValue(file);
   await fixture.recorder.start(fixture.session);
   jest.spyOn(file, 'writeBytes').mockReturnValue(new Promise(() => undefined));

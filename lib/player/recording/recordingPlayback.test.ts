@@ -49,16 +49,19 @@ it('continues from where it was paused', async () => {
   expect((await captureAudio(0.1)).at(-1)).toBeCloseTo(0.3, 2);
 });
 
-it('plays to the end, then rewinds and closes the file', async () => {
-  const { fixture, output, playback, captureAudio } = await startPlayback();
+it('plays to the end', async () => {
+  const { captureAudio } = await startPlayback();
   expect(measurePeak(await captureAudio(1.04))).toBeGreaterThan(0.98);
+});
+
+it('stops, rewinds and closes the file at the end', async () => {
+  const { fixture, output, playback, captureAudio } = await startPlayback();
+  await captureAudio(1.04);
   output.skipSeconds(0.1);
   await flushPromises();
-  expect([playback.getStatus().isPlaying, playback.getPositionSec(), fixture.files.openFileCount]).toEqual([
-    false,
-    0,
-    0,
-  ]);
+  expect(playback.getStatus().isPlaying).toBe(false);
+  expect(playback.getPositionSec()).toBe(0);
+  expect(fixture.files.openFileCount).toBe(0);
 });
 
 it('keeps the pitch on an output with another sample rate', async () => {

@@ -131,7 +131,7 @@ it('reports once that a host renders more slowly than real time', async () => {
   expect(listener.onOverload).toHaveBeenCalledTimes(1);
 });
 
-it('does not take a long stall for an overload', async () => {
+it('does not report a long stall as an overload', async () => {
   const { listener, playSeconds, playThroughStall } = await createStream();
   playThroughStall(5);
   playSeconds(0.1);

@@ -43,11 +43,16 @@ it('reports knobs that the host refuses', async () => {
   expect(notices).toMatchObject([{ kind: 'host_error' }]);
 });
 
-it('clamps the tempo and the volume', async () => {
+it('clamps the tempo', async () => {
   const { session } = await openTestPeerSession();
   session.setTempo(1000);
+  expect(session.getStatus().beatsPerMinute).toBe(300);
+});
+
+it('clamps the volume', async () => {
+  const { session } = await openTestPeerSession();
   session.setVolume(-Infinity);
-  expect(session.getStatus()).toMatchObject({ beatsPerMinute: 300, gainDb: -60 });
+  expect(session.getStatus().gainDb).toBe(-60);
 });
 
 it('stays on the route here when the host has no sound output', async () => {
@@ -81,15 +86,27 @@ it('asks for the window again after a reconnect', async () => {
   expect(request).toHaveBeenCalledWith({ type: 'window', sessionId: session.id, body: { instanceId: 0 } });
 });
 
-it('starts no note during an interruption, but asks for the output back', async () => {
-  const { session, peer, output } = await openTestPeerSession();
-  jest.spyOn(output, 'getStatus').mockReturnValue({ isInterrupted: true, isBluetooth: false });
-  const resume = jest.spyOn(output, 'resume');
-  const send = jest.spyOn(peer.getConnection()!, 'send');
-  session.sendMidi([0x90, 60, 100]);
-  session.sendMidi([0x80, 60, 0]);
-  expect(send.mock.calls).toMatchObject([[{ body: { data: [0x80, 60, 0] } }]]);
-  expect(resume).toHaveBeenCalled();
+describe('during an interruption of the output', () => {
+  async function openInterruptedSession() {
+    const testSession = await openTestPeerSession();
+    jest.spyOn(testSession.output, 'getStatus').mockReturnValue({ isInterrupted: true, isBluetooth: false });
+    return testSession;
+  }
+
+  it('sends a note-off but no note-on', async () => {
+    const { session, peer } = await openInterruptedSession();
+    const send = jest.spyOn(peer.getConnection()!, 'send');
+    session.sendMidi([0x90, 60, 100]);
+    session.sendMidi([0x80, 60, 0]);
+    expect(send.mock.calls).toMatchObject([[{ body: { data: [0x80, 60, 0] } }]]);
+  });
+
+  it('tries to resume the output on a note-on', async () => {
+    const { session, output } = await openInterruptedSession();
+    const resume = jest.spyOn(output, 'resume');
+    session.sendMidi([0x90, 60, 100]);
+    expect(resume).toHaveBeenCalled();
+  });
 });
 
 it('splits the round trip into the ping and the buffer margin', async () => {

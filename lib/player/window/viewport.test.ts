@@ -41,8 +41,11 @@ describe('viewport', () => {
 
     fc.assert(
       fc.property(size, scale, (windowSize, zoomScale) => {
-        const farEnd = { x: -10_000, y: -10_000 };
-        const viewport = panViewport({ ...zoomedViewport, scale: zoomScale }, farEnd, { ...bounds, windowSize });
+        const translationToCorner = { x: -10_000, y: -10_000 };
+        const viewport = panViewport({ ...zoomedViewport, scale: zoomScale }, translationToCorner, {
+          ...bounds,
+          windowSize,
+        });
 
         expect(mapToWindow(viewport, { x: 399.5, y: 599.5 })).toEqual({
           x: windowSize.width - 1,

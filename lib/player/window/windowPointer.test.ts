@@ -13,16 +13,19 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-function getPressedColumns(): number[] {
+function listPressedXCoordinates(): number[] {
   return messages.filter((message) => message.buttonMask !== 0).map((message) => message.x);
 }
 
 describe('WindowPointer', () => {
-  it('hovers, presses and releases for a click', () => {
+  it('hovers, presses and releases the left button for a click', () => {
     pointer.clickLeftButton({ x: 5, y: 6 }, 1);
-    pointer.clickRightButton({ x: 5, y: 6 });
+    expect(messages.map((message) => message.buttonMask)).toEqual([0, 1, 0]);
+  });
 
-    expect(messages.map((message) => message.buttonMask)).toEqual([0, 1, 0, 0, 2, 0]);
+  it('hovers, presses and releases the right button for a right click', () => {
+    pointer.clickRightButton({ x: 5, y: 6 });
+    expect(messages.map((message) => message.buttonMask)).toEqual([0, 2, 0]);
   });
 
   it('clicks one pixel twice for a double-tap', () => {
@@ -30,7 +33,7 @@ describe('WindowPointer', () => {
     jest.advanceTimersByTime(200);
     pointer.clickLeftButton({ x: 120, y: 100 }, 0.5);
 
-    expect(getPressedColumns()).toEqual([100, 100]);
+    expect(listPressedXCoordinates()).toEqual([100, 100]);
   });
 
   it.each([
@@ -41,7 +44,7 @@ describe('WindowPointer', () => {
     jest.advanceTimersByTime(delayMs);
     pointer.clickLeftButton({ x, y: 100 }, 1);
 
-    expect(getPressedColumns()).toEqual([100, x]);
+    expect(listPressedXCoordinates()).toEqual([100, x]);
   });
 
   it('holds the left button from the start of a drag to its last pixel', () => {

@@ -1,7 +1,9 @@
 import { createNanoEvents } from 'nanoevents';
 
-import type { SessionEvents } from '../playerSession';
+import { PeerError } from '@lib/network/peerError';
 import type { Rectangle, Size } from '@lib/util/geometry';
+
+import type { SessionEvents } from '../playerSession';
 import { WindowStream } from './windowStream';
 
 const INSTANCE_ID = 3;
@@ -88,20 +90,25 @@ describe('WindowStream', () => {
   });
 
   it("reports the host's reason when the window does not open", async () => {
-    const { stream } = startStream(jest.fn().mockRejectedValue(new Error('Xvfb is not installed')));
+    const { stream } = startStream(
+      jest.fn().mockRejectedValue(new PeerError('window_unavailable', 'Xvfb is not installed')),
+    );
 
     await new Promise<void>((resolve) => stream.subscribe(resolve));
 
     expect(stream.getState()).toEqual({ phase: 'failed', reason: 'Xvfb is not installed' });
   });
 
-  it('ignores frames after it is stopped', () => {
-    const { session, stream, getTileIds, sendFrame } = startStream();
+  it("closes the host's window when it is stopped", () => {
+    const { session, stream } = startStream();
+    stream.stop();
+    expect(session.stopWindow).toHaveBeenCalled();
+  });
 
+  it('ignores frames after it is stopped', () => {
+    const { stream, getTileIds, sendFrame } = startStream();
     stream.stop();
     sendFrame([WHOLE_WINDOW]);
-
-    expect(session.stopWindow).toHaveBeenCalled();
     expect(getTileIds()).toEqual([]);
   });
 });

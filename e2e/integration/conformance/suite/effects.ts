@@ -53,13 +53,25 @@ export function defineEffectTests(fixture: Fixture): void {
     expect((await processConstant(session)).at(-1)).toBe(INPUT_LEVEL);
   });
 
-  it('accepts four effects, and rejects a fifth by the name of the limit', async () => {
-    const effects = Array.from({ length: MAX_EFFECT_COUNT + 1 }, (_, index) => fixture.createEffectSlot(index + 1));
-    const session = await fixture.openSession({ effects: effects.slice(0, -1) });
-    const expectedError = matchError('limit_exceeded', /4 effects/);
-    expect(session.chain.effects).toHaveLength(MAX_EFFECT_COUNT);
-    await expect(session.sendRequest('effects', { effects })).rejects.toMatchObject(expectedError);
-    await expect(fixture.openSession({ effects })).rejects.toMatchObject(expectedError);
+  function createEffectSlots(slotCount: number): EffectSlot[] {
+    return Array.from({ length: slotCount }, (_, index) => fixture.createEffectSlot(index + 1));
+  }
+
+  it('accepts four effects', async () => {
+    const { chain } = await fixture.openSession({ effects: createEffectSlots(MAX_EFFECT_COUNT) });
+    expect(chain.effects).toHaveLength(4);
+  });
+
+  it('rejects a fifth effect by the name of the limit', async () => {
+    const reply = (await fixture.openSession()).sendRequest('effects', {
+      effects: createEffectSlots(MAX_EFFECT_COUNT + 1),
+    });
+    await expect(reply).rejects.toMatchObject(matchError('limit_exceeded', /4 effects/));
+  });
+
+  it('rejects an open with five effects by the name of the limit', async () => {
+    const reply = fixture.openSession({ effects: createEffectSlots(MAX_EFFECT_COUNT + 1) });
+    await expect(reply).rejects.toMatchObject(matchError('limit_exceeded', /4 effects/));
   });
 
   it.each([

@@ -94,13 +94,18 @@ export function defineKnobTests(fixture: Fixture): void {
     expect(await measureSettledRms(session)).toBeLessThan(modulatedRms / 10);
   });
 
-  it('accepts eight knobs, and rejects a ninth by the name of the limit', async () => {
+  async function requestKnobs(knobCount: number): Promise<unknown> {
     const session = await fixture.openSession();
-    const knobs = Array.from({ length: MAX_KNOB_COUNT + 1 }, (_, slot) => ({ ...createKnob(session, 'level'), slot }));
-    await expect(session.sendRequest('knobs', { knobs: knobs.slice(0, -1) })).resolves.toEqual({});
-    await expect(session.sendRequest('knobs', { knobs })).rejects.toMatchObject(
-      matchError('limit_exceeded', /8 knobs/),
-    );
+    const knobs = Array.from({ length: knobCount }, (_, slot) => ({ ...createKnob(session, 'level'), slot }));
+    return session.sendRequest('knobs', { knobs });
+  }
+
+  it('accepts eight knobs', async () => {
+    await expect(requestKnobs(MAX_KNOB_COUNT)).resolves.toEqual({});
+  });
+
+  it('rejects a ninth knob by the name of the limit', async () => {
+    await expect(requestKnobs(MAX_KNOB_COUNT + 1)).rejects.toMatchObject(matchError('limit_exceeded', /8 knobs/));
   });
 
   it.each<[string, Partial<Knob>, object]>([

@@ -10,9 +10,13 @@ import { NOTE_ON_A4, SETTLING_SECONDS } from '../support/signals';
 const UNKNOWN_INDEX = 9999;
 
 export function defineParameterTests(fixture: Fixture): void {
-  it('describes the cutoff in Hz, and brightens the sound when it rises', async () => {
+  it('describes the cutoff as a continuous value in Hz', async () => {
     const session = await fixture.openSynth();
     expect(session.getParameter('cutoff')).toMatchObject({ unit: 'Hz', kind: 'continuous' });
+  });
+
+  it('brightens the sound when the cutoff rises', async () => {
+    const session = await fixture.openSynth();
     session.sendMidi(NOTE_ON_A4);
     session.setParameter('cutoff', 200);
     const darkSamples = (await session.renderSeconds(SETTLING_SECONDS)).subarray(-4096);

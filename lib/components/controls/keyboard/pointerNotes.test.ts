@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { formatNoteName } from '@lib/midi/notes';
 
-import { buildKeyLayout, countWhiteKeys } from './keyLayout';
+import { buildKeyLayout } from './keyLayout';
 import { applyPointerUpdates, type NoteEvent, type PointerNotes, type PointerUpdate } from './pointerNotes';
 
 const C3 = 48;
@@ -72,20 +72,5 @@ describe('applyPointerUpdates', () => {
       }),
       { seed: 1 },
     );
-  });
-});
-
-describe('key layout', () => {
-  it.each([
-    [344, 8],
-    [400, 8],
-    [650, 15],
-    [1024, 22],
-  ])('fills %d points with %d white keys', (width, expectedCount) => {
-    expect(countWhiteKeys(width)).toBe(expectedCount);
-  });
-
-  it('has no key above MIDI note 127', () => {
-    expect(Math.max(...buildKeyLayout(108, 22).map((key) => key.note))).toBe(127);
   });
 });

@@ -21,7 +21,7 @@ export interface HostScript {
 }
 
 /** The real Host with canned plugins and scripted faults. */
-export class TestHost extends Host {
+export class ScriptedHost extends Host {
   constructor(
     deviceId: string,
     private readonly script: HostScript,
