@@ -1,4 +1,5 @@
 import type {
+  CloseReason,
   EffectSlot,
   Instance,
   Knob,
@@ -17,6 +18,7 @@ import type {
 } from '@lib/api/types.gen';
 import type { StereoSamples } from '@lib/audio/stereoSamples';
 import { MAX_EFFECT_COUNT, SILENT_GAIN_DB } from '@lib/constants/protocol';
+import type { PeerErrorCode } from '@lib/network/peerError';
 import type { ValueRange } from '@lib/parameters/range';
 
 /** In beats per minute. */
@@ -33,9 +35,8 @@ export function isSessionActive(state: SessionState | undefined): boolean {
 }
 
 export interface SessionError {
-  /** The host's error code or close reason, or `timeout`, `connection_lost` or `output_unavailable`. */
-  code: string;
-  /** Shown to the user. */
+  code: PeerErrorCode | Exclude<CloseReason, 'shutdown'> | 'connection_lost';
+  /** May be technical. `describeError` returns the text for the user. */
   message: string;
 }
 
@@ -66,6 +67,7 @@ export interface SessionNotice {
     | 'output_failed'
     | 'overloaded'
     | 'host_error';
+  /** Shown to the user. */
   message: string;
 }
 
