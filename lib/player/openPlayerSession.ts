@@ -30,7 +30,7 @@ export function openPlayerSession(options: PlayerSessionOptions): PlayerSession 
       }
     }
     sender.flush();
-    channel.send('midi', { frame: audio.getEventFrame(), data: [...data] });
+    channel.send('midi', { frame: audio.scheduleEvent(isNoteOn(data) ? 'noteOn' : 'other'), data: [...data] });
   }
 
   return {
@@ -63,6 +63,7 @@ export function openPlayerSession(options: PlayerSessionOptions): PlayerSession 
     removeEffect: (instanceId) => chain.removeEffect(instanceId),
     restoreEffect: (removedEffect) => chain.restoreEffect(removedEffect),
 
+    prefetchAudio: () => audio.prefetchAudio(),
     getMeter: () => audio.getMeter(),
     getLatency: () => audio.getLatency(),
   };

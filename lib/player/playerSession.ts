@@ -109,6 +109,8 @@ export interface SessionEvents {
   status(status: SessionStatus): void;
   notice(notice: SessionNotice): void;
   parameters(changes: readonly ParameterChange[], origin: ChangeOrigin): void;
+  /** A preset or a snapshot is about to be requested. An edit that follows wins over its values. */
+  stateLoadStart(): void;
   /** A preset or a snapshot was loaded, which can change a plugin's state without changing a parameter. */
   stateLoad(): void;
   /** Every block in order, late ones included, in every output route, within -1..1. */
@@ -156,6 +158,7 @@ export interface PlayerSession {
   getParameterCurves(spans: ParameterSpan[]): Promise<ParameterCurve[]>;
 
   loadPreset(instanceId: number, presetIndex: number): Promise<void>;
+  /** The sounds of the slot `last` come without values, which would take long to decode after every edit. */
   saveSnapshot(slot: SnapshotSlot): Promise<Sound[]>;
   recallSnapshot(sounds: Sound[]): Promise<void>;
   deleteSnapshot(slot: SnapshotSlot): Promise<void>;
@@ -185,6 +188,11 @@ export interface PlayerSession {
   sendWindowPointer(pointer: WindowPointerBody): void;
   sendWindowKeyboard(input: WindowKeyboardBody): void;
 
+  /**
+   * Queues audio for a long JavaScript task that starts within half a second. Returns false, and does nothing, if no
+   * sound is heard here or the user is playing notes or moving a control.
+   */
+  prefetchAudio(): boolean;
   /** Reading changes nothing, so any number of views can poll it. */
   getMeter(): MeterReading;
   getLatency(): SessionLatency;

@@ -1,5 +1,11 @@
 import { setUpBuiltInControls } from '@/dev/testing/builtInControls';
+import { openControlsDriver } from '@/dev/testing/controlsDriver';
+import { MANY_PARAMETERS_ENTRY } from '@/dev/testPeer/catalogs';
+import { TestPeer } from '@/dev/testPeer/testPeer';
+import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
 import { DELAY_PLUGIN_ID } from '@lib/synth/pluginIds';
+
+import { MAX_CHANGES_PER_TASK } from './morph';
 
 const openSynth = setUpBuiltInControls();
 
@@ -64,4 +70,36 @@ it('replaces a deleted end by another filled slot', async () => {
   const { controls } = await openWithSnapshots('cutoff', 200, 1000, 3000);
   await controls.snapshots.deleteSlot(0);
   expect(controls.morph.store.getState()).toMatchObject({ aSlot: 2, bSlot: 1 });
+});
+
+describe('with 5,000 parameters that go from their minimum in A to their maximum in B', () => {
+  async function openAtSnapshotB() {
+    const peer = new TestPeer({ latencyMs: 0 });
+    const { controls } = await openControlsDriver(peer, { ...MANY_PARAMETERS_ENTRY, deviceId: peer.getDevice().id });
+    const { session, snapshots, morph } = controls;
+    const { parameters } = session.getStatus().instances[0];
+    for (const [slot, end] of (['min', 'max'] as const).entries()) {
+      session.setParameters(
+        parameters.map(({ index, [end]: value }) => ({ instanceId: MAIN_INSTANCE_ID, index, value })),
+      );
+      await snapshots.saveSlot(slot);
+    }
+    return { snapshots, morph, countValuesOfA: () => parameters.filter(({ value, min }) => value === min).length };
+  }
+
+  it('changes them all, in several tasks', async () => {
+    const { morph, countValuesOfA } = await openAtSnapshotB();
+    morph.setPosition(0);
+    expect(countValuesOfA()).toBe(MAX_CHANGES_PER_TASK);
+    await jest.advanceTimersByTimeAsync(400);
+    expect(countValuesOfA()).toBe(5000);
+  });
+
+  it('does not overwrite a snapshot that is recalled before it has finished', async () => {
+    const { snapshots, morph, countValuesOfA } = await openAtSnapshotB();
+    morph.setPosition(0);
+    await snapshots.recallSlot(1);
+    await jest.advanceTimersByTimeAsync(400);
+    expect(countValuesOfA()).toBe(0);
+  });
 });

@@ -9,6 +9,11 @@ import { findInstance, subscribeToInstances } from './parameterReference';
 import type { MorphState } from './records';
 import type { SnapshotsState } from './snapshots';
 
+/** Audio waits behind each task, and this many changes take about 2 ms on Hermes. */
+export const MAX_CHANGES_PER_TASK = 200;
+/** Limits the remaining changes to about 700 kB/s, so that no backlog forms on the link or in the host. */
+const CONTINUATION_DELAY_MS = 16;
+
 interface MorphSpan extends ParameterSpan {
   parameter: Parameter;
   /** The values at evenly spaced positions: the two ends, or the host's curve for a normalized parameter. */
@@ -20,6 +25,9 @@ export class Morph {
   readonly store: StoreApi<MorphState>;
   /** The parameters that both snapshots have. Undefined until the next move. */
   private spans: MorphSpan[] | undefined;
+  /** Each move continues where the previous one stopped, so that a drag reaches every parameter. */
+  private spanCursor = 0;
+  private continuationTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly session: PlayerSession,
@@ -34,6 +42,7 @@ export class Morph {
       }
     });
     subscribeToInstances(session, () => (this.spans = undefined));
+    session.on('stateLoadStart', () => clearTimeout(this.continuationTimer));
   }
 
   /** Choosing the other end's slot swaps the two. */
@@ -117,13 +126,15 @@ export class Morph {
     for (const span of textSpans) {
       span.values = valuesByAddress.get(getParameterKey(span)) ?? span.values;
     }
-    this.applySpans(textSpans);
+    this.applySpans(spans);
   }
 
-  private applySpans(spans: MorphSpan[]): void {
+  private applySpans(spans: MorphSpan[], endCursor: number = this.spanCursor + spans.length): void {
+    clearTimeout(this.continuationTimer);
     const { position } = this.store.getState();
     const changes = [];
-    for (const span of spans) {
+    while (this.spanCursor < endCursor && changes.length < MAX_CHANGES_PER_TASK) {
+      const span = spans[this.spanCursor++ % spans.length];
       const { instanceId, index, startValue, endValue, parameter, values } = span;
       const value =
         startValue === endValue ? startValue : quantizeValue(parameter, interpolateValues(values, position));
@@ -132,6 +143,9 @@ export class Morph {
       }
     }
     this.session.setParameters(changes);
+    if (this.spanCursor < endCursor) {
+      this.continuationTimer = setTimeout(() => this.applySpans(spans, endCursor), CONTINUATION_DELAY_MS);
+    }
   }
 }
 

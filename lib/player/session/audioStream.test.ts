@@ -11,6 +11,7 @@ const SAMPLE_RATE = 48_000;
 /** A stream whose host answers within each quantum unless `host.isStalled`, with the samples of `host.getSample`. */
 async function createStream(isShared = false) {
   const output = new LockstepAudioOutput(SAMPLE_RATE);
+  jest.spyOn(performance, 'now').mockImplementation(() => (1000 * output.getCurrentFrame()) / SAMPLE_RATE);
   const listener = {
     onBlock: jest.fn(),
     onStall: jest.fn(),
@@ -18,7 +19,8 @@ async function createStream(isShared = false) {
     onSocketClose: jest.fn(),
     onMalformedBlock: jest.fn(),
   };
-  const outputStream = await output.openStream(() => stream.handleClockAdvance());
+  let isThreadBusy = false;
+  const outputStream = await output.openStream(() => isThreadBusy || stream.handleClockAdvance());
   const stream: AudioStream = new AudioStream(outputStream, isShared, listener);
   const host = { isStalled: false, requests: [] as RenderRequest[], getSample: (_frame: number) => 0.5 };
   const socket = {
@@ -56,6 +58,15 @@ async function createStream(isShared = false) {
     return samples;
   }
 
+  /** The output plays on while the stream neither wakes nor receives. */
+  function playThroughLongTask(seconds: number) {
+    isThreadBusy = true;
+    const samples = playThroughStall(seconds);
+    isThreadBusy = false;
+    return samples;
+  }
+
+  const measureNoteDelay = () => stream.scheduleEvent('noteOn')! - output.getCurrentFrame();
   const getReceivedSamples = () => concatenateSamples(listener.onBlock.mock.calls.map(([, samples]) => samples)).left;
   return {
     stream,
@@ -66,9 +77,13 @@ async function createStream(isShared = false) {
     sendBlock,
     playSeconds,
     playThroughStall,
+    playThroughLongTask,
+    measureNoteDelay,
     getReceivedSamples,
   };
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('plays what the host rendered bit for bit', async () => {
   const { host, playSeconds } = await createStream();
@@ -142,7 +157,7 @@ it('stamps an event with a frame that has not been requested', async () => {
   const { stream, host, playThroughStall } = await createStream();
   playThroughStall(0.01);
   const { startFrame, frameCount } = host.requests.at(-1)!;
-  expect(stream.getEventFrame()).toBeGreaterThanOrEqual(startFrame + frameCount);
+  expect(stream.scheduleEvent('noteOn')).toBeGreaterThanOrEqual(startFrame + frameCount);
 });
 
 it.each([
@@ -207,4 +222,85 @@ it('closes the socket with the reason for a malformed block', async () => {
   socketListener.onMessage(new Uint8Array(3));
   expect(socket.close).toHaveBeenCalledWith(CloseStatus.invalidPayload, expect.stringContaining('3 bytes'));
   expect(listener.onMalformedBlock).toHaveBeenCalledTimes(1);
+});
+
+describe('a prefetch', () => {
+  const TAP_SECONDS = 0.08;
+  /** The smallest lead, and one request. */
+  const NOTE_DELAY_FRAME_COUNT = 256;
+
+  /** The Auto buffer has shrunk to one quantum. */
+  async function createSettledStream() {
+    const fixture = await createStream();
+    fixture.playSeconds(8);
+    return fixture;
+  }
+
+  it('leaves no gap in a held note across a 130 ms task', async () => {
+    const { stream, playSeconds, playThroughLongTask } = await createSettledStream();
+    stream.prefetchAudio();
+    const samples = [...playSeconds(TAP_SECONDS), ...playThroughLongTask(0.13), ...playSeconds(1)];
+    expect(new Set(samples)).toEqual(new Set([0.5]));
+  });
+
+  it('restores the note delay within 0.8 s, also after several long tasks', async () => {
+    const { stream, playSeconds, playThroughLongTask, measureNoteDelay } = await createSettledStream();
+    for (let count = 0; count < 4; count++) {
+      stream.prefetchAudio();
+      playSeconds(TAP_SECONDS);
+      playThroughLongTask(0.13);
+      playSeconds(0.59);
+    }
+    expect(measureNoteDelay()).toBeLessThanOrEqual(NOTE_DELAY_FRAME_COUNT);
+  });
+
+  it('leaves no gap if the host renders at only twice real time', async () => {
+    const { stream, host, sendBlock, playThroughStall } = await createSettledStream();
+    const samples: number[] = [];
+    stream.prefetchAudio();
+    for (let renderedFrameCount = 0; samples.length < 0.1 * SAMPLE_RATE;) {
+      while (host.requests.length > 0 && renderedFrameCount + host.requests[0].frameCount <= 128 + 2 * samples.length) {
+        renderedFrameCount += host.requests[0].frameCount;
+        sendBlock(host.requests.shift()!);
+      }
+      samples.push(...playThroughStall(0.001));
+    }
+    expect(new Set(samples)).toEqual(new Set([0.5]));
+  });
+
+  it('ends early after an event', async () => {
+    const { stream, playSeconds, measureNoteDelay } = await createSettledStream();
+    stream.prefetchAudio();
+    playSeconds(TAP_SECONDS);
+    stream.scheduleEvent('other');
+    playSeconds(0.3);
+    expect(measureNoteDelay()).toBeLessThanOrEqual(NOTE_DELAY_FRAME_COUNT);
+  });
+
+  it('keeps half of the length of a note that is played during it', async () => {
+    const { stream, playSeconds } = await createSettledStream();
+    stream.prefetchAudio();
+    playSeconds(TAP_SECONDS);
+    const startFrame = stream.scheduleEvent('noteOn')!;
+    const heldFrameCount = playSeconds(0.05).length;
+    expect(stream.scheduleEvent('other')! - startFrame).toBeCloseTo(heldFrameCount / 2, -1);
+  });
+
+  it('delays no note of a phrase', async () => {
+    const { stream, playSeconds, measureNoteDelay } = await createSettledStream();
+    stream.scheduleEvent('noteOn');
+    playSeconds(0.4);
+    stream.prefetchAudio();
+    playSeconds(TAP_SECONDS);
+    expect(measureNoteDelay()).toBeLessThanOrEqual(NOTE_DELAY_FRAME_COUNT);
+  });
+
+  it('delays no note that follows silence', async () => {
+    const { stream, host, playSeconds, measureNoteDelay } = await createSettledStream();
+    host.getSample = () => 0;
+    playSeconds(0.01);
+    stream.prefetchAudio();
+    playSeconds(TAP_SECONDS);
+    expect(measureNoteDelay()).toBeLessThanOrEqual(NOTE_DELAY_FRAME_COUNT);
+  });
 });

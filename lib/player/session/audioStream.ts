@@ -2,6 +2,7 @@ import type { OutputRoute } from '@lib/api/types.gen';
 import { AdaptiveBuffer } from '@lib/audio/adaptiveBuffer';
 import { type AudioBlock, decodeAudioBlock, encodeRenderRequest } from '@lib/audio/audioMessages';
 import { DriftCorrector } from '@lib/audio/driftCorrector';
+import type { EventKind } from '@lib/audio/prefetch';
 import { RenderScheduler } from '@lib/audio/renderScheduler';
 import {
   applyGainRamp,
@@ -47,6 +48,7 @@ export class AudioStream {
   private driftCorrector: DriftCorrector | undefined;
   private route: OutputRoute = 'here';
   private gain = 1;
+  private isSilent = true;
   private writtenEndFrame = 0;
   private lastActivityFrame = 0;
   private consecutiveLateFrameCount = 0;
@@ -114,8 +116,14 @@ export class AudioStream {
   }
 
   /** Returns the frame for an event that happens now, or undefined while the host owns the clock. */
-  getEventFrame(): number | undefined {
-    return this.scheduler?.getEventFrame(this.output.getCurrentFrame(), performance.now());
+  scheduleEvent(kind: EventKind): number | undefined {
+    return this.scheduler?.scheduleEvent(this.output.getCurrentFrame(), performance.now(), kind);
+  }
+
+  /** Returns whether a prefetch started. None starts in silence, where it could only delay the next note. */
+  prefetchAudio(): boolean {
+    const isAudible = this.route === 'here' && !this.isSilent;
+    return isAudible && this.scheduler?.startPrefetch(this.output.getCurrentFrame()) === true;
   }
 
   handleClockAdvance(): void {
@@ -174,7 +182,8 @@ export class AudioStream {
     const peak = Math.max(block.peakLeft, block.peakRight);
     // A NaN peak fails this comparison too.
     const samples = peak <= 1 ? block : clampSamples(block);
-    this.scheduleBlock(block, samples, currentFrame, peak < SILENCE_PEAK);
+    this.isSilent = peak < SILENCE_PEAK;
+    this.scheduleBlock(block, samples, currentFrame);
     this.sendDueRequests(currentFrame);
     if (this.route === 'there' && block.isPushed && !this.isShared) {
       this.acknowledgeBlock(block);
@@ -190,16 +199,18 @@ export class AudioStream {
     }
   }
 
-  private scheduleBlock(block: AudioBlock, samples: StereoSamples, currentFrame: number, isSilent: boolean): void {
+  private scheduleBlock(block: AudioBlock, samples: StereoSamples, currentFrame: number): void {
     if (this.driftCorrector) {
-      const scheduled = this.driftCorrector.scheduleBlock(currentFrame, block.startFrame, samples, isSilent);
+      const scheduled = this.driftCorrector.scheduleBlock(currentFrame, block.startFrame, samples, this.isSilent);
       this.writeSamples(scheduled.startFrame, scheduled.samples);
       return;
     }
-    const neededFrameCount = block.isPushed ? undefined : this.scheduler?.settleRequest(block.startFrame, currentFrame);
-    if (neededFrameCount !== undefined) {
+    const request = block.isPushed ? undefined : this.scheduler?.settleRequest(block.startFrame, currentFrame);
+    if (request) {
       this.writeSamples(block.startFrame, samples);
-      this.buffer.addMeasurement(currentFrame, neededFrameCount, samples.left.length, isSilent);
+      if (!request.isPrefetch) {
+        this.buffer.addMeasurement(currentFrame, request.neededFrameCount, samples.left.length, this.isSilent);
+      }
       this.detectOverload(block.startFrame < currentFrame, samples.left.length);
     }
   }

@@ -1,3 +1,4 @@
+import type { EventKind } from '@lib/audio/prefetch';
 import type { MessageSocket } from '@lib/network/messageSocket';
 import type { Peer } from '@lib/network/peer';
 import type { AudioOutput } from '@lib/platform/audioOutput';
@@ -78,8 +79,12 @@ export class SessionAudio {
     this.stream?.setBufferSize(bufferSize);
   }
 
-  getEventFrame(): number | undefined {
-    return this.stream?.getEventFrame();
+  scheduleEvent(kind: EventKind): number | undefined {
+    return this.stream?.scheduleEvent(kind);
+  }
+
+  prefetchAudio(): boolean {
+    return this.stream?.prefetchAudio() ?? false;
   }
 
   getMeter(): MeterReading {

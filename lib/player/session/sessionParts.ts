@@ -50,7 +50,7 @@ export function createSessionParts(options: PlayerSessionOptions): SessionParts 
   const unrestored = new UnrestoredParts();
   const sender = new ParameterSender((edits) => {
     const changes = edits.filter((edit) => table.getParameter(edit) && !chain.isBeingRemoved(edit.instanceId));
-    channel.send('param', { frame: audio.getEventFrame(), changes });
+    channel.send('param', { frame: audio.scheduleEvent('other'), changes });
   });
   const editor = new SoundEditor(store, channel, table, unrestored, sender);
   const chain: EffectChain = new EffectChain(store, channel, table, unrestored, editor);

@@ -81,6 +81,7 @@ export class SoundEditor {
     type: Type,
     body: MessageBody<Type>,
   ): Promise<ReplyBody<Type>> {
+    this.store.events.emit('stateLoadStart');
     let editCount = 0;
     let synchronizationCount = 0;
     const reply = await this.channel.request(type, body, () => {
