@@ -39,6 +39,10 @@ describe('the generated iOS project', () => {
     );
   });
 
+  it('adopts the scene life cycle, without which a build with the iOS 27 SDK fails at launch', () => {
+    expect(readOutput('ios/Plughop/Info.plist')).toContain('<key>UIApplicationSceneManifest</key>');
+  });
+
   it('declares the Bonjour service', () => {
     expect(readOutput('ios/Plughop/Info.plist')).toContain('<string>_plughop._tcp</string>');
   });
