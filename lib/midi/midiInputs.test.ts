@@ -71,6 +71,22 @@ it('reconnects a saved controller at the next start', async () => {
   expect(secondRun.getStatuses()).toEqual(['connected']);
 });
 
+it('requests denied access again only at the next scan, and then reconnects', async () => {
+  const firstRun = createInputs();
+  await firstRun.inputs.connectInput(keyboard);
+  const { inputs, transport, getStatuses } = createInputs(firstRun.recordStore);
+  const requestAccess = jest.spyOn(transport, 'requestAccess');
+  transport.access = 'denied';
+  await inputs.restoreConnections();
+  await jest.advanceTimersByTimeAsync(3 * RECONNECT_DELAY_MS);
+  expect(requestAccess).toHaveBeenCalledTimes(1);
+
+  transport.access = 'granted';
+  await inputs.startScan();
+  await jest.advanceTimersByTimeAsync(RECONNECT_DELAY_MS);
+  expect(getStatuses()).toEqual(['connected']);
+});
+
 it('does not reconnect a controller that the user disconnected', async () => {
   const { inputs, transport, getStatuses } = createInputs();
   await inputs.connectInput(keyboard);

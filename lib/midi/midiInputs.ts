@@ -121,7 +121,9 @@ export class MidiInputs {
   }
 
   private async reconnectInput(device: MidiDevice, signal: AbortSignal): Promise<void> {
-    if (!(await this.attemptConnection(device, signal)) && !signal.aborted) {
+    // Android opens its permission dialog at every request, so only the user's next scan repeats a denied one.
+    const isConnected = this.store.getState().access !== 'denied' && (await this.attemptConnection(device, signal));
+    if (!isConnected && !signal.aborted) {
       this.scheduleReconnection(device, signal);
     }
   }
