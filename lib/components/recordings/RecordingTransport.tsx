@@ -36,7 +36,7 @@ export function RecordingTransport({ recording, waveformHeight }: RecordingTrans
       />
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Position"
         aria-valuemin={0}
         aria-valuemax={Math.ceil(recording.durationSec)}
