@@ -284,6 +284,16 @@ describe('the device description', () => {
     expect(unpairedPeer.getPluginList()).toEqual(newList);
   });
 
+  it('refuses a long plugin list whose last entry is invalid', async () => {
+    const unpairedPeer = await waitForPeer(tablet, phone);
+    const oldList = phone.host.getPluginList();
+    const plugins = [...Array(250).fill(oldList.plugins[0]), { ...oldList.plugins[0], deviceId: 'no UUID' }];
+    jest.spyOn(phone.host, 'getPluginList').mockReturnValue({ ...oldList, revision: 'next', plugins });
+    await jest.advanceTimersByTimeAsync(2100);
+
+    expect(unpairedPeer.getPluginList()).toEqual(oldList);
+  });
+
   it('names the device to update when protocol versions differ', async () => {
     const getInfo = LocalDevice.prototype.getInfo;
     jest.spyOn(LocalDevice.prototype, 'getInfo').mockImplementation(function (this: LocalDevice, ...infoArguments) {

@@ -1,4 +1,5 @@
 import { isAxiosError } from 'axios';
+import { z } from 'zod';
 
 import {
   confirmPairing,
@@ -14,16 +15,21 @@ import {
   startPairing,
 } from '@lib/api';
 import { type Client, createClient } from '@lib/api/client';
-import { zErrorBody } from '@lib/api/zod.gen';
+import { zErrorBody, zPluginList } from '@lib/api/zod.gen';
 import type { HttpTransport } from '@lib/platform/httpTransport';
 import type { SocketAddress } from '@lib/platform/tcp';
 import { getErrorMessage } from '@lib/util/errors';
+import { sleep } from '@lib/util/sleep';
 
 import { formatSocketAddress } from '../addresses';
 import { PeerError } from '../peerError';
 
 /** Long enough for a phone to compute a CPace share, or for a large catalog to cross a busy link. */
 const DEFAULT_TIMEOUT_MS = 10_000;
+/** Audio waits behind each task, and validating this many plugin entries takes about 1 ms on Hermes. */
+const ENTRIES_PER_TASK = 100;
+
+const pluginListEnvelopeSchema = zPluginList.extend({ plugins: z.array(z.unknown()) });
 
 /** The HTTP routes of the host at one address. Every method rejects with a PeerError. */
 export class HostApi {
@@ -42,7 +48,7 @@ export class HostApi {
   }
 
   listPlugins(): Promise<PluginList> {
-    return this.readResponse(listPlugins(this.options));
+    return this.readResponse(listPlugins({ ...this.options, responseValidator: validatePluginList }));
   }
 
   startPairing(player: DeviceIdentity): Promise<PairingOffer> {
@@ -66,6 +72,16 @@ export class HostApi {
       }
       throw createResponseError(this.target, isAxiosError(error) ? error.response?.data : undefined);
     }
+  }
+}
+
+async function validatePluginList(body: unknown): Promise<void> {
+  const { plugins } = pluginListEnvelopeSchema.parse(body);
+  for (let index = 0; index < plugins.length; index += ENTRIES_PER_TASK) {
+    if (index > 0) {
+      await sleep(0);
+    }
+    zPluginList.shape.plugins.parse(plugins.slice(index, index + ENTRIES_PER_TASK));
   }
 }
 
