@@ -7,6 +7,7 @@ import { Command, Option } from 'commander';
 import { timeAppFeatures } from '../bench/features/appFeatures';
 import { timeCommandLineFeatures } from '../bench/features/commandLineFeatures';
 import { timeDawFeatures } from '../bench/features/dawFeatures';
+import { countFeatureDropouts } from '../bench/features/dropoutFeatures';
 import { type FeatureContext, FeatureTimer, type FeatureTiming } from '../bench/features/featureTimer';
 import { createBundles, INPUT_SIZES, type InputSizeName } from '../bench/features/inputs';
 import { timeRecordingFeatures } from '../bench/features/recordingFeatures';
@@ -19,12 +20,14 @@ const INTERFACES = {
   app: timeAppFeatures,
   recorder: timeRecordingFeatures,
   window: timeWindowFeatures,
+  dropouts: countFeatureDropouts,
   cli: timeCommandLineFeatures,
   daw: timeDawFeatures,
 } satisfies Record<string, (context: FeatureContext) => Promise<void>>;
 
 type InterfaceName = keyof typeof INTERFACES;
-type TimingsByTitle = Record<string, FeatureTiming>;
+/** A number counts late blocks. */
+type ResultsByTitle = Record<string, FeatureTiming | number>;
 
 const TITLE_WIDTH = 46;
 const CELL_WIDTH = 24;
@@ -83,17 +86,17 @@ async function runBenchmark({ interfaceNames, sizeNames }: BenchOptions, addClea
   buildServer();
   buildTestPlugins('lv2');
   sizeNames.forEach((sizeName) => console.log(`${sizeName}: ${JSON.stringify(INPUT_SIZES[sizeName])}`));
-  const report: Record<string, Record<string, TimingsByTitle>> = {};
+  const report: Record<string, Record<string, ResultsByTitle>> = {};
   for (const name of interfaceNames) {
     const timers: FeatureTimer[] = [];
     report[name] = {};
     for (const sizeName of sizeNames) {
       const timer = await timeInterface(name, sizeName, addCleanup);
       timers.push(timer);
-      report[name][sizeName] = Object.fromEntries(timer.timings);
+      report[name][sizeName] = Object.fromEntries([...timer.timings, ...timer.lateBlockCounts]);
     }
     console.log();
-    printRow(`${name}: ms (longest JavaScript task)`, sizeNames);
+    printRow(`${name}: ${name === 'dropouts' ? 'late blocks' : 'ms (longest JavaScript task)'}`, sizeNames);
     printColumns(
       timers.map(({ timings }) => timings),
       formatTiming,
@@ -101,6 +104,10 @@ async function runBenchmark({ interfaceNames, sizeNames }: BenchOptions, addClea
     printColumns(
       timers.map(({ memoryMb }) => memoryMb),
       (memoryMb) => `${formatNumber(memoryMb)} MB`,
+    );
+    printColumns(
+      timers.map(({ lateBlockCounts }) => lateBlockCounts),
+      String,
     );
   }
   printJsonLine(report);
