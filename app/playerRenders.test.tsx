@@ -130,3 +130,17 @@ describe('a held key', () => {
     expect(keyboard.isNoteSounding(C3)).toBe(true);
   });
 });
+
+it('plays a held note through a 100 ms task that follows a touch on a pane tab', async () => {
+  const player = await renderPlayerWithKeys();
+  await touchFirstKey('onTouchesDown');
+  await playAudio(player, 650);
+  fireEvent(screen.getByRole('tab', { name: 'Parameters' }), 'startShouldSetResponderCapture');
+  await playAudio(player, 50);
+
+  const quantumPeaks: number[] = [];
+  player.audioOutput.subscribeToQuanta(({ samples }) => quantumPeaks.push(measurePeak(samples.left)));
+  player.audioOutput.skipSeconds(0.1);
+
+  expect(Math.min(...quantumPeaks)).toBeGreaterThan(0);
+});

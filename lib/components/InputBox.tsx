@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@lib/hooks/useTheme';
+import { prefetchAudio } from '@lib/stores/prefetch';
 import { FONTS, MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '@lib/theme/theme';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
@@ -38,7 +39,9 @@ export function InputBox({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         disableFullscreenUI
         style={[styles.input, { color: colors.text }]}
+        onKeyPress={prefetchAudio}
         onFocus={(event) => {
+          prefetchAudio();
           setIsFocused(true);
           onFocus?.(event);
         }}

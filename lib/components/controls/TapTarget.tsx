@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useStableCallback } from '@lib/hooks/useStableCallback';
 import { getComputerInput } from '@lib/stores/computerInput';
+import { prefetchAudio } from '@lib/stores/prefetch';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
 const PRESSED_OPACITY = 0.6;
@@ -16,6 +17,8 @@ const MAX_TAP_DISTANCE = 24;
 export interface TapTargetProps extends ViewProps {
   label: string;
   disabled?: boolean;
+  /** Pass true if a press changes the screen and not the sound, so that audio is prefetched for the render. */
+  prefetchesAudio?: boolean;
   onPress: () => void;
   /** `label` names the action for a screen reader. */
   longPress?: { label: string; onPress: () => void };
@@ -28,6 +31,7 @@ export interface TapTargetProps extends ViewProps {
 export function TapTarget({
   label,
   disabled = false,
+  prefetchesAudio = false,
   onPress,
   longPress,
   style,
@@ -43,7 +47,12 @@ export function TapTarget({
       .enabled(!disabled)
       .maxDuration(MAX_TAP_DURATION_MS)
       .maxDistance(MAX_TAP_DISTANCE)
-      .onBegin(() => isPressed.set(true))
+      .onBegin(() => {
+        isPressed.set(true);
+        if (prefetchesAudio) {
+          scheduleOnRN(prefetchAudio);
+        }
+      })
       .onStart(() => scheduleOnRN(handlePress))
       .onFinalize(() => isPressed.set(false));
     if (!hasLongPress) {
@@ -55,7 +64,7 @@ export function TapTarget({
       .maxDistance(MAX_TAP_DISTANCE)
       .onStart(() => scheduleOnRN(handleLongPress));
     return Gesture.Race(hold, tap);
-  }, [disabled, hasLongPress, handlePress, handleLongPress, isPressed]);
+  }, [disabled, prefetchesAudio, hasLongPress, handlePress, handleLongPress, isPressed]);
 
   const restingOpacity = disabled ? DISABLED_OPACITY : 1;
   const pressedStyle = useAnimatedStyle(() => ({ opacity: isPressed.get() ? PRESSED_OPACITY : restingOpacity }));

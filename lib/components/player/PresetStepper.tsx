@@ -55,7 +55,13 @@ export function PresetStepper({ instanceId = MAIN_INSTANCE_ID, style }: PresetSt
       >
         <Icon icon={IconChevronLeft} />
       </TapTarget>
-      <TapTarget label={`Presets, ${title}`} disabled={isDisabled} style={styles.preset} onPress={choosePreset}>
+      <TapTarget
+        label={`Presets, ${title}`}
+        disabled={isDisabled}
+        prefetchesAudio
+        style={styles.preset}
+        onPress={choosePreset}
+      >
         <ControlText variant="row" style={styles.name}>
           {title}
         </ControlText>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native
 
 import { usePageLayout } from '@lib/hooks/usePageLayout';
 import type { PickerItem } from '@lib/picker/pickerItems';
+import { prefetchAudio } from '@lib/stores/prefetch';
 import { COLUMN_GAP } from '@lib/theme/theme';
 
 import { NetworkBanner } from '../devices/NetworkBanner';
@@ -52,6 +53,7 @@ export const PluginList = memo(function PluginList({ ref, items }: PluginListPro
       ListHeaderComponent={NetworkBanner}
       style={styles.fill}
       contentContainerStyle={{ ...horizontalPadding, paddingBottom }}
+      onScroll={prefetchAudio}
     />
   );
 });

@@ -5,6 +5,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Recording } from '@lib/player/recording/recording';
+import { prefetchAudio } from '@lib/stores/prefetch';
 import { formatDay } from '@lib/text/time';
 
 import { Section } from '../Section';
@@ -64,6 +65,7 @@ export function RecordingList({
       recycleItems
       style={styles.list}
       contentContainerStyle={padding}
+      onScroll={prefetchAudio}
     />
   );
 }

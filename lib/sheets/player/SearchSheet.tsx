@@ -14,6 +14,7 @@ import { SheetFrame } from '@lib/components/SheetFrame';
 import { Text } from '@lib/components/Text';
 import { useSearchResults } from '@lib/hooks/player/useSearchResults';
 import { showSheet } from '@lib/sheets/sheetStack';
+import { prefetchAudio } from '@lib/stores/prefetch';
 import { formatCount } from '@lib/text/count';
 import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
@@ -133,6 +134,7 @@ const OptionList = memo(function OptionList({ matches }: { matches: SearchOption
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       style={styles.list}
+      onScroll={prefetchAudio}
     />
   );
 });

@@ -22,6 +22,7 @@ export function RecordButton(): ReactElement {
     <TapTarget
       label={isRecording ? 'Stop recording' : 'Record'}
       disabled={state === 'saving' || (state === 'idle' && !isOpen)}
+      prefetchesAudio
       style={[styles.button, { backgroundColor: isRecording ? colors.recording : colors.fill }]}
       onPress={() => {
         playHaptic('impact');

@@ -15,6 +15,7 @@ export function KeyboardSwitch({ height }: { height?: number }): ReactNode {
         icon={IconPiano}
         height={height}
         isOn={isShown}
+        prefetchesAudio
         onPress={() => updatePlayerView({ isOptionalKeyboardShown: !isShown })}
       />
     )

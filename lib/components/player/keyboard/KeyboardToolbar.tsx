@@ -39,6 +39,7 @@ export const KeyboardToolbar = memo(function KeyboardToolbar({
         <ControlChip
           label="Wheels"
           isOn={areWheelsShown}
+          prefetchesAudio
           onPress={() => updatePlayerView({ areWheelsShown: !areWheelsShown })}
         />
       )}

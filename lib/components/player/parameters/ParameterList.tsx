@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import type { Parameter } from '@lib/api/types.gen';
 import { useSearchResults } from '@lib/hooks/player/useSearchResults';
+import { prefetchAudio } from '@lib/stores/prefetch';
 
 import { NoMatches } from '../NoMatches';
 import { PaneMessage } from '../PaneMessage';
@@ -70,6 +71,7 @@ export const ParameterList = memo(function ParameterList({
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       style={styles.list}
+      onScroll={prefetchAudio}
       onScrollBeginDrag={Keyboard.dismiss}
     />
   );

@@ -102,6 +102,7 @@ function ToggleEditor({ address, parameter }: EditorProps): ReactElement {
       title={parameter.name}
       titleLineCount={1}
       value={quantizeValue(parameter, parameter.value) === parameter.max}
+      prefetchesAudio={false}
       onChange={(isOn) => session.setParameter(address, isOn ? parameter.max : parameter.min)}
     />
   );

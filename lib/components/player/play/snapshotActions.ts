@@ -10,6 +10,7 @@ import type { Snapshot } from '@lib/player/controls/records';
 import type { SessionControls } from '@lib/player/controls/sessionControls';
 import type { Snapshots } from '@lib/player/controls/snapshots';
 import { selectOption } from '@lib/sheets/SelectSheet';
+import { waitForPrefetchedAudio } from '@lib/stores/prefetch';
 
 function describeSnapshotAge({ savedAt }: Snapshot): string {
   return `Saved ${formatDistanceToNow(savedAt, { addSuffix: true })}`;
@@ -28,6 +29,7 @@ async function writeSnapshot(snapshots: Snapshots, slot: number): Promise<void> 
 
 /** Saves to an empty slot at once, and asks before it replaces or deletes the sound in a filled one. */
 export async function saveSnapshot(snapshots: Snapshots, slot: number): Promise<void> {
+  await waitForPrefetchedAudio();
   const snapshot = snapshots.store.getState().slots[slot];
   if (snapshot === undefined) {
     return writeSnapshot(snapshots, slot);
