@@ -6,7 +6,8 @@ import { promisify } from 'node:util';
 import { createWindowClient } from '../../dev/harness/desktopWindow';
 import { DISTRIBUTION_DIRECTORY } from '../../dev/harness/paths';
 import { installSoundProbe } from '../app/support/soundProbe';
-import { A3_FREQUENCY_HZ, A3_KEY, expect, test as windowTest, WindowDriver } from './fixtures';
+import { A3_FREQUENCY_HZ, A3_KEY, expect, test as windowTest } from './fixtures';
+import { WindowDriver } from './windowDriver';
 
 interface Installation {
   /** Runs `plughop open-ui`, and returns the address that it gave the browser. */

@@ -1,5 +1,4 @@
-import { CALF_MONOSYNTH_WINDOW } from '../../dev/testing/calfWindow';
-import { dragMouse, getBounds, getSlider, waitForSheetToClose } from '../app/support/playerSteps';
+import { dragMouse, getBounds, getSlider, locateCalfCutoffKnob, waitForSheetToClose } from '../app/support/playerSteps';
 import { A3_FREQUENCY_HZ, A3_KEY, expect, test } from './fixtures';
 
 test('pairs with the TypeScript host at a typed address, and plays Plughop Synth', async ({ phone, app, page }) => {
@@ -112,14 +111,11 @@ test('scrolling the list moves no slider that passes under the pointer', async (
 });
 
 test("the mouse and the wheel reach the plugin's own window", async ({ studio, app, page }) => {
-  const { width, cutoffKnob } = CALF_MONOSYNTH_WINDOW;
   const readCutoffPosition = async () => Number(await getSlider(page, 'Cutoff').getAttribute('aria-valuenow'));
   await app.pairAndOpen('Calf Monosynth', studio);
   const initialPosition = await readCutoffPosition();
   await app.openPane('Window');
-  const picture = await getBounds(page.getByRole('img', { name: 'Window of Calf Monosynth' }));
-  const scale = picture.width / width;
-  const knob = { x: picture.x + cutoffKnob.x * scale, y: picture.y + cutoffKnob.y * scale };
+  const knob = await locateCalfCutoffKnob(page);
 
   await dragMouse(page, knob, { x: 0, y: -30 });
   await expect.poll(readCutoffPosition).toBeGreaterThan(initialPosition + 10);

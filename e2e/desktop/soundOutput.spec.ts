@@ -6,7 +6,8 @@ import { measurePeak } from '../../dev/testing/audioAnalysis';
 import { defineTool, PULSEAUDIO } from '../../dev/testing/requirements';
 import { AUDIBLE_PEAK } from '../app/support/appDriver';
 import { skipWithout } from '../app/support/fixtures';
-import { A3_KEY, expect, test as windowTest, WindowDriver } from './fixtures';
+import { A3_KEY, expect, test as windowTest } from './fixtures';
+import { WindowDriver } from './windowDriver';
 
 const PAREC = defineTool('parec', 'pulseaudio-utils');
 

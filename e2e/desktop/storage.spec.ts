@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { getSlider, waitForSheetToClose } from '../app/support/playerSteps';
-import { A3_FREQUENCY_HZ, A3_KEY, expect, test, WindowDriver } from './fixtures';
+import { A3_FREQUENCY_HZ, A3_KEY, expect, test } from './fixtures';
+import { WindowDriver } from './windowDriver';
 
 const RECORDING_NAME = /^MDA ePiano.* 0:\d\d$/;
 

@@ -2,6 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Point, Rectangle } from '@lib/util/geometry';
 
+import { CALF_MONOSYNTH_WINDOW } from '../../../dev/testing/calfWindow';
+
 export function openPane(page: Page, name: 'Play' | 'XY pad' | 'Parameters' | 'Effects' | 'Window'): Promise<void> {
   return page.getByRole('tab', { name, exact: true }).click();
 }
@@ -19,6 +21,14 @@ export async function getBounds(element: Locator): Promise<Rectangle> {
 export async function getCenter(element: Locator): Promise<Point> {
   const { x, y, width, height } = await getBounds(element);
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Returns the position on the page of the cutoff knob in Calf Monosynth's own window. */
+export async function locateCalfCutoffKnob(page: Page): Promise<Point> {
+  const { width, cutoffKnob } = CALF_MONOSYNTH_WINDOW;
+  const picture = await getBounds(page.getByRole('img', { name: 'Window of Calf Monosynth' }));
+  const scale = picture.width / width;
+  return { x: picture.x + cutoffKnob.x * scale, y: picture.y + cutoffKnob.y * scale };
 }
 
 export async function dragMouse(page: Page, start: Point, translation: Point): Promise<void> {
