@@ -5,6 +5,7 @@ import ActionSheet, { ScrollView, useSheetRef } from 'react-native-actions-sheet
 
 import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
+import { prefetchAudio } from '@lib/stores/prefetch';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADII } from '@lib/theme/theme';
 
 import { IconButton } from './IconButton';
@@ -97,6 +98,7 @@ export function SheetFrame({
         </>
       }
       onRequestClose={onRequestClose}
+      onBeforeClose={prefetchAudio}
     >
       {isTall ? (
         <View style={[styles.content, styles.tallContent, { height: height * TALL_HEIGHT_FRACTION }]}>

@@ -52,6 +52,7 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
             label="Drag to scroll"
             icon={IconMouse}
             isOn={isScrollMode}
+            prefetchesAudio
             onPress={() => updatePlayerView({ isWindowScrollMode: !isScrollMode })}
             {...toolProps}
           />
@@ -60,6 +61,7 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
           label="Type text"
           icon={IconKeyboard}
           isOn={isTyping}
+          prefetchesAudio
           onPress={() => updatePlayerView({ isWindowTextInputShown: !isTyping })}
           {...toolProps}
         />
@@ -70,6 +72,7 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
             icon={IconArrowsMaximize}
             height={MIN_TOUCH_SIZE}
             isOn={isWindowEnlarged}
+            prefetchesAudio
             onPress={() => updatePlayerView({ isWindowEnlarged: !isWindowEnlarged })}
           />
         )}
