@@ -46,10 +46,6 @@ static void handle_create(Track **track) {
 
 // remove
 static void handle_remove(Track **track) {
-  if ((*track)->render.output_file) {
-    (*track)->render.frame_count = 0;
-    pthread_join((*track)->render.thread, NULL);
-  }
   destroy_track(*track);
   *track = NULL;
 }
@@ -122,6 +118,13 @@ static void handle_note(Track **track) {
   schedule_event(*track, item);
 }
 
+// transport IS_PLAYING NUMERATOR DENOMINATOR. Not during a render.
+static void handle_transport(Track **track) {
+  (*track)->is_playing = read_integer();
+  (*track)->time_signature_numerator = read_integer();
+  (*track)->time_signature_denominator = read_integer();
+}
+
 // start IS_OFFLINE BLOCK_FRAME_COUNT FRAME_COUNT INPUT_PATH OUTPUT_PATH TIMES_PATH
 static void handle_start(Track **track) {
   Render *render = &(*track)->render;
@@ -131,20 +134,13 @@ static void handle_start(Track **track) {
   render->input_file = open_named_file("rb");
   render->output_file = open_named_file("wb");
   render->times_file = open_named_file("wb");
-  assert(pthread_create(&render->thread, NULL, run_render, *track) == 0);
+  start_render(*track);
 }
 
 // finish STOPS_EARLY
 static void handle_finish(Track **track) {
   Render *render = &(*track)->render;
-  if (read_integer()) {
-    render->frame_count = 0;
-  }
-  pthread_join(render->thread, NULL);
-  fclose(render->input_file);
-  fclose(render->output_file);
-  fclose(render->times_file);
-  render->output_file = NULL;
+  finish_render(render, read_integer());
   printf("\"allocationCount\":%ld,\"blockedCallCount\":%ld,\"outputEventCount\":%ld,\"longestCallMs\":%f",
          render->allocation_count, render->blocked_call_count, render->output_event_count, render->longest_call_ms);
 }
@@ -157,7 +153,7 @@ static void run_command(char *line) {
       {"create", handle_create}, {"remove", handle_remove},       {"load", handle_load},
       {"save", handle_save},     {"reset", handle_reset},         {"latency", handle_latency},
       {"note", handle_note},     {"parameter", handle_parameter}, {"automate", handle_automate},
-      {"start", handle_start},   {"finish", handle_finish},
+      {"start", handle_start},   {"finish", handle_finish},       {"transport", handle_transport},
   };
   const char *name = strtok(line, " ");
   const int32_t track_index = read_integer();

@@ -6,7 +6,7 @@
 
 #include "test_host.h"
 
-enum { BEATS_PER_MINUTE = 90, BEATS_PER_BAR = 3, MAX_QUEUE_COUNT = 256, NANOSECONDS_PER_SECOND = 1000000000 };
+enum { BEATS_PER_MINUTE = 90, MAX_QUEUE_COUNT = 256, NANOSECONDS_PER_SECOND = 1000000000 };
 
 static _Thread_local long allocation_count;
 static _Thread_local long output_event_count;
@@ -80,12 +80,12 @@ static void measure_process_call(Track *track, Vst3ProcessData *data) {
 static void process_block(Track *track, int64_t start_frame, Vst3ProcessData *data) {
   const double position = (double)start_frame / track->sample_rate * BEATS_PER_MINUTE / 60;
   *data->context = (Vst3ProcessContext){
-      .flags = VST3_CONTEXT_PLAYING | VST3_CONTEXT_POSITION_VALID | VST3_CONTEXT_TEMPO_VALID |
+      .flags = (track->is_playing ? VST3_CONTEXT_PLAYING : 0) | VST3_CONTEXT_POSITION_VALID | VST3_CONTEXT_TEMPO_VALID |
                VST3_CONTEXT_TIME_SIGNATURE_VALID,
       .position_quarter_notes = position,
       .beats_per_minute = BEATS_PER_MINUTE,
-      .time_signature_numerator = BEATS_PER_BAR,
-      .time_signature_denominator = 4,
+      .time_signature_numerator = track->time_signature_numerator,
+      .time_signature_denominator = track->time_signature_denominator,
   };
   float **channels = data->outputs->channels;
   const size_t input_count = fread(channels[0], sizeof(float), (size_t)data->frame_count, track->render.input_file);
@@ -109,7 +109,7 @@ static int64_t wait_for_block(int64_t due_ns, int64_t block_ns) {
   return now_ns - due_ns > block_ns ? now_ns : due_ns;
 }
 
-void *run_render(void *argument) {
+static void *run_render(void *argument) {
   Track *track = argument;
   Render *render = &track->render;
   float *samples = calloc(CHANNEL_COUNT * (size_t)render->block_frame_count, sizeof(float));
@@ -148,4 +148,20 @@ void *run_render(void *argument) {
   free(events.events);
   free(changes.queues);
   return NULL;
+}
+
+void start_render(Track *track) { assert(pthread_create(&track->render.thread, NULL, run_render, track) == 0); }
+
+void finish_render(Render *render, bool stops_early) {
+  if (!render->output_file) {
+    return;
+  }
+  if (stops_early) {
+    render->frame_count = 0;
+  }
+  pthread_join(render->thread, NULL);
+  fclose(render->input_file);
+  fclose(render->output_file);
+  fclose(render->times_file);
+  render->output_file = NULL;
 }

@@ -1,4 +1,4 @@
-// The host objects that a plugin sees, and the life of one plugin.
+// The host objects that a plugin sees, and the lifecycle of one plugin.
 #include <stdlib.h>
 #include <string.h>
 #include <unistd.h>
@@ -91,6 +91,9 @@ Track *create_track(void *factory, int32_t class_index, double sample_rate, int3
   Track *track = calloc(1, sizeof *track);
   track->vtable = &handler_vtable;
   track->sample_rate = sample_rate;
+  track->is_playing = true;
+  track->time_signature_numerator = 3;
+  track->time_signature_denominator = 4;
   pthread_mutex_init(&track->mutex, NULL);
 
   const Vst3FactoryVtable *factory_vtable = VST3_VTABLE(Vst3FactoryVtable, factory);
@@ -111,11 +114,13 @@ Track *create_track(void *factory, int32_t class_index, double sample_rate, int3
 }
 
 void destroy_track(Track *track) {
+  finish_render(&track->render, true);
   const Vst3ComponentVtable *vtable = VST3_VTABLE(Vst3ComponentVtable, track->component);
   vtable->set_active(track->component, false);
   vtable->base.terminate(track->component);
   VST3_VTABLE(Vst3UnknownVtable, track->processor)->release(track->processor);
   VST3_VTABLE(Vst3UnknownVtable, track->controller)->release(track->controller);
   assert(vtable->base.unknown.release(track->component) == 0);
+  pthread_mutex_destroy(&track->mutex);
   free(track);
 }

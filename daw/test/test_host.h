@@ -39,6 +39,8 @@ typedef struct {
   void *component, *processor, *controller;
   double sample_rate;
   uint32_t latency_frames;
+  bool is_playing;
+  int32_t time_signature_numerator, time_signature_denominator;
   Render render;
 
   // mutex guards the events that the next blocks deliver.
@@ -53,6 +55,8 @@ void destroy_track(Track *track);
 void schedule_event(Track *track, ScheduledEvent event);
 void run_timers(void);
 
-// host_render.c. Runs track->render, as the start routine of its thread.
-void *run_render(void *track);
+// host_render.c. Starts the thread of track->render, which takes ownership of its files.
+void start_render(Track *track);
+// Waits for the thread, and closes the files. Does nothing unless a render has been started.
+void finish_render(Render *render, bool stops_early);
 void start_counting_allocations(void);

@@ -21,6 +21,13 @@ export interface TrackOptions {
   blockFrameCount?: number;
 }
 
+export interface TransportOptions {
+  /** Default: true. */
+  isPlaying?: boolean;
+  /** Default: 3/4. */
+  timeSignature?: [numerator: number, denominator: number];
+}
+
 export interface RenderResult extends StereoSamples {
   /** Counted only in a build with a sanitizer. */
   allocationCount: number;
@@ -33,7 +40,7 @@ export interface RenderResult extends StereoSamples {
   callTimesMs: Float64Array;
 }
 
-/** The minimal DAW of daw/test. Its transport plays at 90 beats per minute in 3/4. */
+/** The minimal DAW of daw/test. Its tempo is 90 beats per minute. */
 export class TestHost {
   private readonly process: LineProcess;
   private readonly directory: string;
@@ -117,6 +124,11 @@ export class TestTrack {
 
   async automateParameter(id: number, value: number, frame = 0): Promise<void> {
     await this.sendCommand('automate', frame, id, value);
+  }
+
+  /** Applies from the next render on. */
+  async setTransport({ isPlaying = true, timeSignature = [3, 4] }: TransportOptions): Promise<void> {
+    await this.sendCommand('transport', Number(isPlaying), ...timeSignature);
   }
 
   /** Deactivates and reactivates the plugin. */

@@ -4,7 +4,7 @@ import { measureLargestStep, measurePeak, measurePitch } from '../../dev/testing
 import { createRamp, ENDLESS_FRAME_COUNT, findDifference, setUpTestHost } from './support';
 
 /** The slot positions of Test Probe's parameter `signal`. */
-const SIGNAL = { slotIndex: 1, cosine: 1 / 3, transport: 2 / 3, midi: 1 };
+const SIGNAL = { slotIndex: 1, cosine: 0.25, transport: 0.5, midi: 0.75, meter: 1 };
 const DELAY_SLOT_INDEX = 2;
 
 describe.each(['address', 'thread'] as const)('rendering, with the %s sanitizer', (buildName) => {
@@ -44,6 +44,26 @@ describe.each(['address', 'thread'] as const)('rendering, with the %s sanitizer'
 
     expect(left[48_000] * 1000).toBeCloseTo(90);
     expect(right[48_000] * 1000).toBeCloseTo(1.5);
+  });
+
+  it('passes the time signature', async () => {
+    const { track } = await fixture.studio.openTestPlugin(fixture.daw, 'probe');
+    await track.automateParameter(SIGNAL.slotIndex, SIGNAL.meter);
+    await track.setTransport({ timeSignature: [7, 8] });
+
+    const { left } = await track.bounce(128);
+
+    expect(left[127] * 16_384).toBe(7 * 128 + 8);
+  });
+
+  it.each([true, false])('passes the play state %s', async (isPlaying) => {
+    const { track } = await fixture.studio.openTestPlugin(fixture.daw, 'probe');
+    await track.automateParameter(SIGNAL.slotIndex, SIGNAL.meter);
+    await track.setTransport({ isPlaying });
+
+    const { right } = await track.bounce(128);
+
+    expect(right[127]).toBe(Number(isPlaying));
   });
 
   it.each([

@@ -19,6 +19,7 @@ const (
 	signalConstant  = 0
 	signalTransport = 2
 	signalMIDI      = 3
+	signalMeter     = 4
 )
 
 var (
@@ -70,6 +71,26 @@ func TestTempoAndSongPositionArrive(t *testing.T) {
 	})
 }
 
+func TestTimeSignatureArrives(t *testing.T) {
+	forEachPlugin(t, probeInstruments, func(t *testing.T, host *testHost) {
+		host.setValue("Signal", signalMeter)
+		host.block.Transport.TimeSignatureNumerator, host.block.Transport.TimeSignatureDenominator = 7, 8
+
+		assert.EqualValues(t, 7*128+8, host.renderBlock()[0]*16384)
+	})
+}
+
+func TestPlayStateArrives(t *testing.T) {
+	forEachPlugin(t, probeInstruments, func(t *testing.T, host *testHost) {
+		host.setValue("Signal", signalMeter)
+		for isPlaying, expectedSample := range map[bool]float32{true: 1, false: 0} {
+			host.block.Transport.IsPlaying = isPlaying
+
+			assert.Equal(t, expectedSample, host.renderBlock()[1])
+		}
+	})
+}
+
 func TestSetParameterChangesTheAudioAndIsNotEchoed(t *testing.T) {
 	forEachPlugin(t, probeInstruments, func(t *testing.T, host *testHost) {
 		host.setValue("Signal", signalConstant)
@@ -100,6 +121,7 @@ func TestEnumerationIsAChoice(t *testing.T) {
 		assert.Equal(t, api.ParameterKindChoice, signal.Kind)
 		assert.Equal(t, []api.ParameterChoice{
 			{Label: "Constant", Value: 0}, {Label: "Cosine", Value: 1}, {Label: "Transport", Value: 2}, {Label: "MIDI", Value: 3},
+			{Label: "Meter", Value: 4},
 		}, signal.Choices)
 	})
 }

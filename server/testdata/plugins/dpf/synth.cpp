@@ -4,7 +4,7 @@ START_NAMESPACE_DISTRHO
 
 // A monophonic counterpart of the LV2 probe and state instruments.
 class TestSynth : public Plugin {
-  enum { SIGNAL_CONSTANT, SIGNAL_COSINE, SIGNAL_TRANSPORT, SIGNAL_MIDI, SIGNAL_COUNT };
+  enum { SIGNAL_CONSTANT, SIGNAL_COSINE, SIGNAL_TRANSPORT, SIGNAL_MIDI, SIGNAL_METER, SIGNAL_COUNT };
   enum { PROGRAM_COUNT = 2, STATE_COUNT = 1 };
   enum { NOTE_OFF = 0x80, NOTE_ON = 0x90, CONTROL_CHANGE = 0xB0, VOLUME_CONTROLLER = 7, ALL_NOTES_OFF = 123 };
 
@@ -41,7 +41,8 @@ protected:
       parameter.enumValues.values = new ParameterEnumerationValue[SIGNAL_COUNT]{{SIGNAL_CONSTANT, "Constant"},
                                                                                 {SIGNAL_COSINE, "Cosine"},
                                                                                 {SIGNAL_TRANSPORT, "Transport"},
-                                                                                {SIGNAL_MIDI, "MIDI"}};
+                                                                                {SIGNAL_MIDI, "MIDI"},
+                                                                                {SIGNAL_METER, "Meter"}};
       break;
     case PARAMETER_CUTOFF:
       parameter.name = parameter.symbol = "Cutoff";
@@ -110,6 +111,10 @@ private:
     case SIGNAL_MIDI:
       left = lastMessage[0] / 256.0f;
       right = (lastMessage[1] * 128 + lastMessage[2]) / 16384.0f;
+      break;
+    case SIGNAL_METER:
+      left = (time.beatsPerBar * 128 + time.beatType) / 16384;
+      right = getTimePosition().playing;
       break;
     }
   }

@@ -4,6 +4,7 @@
 #include "common.h"
 
 #include <string.h>
+#include <sys/param.h>
 
 enum { PORT_EVENTS, PORT_LEFT, PORT_RIGHT, PORT_LEVEL, FIRST_EXTRA_PORT };
 enum { NOTE_COUNT = 128, MAX_DATA_BYTE = 127, SUSTAIN_THRESHOLD = 64 };
@@ -83,8 +84,10 @@ static inline void run_instrument(LV2_Handle handle, uint32_t frame_count) {
   const LV2_Atom_Sequence *events = instrument->base.ports[PORT_EVENTS];
   uint32_t offset = 0;
   LV2_ATOM_SEQUENCE_FOREACH(events, event) {
-    render_frames(instrument, offset, event->time.frames);
-    offset = event->time.frames;
+    // A timestamp outside the block must not overrun the output buffers.
+    uint32_t event_offset = MIN(MAX(event->time.frames, offset), frame_count);
+    render_frames(instrument, offset, event_offset);
+    offset = event_offset;
     if (instrument->handle_event) {
       instrument->handle_event(instrument, &event->body);
     }

@@ -68,9 +68,10 @@ print_preset() {
 case $plugin in
 probe)
   print_instrument 'Test Probe'
-  print_parameter signal Signal 0 3 0 'lv2:portProperty lv2:integer, lv2:enumeration ; lv2:scalePoint
+  print_parameter signal Signal 0 4 0 'lv2:portProperty lv2:integer, lv2:enumeration ; lv2:scalePoint
     [ rdfs:label "Constant" ; rdf:value 0 ], [ rdfs:label "Cosine" ; rdf:value 1 ],
-    [ rdfs:label "Transport" ; rdf:value 2 ], [ rdfs:label "MIDI" ; rdf:value 3 ]'
+    [ rdfs:label "Transport" ; rdf:value 2 ], [ rdfs:label "MIDI" ; rdf:value 3 ],
+    [ rdfs:label "Meter" ; rdf:value 4 ]'
   print_preset Loud 1.0
   print_preset Quiet 0.125
   ;;

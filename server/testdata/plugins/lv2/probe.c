@@ -4,15 +4,15 @@
 #include <math.h>
 
 enum { PORT_SIGNAL = FIRST_EXTRA_PORT };
-enum { SIGNAL_CONSTANT, SIGNAL_COSINE, SIGNAL_TRANSPORT, SIGNAL_MIDI };
+enum { SIGNAL_CONSTANT, SIGNAL_COSINE, SIGNAL_TRANSPORT, SIGNAL_MIDI, SIGNAL_METER };
 
 // Keeps reported numbers below full scale.
 static const double REPORT_SCALE = 0.001;
 
 typedef struct {
   Instrument instrument;
-  LV2_URID object_urid, tempo_urid, speed_urid, bar_urid, bar_beat_urid, beats_per_bar_urid;
-  double beats_per_minute, speed, position_beats;
+  LV2_URID object_urid, tempo_urid, speed_urid, bar_urid, bar_beat_urid, beats_per_bar_urid, beat_unit_urid;
+  double beats_per_minute, speed, position_beats, beats_per_bar, beat_unit;
   uint8_t last_message[3];
 } Probe;
 
@@ -28,13 +28,16 @@ static void handle_event(Instrument *instrument, const LV2_Atom *event) {
   }
   const LV2_Atom_Float *tempo = NULL, *speed = NULL, *bar_beat = NULL, *beats_per_bar = NULL;
   const LV2_Atom_Long *bar = NULL;
+  const LV2_Atom_Int *beat_unit = NULL;
   lv2_atom_object_get((const LV2_Atom_Object *)event, probe->tempo_urid, &tempo, probe->speed_urid, &speed,
                       probe->bar_urid, &bar, probe->bar_beat_urid, &bar_beat, probe->beats_per_bar_urid, &beats_per_bar,
-                      0);
-  if (tempo && speed && bar && bar_beat && beats_per_bar) {
+                      probe->beat_unit_urid, &beat_unit, 0);
+  if (tempo && speed && bar && bar_beat && beats_per_bar && beat_unit) {
     probe->beats_per_minute = tempo->body;
     probe->speed = speed->body;
     probe->position_beats = (double)bar->body * beats_per_bar->body + bar_beat->body;
+    probe->beats_per_bar = beats_per_bar->body;
+    probe->beat_unit = beat_unit->body;
   }
 }
 
@@ -65,6 +68,10 @@ static void filter_frame(Instrument *instrument, float samples[2]) {
     samples[0] = probe->last_message[0] / 256.0f;
     samples[1] = (probe->last_message[1] * 128 + probe->last_message[2]) / 16384.0f;
     break;
+  case SIGNAL_METER:
+    samples[0] = (probe->beats_per_bar * 128 + probe->beat_unit) / 16384;
+    samples[1] = probe->speed;
+    break;
   }
   probe->position_beats += probe->speed * probe->beats_per_minute / 60 / instrument->base.sample_rate;
 }
@@ -80,6 +87,7 @@ static LV2_Handle instantiate(const LV2_Descriptor *descriptor, double sample_ra
   probe->bar_urid = map_uri(probe, LV2_TIME__bar);
   probe->bar_beat_urid = map_uri(probe, LV2_TIME__barBeat);
   probe->beats_per_bar_urid = map_uri(probe, LV2_TIME__beatsPerBar);
+  probe->beat_unit_urid = map_uri(probe, LV2_TIME__beatUnit);
   return probe;
 }
 
