@@ -31,7 +31,7 @@ export function PlayLastCard(): ReactElement | null {
     <ThemeProvider pluginId={plugin.id}>
       <Touchable
         aria-label={`Play last: ${plugin.name}`}
-        accessibilityHint={detail}
+        accessibilityValue={{ text: detail }}
         onPress={() => playLast(lastPlayed)}
       >
         <LinearGradient

@@ -45,7 +45,7 @@ export function MiniPlayer({ isFloating }: { isFloating?: boolean }): ReactEleme
     >
       <Touchable
         aria-label={`Show the player: ${plugin.name}`}
-        accessibilityHint={detail}
+        accessibilityValue={{ text: detail }}
         style={styles.summary}
         onPress={() => navigationRef.navigate('Player')}
       >
