@@ -14,6 +14,8 @@ const DESKTOP_REQUIREMENTS = [WORKER, CALF_BUNDLE];
 
 interface TestFixtures {
   chromiumRequirement: void;
+  /** The interfaces on which the app finds and reaches devices. */
+  relayInterfaces: string;
   relay: Relay;
   /** A fresh install of the app, on its Devices screen. An uncaught error in the page fails the test. */
   app: AppDriver;
@@ -47,8 +49,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   baseURL: ({}, provide) => provide(process.env.PLUGHOP_PREVIEW_URL),
 
-  async relay({ baseURL }, provide) {
-    const relay = await startRelay({ port: 0, allowedOrigins: [new URL(baseURL ?? '').origin], interfaces: 'lo' });
+  relayInterfaces: 'lo',
+
+  async relay({ baseURL, relayInterfaces: interfaces }, provide) {
+    const relay = await startRelay({ port: 0, allowedOrigins: [new URL(baseURL ?? '').origin], interfaces });
     await provide(relay);
     await relay.close();
   },

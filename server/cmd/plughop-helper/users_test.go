@@ -56,7 +56,7 @@ func (u twoUsers) startServer() *servertest.Server {
 	return u.server.StartServer(fmt.Sprint("--helper-socket=", u.helper.DataDirectory.HelperSocketPath()))
 }
 
-func TestAcceptanceCheck11HelperMissing(t *testing.T) {
+func TestGatedPluginOpensOnceTheHelperRuns(t *testing.T) {
 	t.Parallel()
 	users := newTwoUsers(t)
 	users.installGatedBundle(t, filepath.Join(testenv.BuildTestPlugins(t, "lv2"), "lv2", "probe.lv2"))
