@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text as MockText } from 'react-native';
 
 import { navigationRef } from '@lib/navigation/routes';
 import { PeerError } from '@lib/network/peerError';
+import { openTryOutSession } from '@lib/stores/session';
 
 import { advanceTime, closeApp, pressControl, renderApp, typeText } from '../dev/testing/renderApp';
 import { STUDIO_CATALOG } from '../dev/testPeer/catalogs';
@@ -66,6 +67,14 @@ describe('choosing an effect', () => {
     expect(screen.getByText(/^In use/)).toBeOnTheScreen();
   });
 
+  it("names this device as the source of the try-out's effects", async () => {
+    await showPlugins();
+    await act(() => openTryOutSession(18));
+    await pressControl('radio', 'Effects');
+    await pressControl('button', /^Silver Plate/);
+    expect(screen.getByText(/Choose one from Test phone/)).toBeOnTheScreen();
+  });
+
   it('says that it needs an instrument', async () => {
     await showPlugins();
     await pressControl('radio', 'Effects');
@@ -88,6 +97,16 @@ describe('pairing', () => {
     await typeText('Pairing code', `${TEST_PAIRING_CODE.slice(0, 3)} ${TEST_PAIRING_CODE.slice(3)}`);
     await advanceTime();
     expect(screen.getByText('The Player')).toBeOnTheScreen();
+  });
+
+  it('shows one sheet after a double tap', async () => {
+    await showPlugins({ isPaired: false });
+    const row = screen.getByRole('button', { name: /^Basement Bass/ });
+    fireEvent.press(row);
+    await advanceTime(50);
+    fireEvent.press(row);
+    await advanceTime();
+    expect(screen.getAllByLabelText('Pairing code', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   it('counts the tries after a wrong code', async () => {

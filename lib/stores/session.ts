@@ -108,7 +108,9 @@ export async function addEffect(effect: PluginEntry): Promise<void> {
     throw new UserFacingError('Open an instrument first. Effects run after it.');
   }
   if (effect.deviceId !== active.plugin.deviceId) {
-    throw new UserFacingError(`Effects run on the same device as the instrument. Choose one from ${active.hostName}.`);
+    throw new UserFacingError(
+      `Effects run on the same device as the instrument. Choose one from ${active.peer.getDevice().name}.`,
+    );
   }
   if (findPluginPeer(effect) !== findPluginPeer(active.plugin)) {
     throw new UserFacingError(

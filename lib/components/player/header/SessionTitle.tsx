@@ -1,13 +1,13 @@
 import IconPlugConnectedX from '@tabler/icons-react-native/IconPlugConnectedX';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SheetManager } from 'react-native-actions-sheet';
 
 import { Badge } from '@lib/components/Badge';
 import { ControlText } from '@lib/components/controls/ControlText';
 import { LinkChip } from '@lib/components/LinkChip';
 import { Touchable } from '@lib/components/Touchable';
 import { useActiveSession } from '@lib/hooks/player/useActiveSession';
+import { showSheet } from '@lib/sheets/sheetStack';
 
 /** The plugin, its host and the link. While the session is open, a press shows the details of the latency. */
 export function SessionTitle(): ReactElement {
@@ -31,7 +31,7 @@ export function SessionTitle(): ReactElement {
   );
 
   return state === 'open' ? (
-    <Touchable accessibilityHint="Shows the latency" style={styles.title} onPress={() => SheetManager.show('latency')}>
+    <Touchable accessibilityHint="Shows the latency" style={styles.title} onPress={() => showSheet('latency')}>
       {content}
     </Touchable>
   ) : (
