@@ -104,6 +104,8 @@ function getSurfaceProps({ onPointer, onScroll, onZoom, onPan }: SurfaceInput): 
       event.currentTarget.setPointerCapture(event.pointerId);
       handlePointer(event);
     },
+    // Keeps the focus in the field that types into the plugin.
+    onMouseDown: (event) => event.preventDefault(),
     onPointerMove: handlePointer,
     onPointerUp: handlePointer,
     onPointerCancel: handlePointer,

@@ -1,6 +1,6 @@
 import IconArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WindowKey } from '@lib/api/types.gen';
@@ -26,6 +26,9 @@ const EXTRA_KEYS: { key: WindowKey; label: string; icon?: IconComponent }[] = [
 export function WindowTextInput(): ReactElement {
   const session = useEditedSession();
   const [text, setText] = useState('');
+
+  // A tap may move the plugin's caret to another field, where an edit of this text would delete that field's.
+  useEffect(() => session.on('windowInput', (source) => source === 'pointer' && setText('')), [session]);
 
   function changeText(newText: string): void {
     listTextEdits(text, newText).forEach((edit) => session.sendWindowKeyboard(edit));
