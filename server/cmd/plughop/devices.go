@@ -1,6 +1,7 @@
 package main
 
 import (
+	"errors"
 	"fmt"
 	"io"
 	"strings"
@@ -36,7 +37,12 @@ func newUnpairDeviceCommand(options *cli.Options) *cobra.Command {
 	return &cobra.Command{
 		Use:   "unpair-device NAME_OR_ID",
 		Short: "Stop a device from playing this computer until it pairs again",
-		Args:  cobra.ExactArgs(1),
+		Args: func(_ *cobra.Command, arguments []string) error {
+			if len(arguments) != 1 {
+				return errors.New("expected one name or id from plughop list-devices; quote a name that has spaces")
+			}
+			return nil
+		},
 		RunE: func(command *cobra.Command, arguments []string) error {
 			ctx := command.Context()
 			return runOperations(ctx, options, func(operations admin.Operations) error {

@@ -40,7 +40,14 @@ If no server is running, this starts one in the background with the given flags.
 choose Quit in the window, and logs to server.log in the data directory.`,
 		Args: cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			url, err := startServerAndGetURL(command.Context(), options.DataDirectory, listServeArguments(command.Flags()))
+			ctx, cancel := context.WithTimeout(command.Context(), startTimeout)
+			defer cancel()
+			url, err := requestWindowURL(ctx, options.DataDirectory)
+			if hasServerAnswered(err) {
+				reportIgnoredFlags(command)
+			} else {
+				url, err = startServerAndGetURL(ctx, options.DataDirectory, listServeArguments(command.Flags()))
+			}
 			switch {
 			case err == nil && shouldPrintURL:
 				fmt.Fprintln(command.OutOrStdout(), url)
@@ -68,12 +75,15 @@ func listServeArguments(flags *pflag.FlagSet) []string {
 	return arguments
 }
 
+func reportIgnoredFlags(command *cobra.Command) {
+	command.Flags().Visit(func(flag *pflag.Flag) {
+		if flag.Name != "print-url" && flag.Name != "data-directory" {
+			command.PrintErrf("--%s is ignored, because the server is already running. Choose Quit in the window's Settings first.\n", flag.Name)
+		}
+	})
+}
+
 func startServerAndGetURL(ctx context.Context, directory datadirectory.Directory, serveArguments []string) (string, error) {
-	ctx, cancel := context.WithTimeout(ctx, startTimeout)
-	defer cancel()
-	if url, err := requestWindowURL(ctx, directory); hasServerAnswered(err) {
-		return url, err
-	}
 	if _, err := desktop.OpenWindowFiles(); err != nil {
 		return "", err
 	}
