@@ -26,6 +26,7 @@ function startExpo(label: string, projectDirectory: string, startArguments: stri
 }
 
 async function runDevelopmentServers({ serverPort, metroPort, previewPort }: Ports): Promise<void> {
+  console.log('Building the server. The first build takes a few minutes.');
   buildServer();
   const previewOrigin = `http://localhost:${previewPort}`;
   const relayOptions = {
