@@ -49,6 +49,17 @@ describe('start-up', () => {
 });
 
 describe('Devices', () => {
+  it("shows a device's name, type, status, link and latency", async () => {
+    await renderApp({ peers: [new TestPeer({ link: 'wifi', latencyMs: 12 })] });
+    expect(screen.getByRole('button', { name: /^Studio PC/ })).toHaveTextContent(/Desktop · Connected.*Wi-Fi · 12 ms/);
+  });
+
+  it('leads from the empty state to Help', async () => {
+    await renderApp();
+    await pressControl('button', /Get help$/);
+    expect(screen.getByText('Not found on Wi-Fi')).toBeOnTheScreen();
+  });
+
   it('shows the offline banner', async () => {
     const { network } = await renderApp();
     act(() => network.directory.setNetworkState({ isOffline: true }));

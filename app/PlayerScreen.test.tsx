@@ -58,6 +58,15 @@ describe('session states', () => {
   });
 });
 
+it('stays on Here, and says why, when the host has no sound output', async () => {
+  await renderPlayer();
+
+  await pressControl('radio', 'There');
+
+  expect(screen.getByText('The host has no sound output')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Here' })).toBeChecked();
+});
+
 describe('presets', () => {
   it("lists them in the scroll view that shares drags with the sheet's pan", async () => {
     await renderPlayer();
@@ -119,6 +128,16 @@ describe('snapshots', () => {
 });
 
 describe('knob editor', () => {
+  it('gives the knob the chosen modulator', async () => {
+    const { controls } = await renderPlayer();
+    await pressControl('button', /^Edit knob 1/);
+
+    await pressControl('radio', 'LFO');
+    await pressControl('radio', 'Square');
+
+    expect(controls.knobs.listKnobs()[0].modulation).toMatchObject({ type: 'lfo', shape: 'square' });
+  });
+
   it('counts MIDI learn down and cancels it after 10 s', async () => {
     await renderPlayer();
     await pressControl('button', /^Edit knob 1/);
@@ -158,6 +177,19 @@ describe('knob editor', () => {
 });
 
 describe('panes', () => {
+  it('moves the parameter that was chosen for an axis of the XY pad', async () => {
+    await renderPlayer();
+    await pressControl('tab', 'XY pad');
+    await pressControl('button', /^Y axis/);
+    await typeText(/^Search \d+ parameters/, 'glide');
+    await pressControl('button', 'Glide');
+    const initialText = getValueText('Y, Glide');
+
+    await performAccessibilityAction('Y, Glide', 'increment');
+
+    expect(getValueText('Y, Glide')).not.toBe(initialText);
+  });
+
   it('filters 5,000 parameters', async () => {
     await renderPlayer({ plugin: MANY_PARAMETERS_ENTRY });
     await pressControl('tab', 'Parameters');

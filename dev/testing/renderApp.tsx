@@ -71,7 +71,7 @@ export async function pressControl(role: 'button' | 'tab' | 'radio' | 'switch', 
   await advanceTime();
 }
 
-export async function typeText(label: string, text: string): Promise<void> {
+export async function typeText(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
