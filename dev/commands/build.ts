@@ -1,12 +1,8 @@
 import { copyFileSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { buildDawPlugins, buildServer, findWorkerBuildProblem } from '../harness/build';
-import { exportBundles } from '../harness/expoExport';
-import { DISTRIBUTION_DIRECTORY, ROOT_DIRECTORY, SERVER_DIRECTORY } from '../harness/paths';
-
-/** The Go build tag `desktopwindow` embeds this directory. */
-const WINDOW_EXPORT_DIRECTORY = join(SERVER_DIRECTORY, 'internal/desktop/export');
+import { buildDawPlugins, buildDesktopPrograms, findWorkerBuildProblem } from '../harness/build';
+import { DISTRIBUTION_DIRECTORY, ROOT_DIRECTORY } from '../harness/paths';
 
 function copyLauncher(): void {
   copyFileSync(join(ROOT_DIRECTORY, 'desktop/plughop.desktop'), join(DISTRIBUTION_DIRECTORY, 'plughop.desktop'));
@@ -14,9 +10,7 @@ function copyLauncher(): void {
 }
 
 const BUILD_STEPS: Record<string, () => void> = {
-  'the desktop window': () =>
-    exportBundles(join(ROOT_DIRECTORY, 'desktop'), WINDOW_EXPORT_DIRECTORY, ['--platform=web']),
-  'the programs': () => buildServer(DISTRIBUTION_DIRECTORY, ['-tags=desktopwindow', '-ldflags=-s -w']),
+  'the programs and the desktop window': () => buildDesktopPrograms(DISTRIBUTION_DIRECTORY),
   ...(findWorkerBuildProblem() === undefined && {
     'the DAW plugins': () => buildDawPlugins('plugin', DISTRIBUTION_DIRECTORY),
   }),

@@ -5,11 +5,11 @@ import { getErrorMessage } from '@lib/util/errors';
 
 import { CHROMIUM } from '../../e2e/app/support/chromium';
 import { createIntegerParser, runWithCleanup, type AddCleanup } from '../harness/commandLine';
-import { exportPreview, servePreview } from '../harness/preview';
 import { findAccessibilityProblems } from '../screenshots/accessibilityAudit';
+import { Builds } from '../screenshots/builds';
 import { SIZES, THEMES, type Display, type SizeName, type ThemeName } from '../screenshots/displays';
 import { composeReadmeImages, getScreenshotPath, listReadmeDisplays } from '../screenshots/readmeImages';
-import { runScript, type RunOptions } from '../screenshots/runScript';
+import type { RunOptions } from '../screenshots/runScript';
 import { SCRIPTS } from '../screenshots/scripts';
 
 interface ScreenshotOptions {
@@ -21,15 +21,8 @@ interface ScreenshotOptions {
   readmeDirectory?: string;
 }
 
-async function startPreview(addCleanup: AddCleanup): Promise<string> {
-  exportPreview();
-  const { url, close } = await servePreview();
-  addCleanup(close);
-  return url;
-}
-
 function checkNamePrefixes(prefixes: string[]): void {
-  const stateNames = SCRIPTS.flatMap(({ states }) => Object.keys(states));
+  const stateNames = SCRIPTS.flatMap((script) => script.stateNames);
   const unknownPrefix = prefixes.find((prefix) => !stateNames.some((name) => name.startsWith(prefix)));
   if (unknownPrefix !== undefined) {
     throw new Error(`no state name starts with "${unknownPrefix}"; the states are ${stateNames.join(', ')}`);
@@ -52,7 +45,7 @@ async function takeScreenshots(options: ScreenshotOptions, addCleanup: AddCleanu
   const reportedProblems = new Set<string>();
   const runOptions: RunOptions = {
     browser,
-    previewUrl: process.env.PLUGHOP_PREVIEW_URL ?? (await startPreview(addCleanup)),
+    builds: new Builds(addCleanup),
     pixelRatio,
     addCleanup,
     listDisplays: (stateName) => listDisplays(stateName, options),
@@ -68,7 +61,7 @@ async function takeScreenshots(options: ScreenshotOptions, addCleanup: AddCleanu
   };
   const failures: string[] = [];
   for (const script of SCRIPTS) {
-    await runScript(script, runOptions).catch((error) => failures.push(getErrorMessage(error)));
+    await script.run(runOptions).catch((error) => failures.push(getErrorMessage(error)));
   }
   if (failures.length > 0) {
     throw new Error(failures.join('\n'));

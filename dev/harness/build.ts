@@ -1,9 +1,13 @@
 import { execFileSync, spawnSync } from 'node:child_process';
+import { join } from 'node:path';
 
-import { BINARY_DIRECTORY, findExecutable, SERVER_DIRECTORY, TEST_PLUGIN_DIRECTORY } from './paths';
+import { exportBundles } from './expoExport';
+import { BINARY_DIRECTORY, findExecutable, ROOT_DIRECTORY, SERVER_DIRECTORY, TEST_PLUGIN_DIRECTORY } from './paths';
 
 const TOOL_PACKAGES = { cc: 'build-essential', 'pkg-config': 'pkg-config' };
 const LIBRARY_PACKAGES = { 'lilv-0': 'liblilv-dev', 'suil-0': 'libsuil-dev', x11: 'libx11-dev' };
+/** The Go build tag `desktopwindow` embeds this directory. */
+const WINDOW_EXPORT_DIRECTORY = join(SERVER_DIRECTORY, 'internal/desktop/export');
 
 /** Returns why plughop-worker cannot be built on this machine, or undefined if it can. */
 export function findWorkerBuildProblem(): string | undefined {
@@ -25,6 +29,12 @@ export function buildServer(outputDirectory: string = BINARY_DIRECTORY, buildFla
   }
   const packagePattern = workerProblem === undefined ? './cmd/...' : './cmd/plughop';
   runInServerDirectory('go', ['build', ...buildFlags, '-o', `${outputDirectory}/`, packagePattern]);
+}
+
+/** Like `buildServer`, with the desktop window exported and embedded. */
+export function buildDesktopPrograms(outputDirectory: string): void {
+  exportBundles(join(ROOT_DIRECTORY, 'desktop'), WINDOW_EXPORT_DIRECTORY, ['--platform=web']);
+  buildServer(outputDirectory, ['-tags=desktopwindow', '-ldflags=-s -w']);
 }
 
 /** Builds a make target of server/testdata/plugins into build/test-plugins. */

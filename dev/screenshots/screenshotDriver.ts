@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { AppDriver } from '../../e2e/app/support/appDriver';
 import { getBounds, getSlider, waitForSheetToClose } from '../../e2e/app/support/playerSteps';
 import type { ScenarioAdapters } from '../simulation/scenarios';
+import type { TestPeer } from '../testPeer/testPeer';
 
 declare global {
   /** Set by dev/index.ts in a page that runs a scenario. */
@@ -12,12 +13,7 @@ declare global {
 type Role = Parameters<Page['getByRole']>[0];
 
 export class ScreenshotDriver extends AppDriver {
-  constructor(
-    page: Page,
-    readonly host: { takePairingCode(): Promise<string> },
-  ) {
-    super(page);
-  }
+  scrollTarget: Locator | undefined;
 
   getControl(name: string | RegExp, role: Role = 'button'): Locator {
     return this.page.getByRole(role, { name, exact: true }).first();
@@ -27,8 +23,39 @@ export class ScreenshotDriver extends AppDriver {
     return this.getControl(name, role).click();
   }
 
+  /** Ignores the screens that stay mounted behind the current one. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text).and(this.page.locator(':visible:not([aria-hidden=true] *)')).first();
+  }
+
   waitForText(text: string | RegExp): Promise<void> {
-    return this.page.getByText(text).filter({ visible: true }).first().waitFor();
+    return this.getText(text).waitFor();
+  }
+
+  /** A new layout restarts the window's stream, and its first picture arrives in many frames. */
+  async waitForWindowTiles(): Promise<void> {
+    await this.page.waitForFunction(() => {
+      const picture = document.querySelector('[aria-label^="Window of"]');
+      const [pictureArea = 0, ...tileAreas] = (picture ? [picture, ...picture.querySelectorAll('img')] : [])
+        .map((element) => element.getBoundingClientRect())
+        .map(({ width, height }) => Math.ceil(width * height));
+      return tileAreas.reduce((sum, area) => sum + area, 0) >= pictureArea;
+    });
+  }
+
+  /** Keeps `text` at the top of its scroll view on every display of the current state. */
+  async scrollToText(text: string | RegExp): Promise<void> {
+    this.scrollTarget = this.getText(text);
+    await this.scrollTarget.waitFor();
+  }
+
+  /** Runs `action` in the page on the simulated device `deviceName`. It cannot use the caller's variables. */
+  async changePeer(deviceName: string, action: (peer: TestPeer) => unknown): Promise<void> {
+    const peer = await this.page.evaluateHandle(
+      (name) => scenario.peers.filter((candidate) => candidate.getDevice().name === name)[0],
+      deviceName,
+    );
+    await peer.evaluate(action);
   }
 
   /** `position` is in 0..1. */

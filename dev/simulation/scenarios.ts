@@ -4,9 +4,9 @@ import { PROTOCOL_VERSION } from '@lib/constants/protocol';
 import type { Platform } from '@lib/platform/platform';
 
 import { FakeMidiTransport } from '../testing/fakeMidiTransport';
-import { createMemoryRecordingFiles } from '../testing/memoryRecordingFiles';
+import { createMemoryRecordingFiles, type MemoryRecordingFiles } from '../testing/memoryRecordingFiles';
 import { createMemoryStorage } from '../testing/memoryStorage';
-import { createLargeCatalog, STUDIO_CATALOG } from '../testPeer/catalogs';
+import { createLargeCatalog, STUDIO_CATALOG, WINDOW_ONLY_ENTRY } from '../testPeer/catalogs';
 import { TestPeer, type TestPeerOptions } from '../testPeer/testPeer';
 import type { TestPeerDirectory } from '../testPeer/testPeerDirectory';
 import { storeSampleRecording } from './sampleRecordings';
@@ -74,11 +74,17 @@ const SCENARIOS: Record<string, Scenario> = {
     ],
   },
   large: { peers: [{ catalog: { plugins: createLargeCatalog() } }] },
+  windowOnly: { peers: [{ catalog: { plugins: [WINDOW_ONLY_ENTRY] } }] },
   headphones: {
     replaceAdapters({ audioOutput }) {
       const status = { isInterrupted: false, isBluetooth: true };
       return { audioOutput: Object.assign(audioOutput, { getStatus: () => status }) };
     },
+  },
+  damagedStorage: {
+    replaceAdapters: () => ({
+      storage: { ...createMemoryStorage(), getItem: async (key) => (key.startsWith('settings/') ? '{' : null) },
+    }),
   },
   unreadableStorage: {
     replaceAdapters: () => ({
@@ -88,7 +94,7 @@ const SCENARIOS: Record<string, Scenario> = {
 };
 
 export interface ScenarioAdapters {
-  platform: Platform & { midiTransport: FakeMidiTransport };
+  platform: Platform & { midiTransport: FakeMidiTransport; recordingFiles: MemoryRecordingFiles };
   network: SimulatedNetwork;
   peers: TestPeer[];
 }

@@ -12,7 +12,7 @@ import {
 } from '@lib/synth/parameterDefinitions';
 import type { Plugin } from '@lib/synth/plugin';
 
-import { MANY_PARAMETERS_ENTRY, MANY_PRESETS_ENTRY } from './catalogs';
+import { MANY_PARAMETERS_ENTRY, MANY_PRESETS_ENTRY, WINDOW_ONLY_ENTRY } from './catalogs';
 
 const LARGE_PARAMETER_COUNT = 5000;
 const LARGE_PRESET_COUNT = 1150;
@@ -29,10 +29,13 @@ const MODULE_PARAMETERS = [
   defineChoice('Mode', ['Low-pass', 'Band-pass', 'High-pass', 'Comb with negative feedback and damping'], 0),
 ];
 
-/** Every canned plugin sounds like a built-in one, so that meters, recordings and audio assertions work. */
+/** Every canned plugin with parameters sounds like a built-in one, so that meters, recordings and audio assertions work. */
 export function createCannedPlugin(entry: CatalogEntry): Plugin {
   if (entry.kind === 'effect') {
     return /Echo|Delay/.test(entry.name) ? DELAY_PLUGIN : REVERB_PLUGIN;
+  }
+  if (entry.id === WINDOW_ONLY_ENTRY.id) {
+    return { parameters: {}, presets: [], createProcessor: () => ({ processBlock: () => undefined }) };
   }
   if (entry.id === MANY_PARAMETERS_ENTRY.id) {
     return addParameters(SYNTH_PLUGIN);

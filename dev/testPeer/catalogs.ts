@@ -12,6 +12,8 @@ function createEntry(name: string, vendor: string, details: EntryDetails = {}): 
 export const MANY_PARAMETERS_ENTRY = createEntry('Modular Matrix', 'Patchwork Audio', { format: 'clap' });
 /** Has 1,150 presets. */
 export const MANY_PRESETS_ENTRY = createEntry('Library Keys', 'Northlight', { format: 'lv2' });
+/** Has neither parameters nor presets. The test host cannot open its window. */
+export const WINDOW_ONLY_ENTRY = { ...createEntry('Tape Sampler', 'Ivory Hall'), hasWindow: true };
 export const HELPER_ENTRY = createEntry('Concert Grand', 'Ivory Hall', { needsHelper: true });
 const LONG_NAME_ENTRY = createEntry(
   'Symphonic Chamber Strings Professional Edition – Divisi Violas (Close Microphones)',

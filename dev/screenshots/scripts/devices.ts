@@ -1,9 +1,10 @@
 import { REMOTE_PLAYER } from '../../simulation/simulatedNetwork';
+import { selectScenario } from '../backends/simulation';
 import type { ScreenshotScript } from '../script';
 
 export const DEVICE_SCRIPTS: ScreenshotScript[] = [
   {
-    scenarioName: 'empty',
+    startBackend: selectScenario('empty'),
     states: {
       'devices-empty': (app) => app.waitForText('Open the app on your other device'),
       'devices-offline': (app) =>
@@ -13,10 +14,21 @@ export const DEVICE_SCRIPTS: ScreenshotScript[] = [
           scenario.network.directory.setNetworkState({ isOffline: false, localNetworkAccess: 'denied' }),
         ),
       'devices-try-out': (app) => app.pressControl('Try it alone'),
+      'devices-denied-with-last': async (app) => {
+        await app.pressControl('Start playing');
+        await app.hidePlayer();
+      },
+      'plugins-denied': (app) => app.openTab('Plugins'),
+      'help-check-denied': async (app) => {
+        await app.openTab('Settings');
+        await app.pressControl(/^Help/);
+        await app.pressControl('Check the connection');
+        await app.waitForText('Check again');
+      },
     },
   },
   {
-    scenarioName: 'studio',
+    startBackend: selectScenario('studio'),
     states: {
       'devices-list': async (app) => {
         await app.openPlugin('Aurora Poly');
@@ -30,7 +42,13 @@ export const DEVICE_SCRIPTS: ScreenshotScript[] = [
         await app.closeSheet();
         await app.pressControl('Add a device by address');
       },
+      'devices-address-unreachable': async (app) => {
+        await app.page.getByRole('textbox').fill('192.0.2.99');
+        await app.pressControl('Add device');
+        await app.waitForText('No Plughop device answered');
+      },
       'devices-hosting': async (app) => {
+        await app.page.getByRole('textbox').clear();
         await app.closeSheet();
         await app.page.evaluate(async (player) => {
           await scenario.network.openRemoteSession(scenario.platform.audioOutput);
@@ -38,13 +56,22 @@ export const DEVICE_SCRIPTS: ScreenshotScript[] = [
         }, REMOTE_PLAYER);
       },
       'devices-stop-player': (app) => app.pressControl(`Stop ${REMOTE_PLAYER.name}`),
+      'devices-last-host-lost': async (app) => {
+        await app.closeSheet();
+        await app.pressControl(/pair with/);
+        await app.changePeer('Studio PC', (peer) => peer.dropLink());
+        await app.pressControl(/^Play last/);
+        await app.waitForText('isn’t nearby');
+      },
     },
   },
   {
-    scenarioName: 'problems',
+    startBackend: selectScenario('problems'),
     states: {
       'devices-problems': (app) => app.waitForText('Attic PC'),
+      'devices-newer-version': (app) => app.pressControl(/^スタジオ/),
       'devices-discard-address': async (app) => {
+        await app.closeSheet();
         await app.pressControl('Add a device by address');
         await app.page.getByRole('textbox').fill('192.168');
         await app.page.getByLabel('Close sheet').last().dispatchEvent('click');
@@ -52,5 +79,26 @@ export const DEVICE_SCRIPTS: ScreenshotScript[] = [
       },
     },
   },
-  { scenarioName: 'unreadableStorage', states: { 'startup-failed': (app) => app.waitForText('couldn’t start') } },
+  {
+    startBackend: selectScenario('unreadableStorage'),
+    states: {
+      'startup-failed': (app) => app.waitForText('couldn’t start'),
+      'startup-failed-details': (app) => app.pressControl('Show details'),
+    },
+  },
+  {
+    startBackend: selectScenario('damagedStorage'),
+    states: { 'startup-damaged-record': (app) => app.waitForText('couldn’t be read') },
+  },
+  {
+    startBackend: selectScenario('studio'),
+    expectsRenderError: true,
+    states: {
+      'render-failed': async (app) => {
+        // A device without a kind has no icon to render.
+        await app.changePeer('Studio PC', (peer) => peer.updateDevice({ kind: undefined }));
+        await app.waitForText('Something went wrong');
+      },
+    },
+  },
 ];

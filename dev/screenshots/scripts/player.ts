@@ -1,9 +1,11 @@
 import { addEffect, openPane, waitForSheetToClose } from '../../../e2e/app/support/playerSteps';
+import { WINDOW_ONLY_ENTRY } from '../../testPeer/catalogs';
+import { selectScenario } from '../backends/simulation';
 import type { ScreenshotScript } from '../script';
 
 export const PLAYER_SCRIPTS: ScreenshotScript[] = [
   {
-    scenarioName: 'empty',
+    startBackend: selectScenario('empty'),
     states: {
       'player-try-out': (app) => app.tryAlone(100),
       'player-latency': (app) => app.pressControl(/^Plughop Synth/),
@@ -25,11 +27,58 @@ export const PLAYER_SCRIPTS: ScreenshotScript[] = [
         await openPane(app.page, 'XY pad');
       },
       'player-xy-pad-keyboard': (app) => app.pressControl('Show keyboard', 'switch'),
-      'player-no-window': (app) => openPane(app.page, 'Window'),
+      'player-xy-pad-axis': (app) => app.pressControl(/^X axis/),
+      'player-search-no-matches': (app) => app.page.getByRole('searchbox').fill('wobble'),
+      'player-snapshot-empty': async (app) => {
+        await app.closeSheet();
+        await openPane(app.page, 'Play');
+        await app.pressControl('None', 'radio');
+        await app.pressControl('Snapshot 1, empty');
+        await app.waitForText('Snapshot 1 is empty');
+      },
+      'player-knob-cleared': async (app) => {
+        await app.closeToast();
+        await app.pressControl(/^Edit knob 1/);
+        await app.pressControl('Clear knob');
+        await app.waitForText('Cleared knob 1');
+      },
+      'window-none': async (app) => {
+        await app.closeToast();
+        await openPane(app.page, 'Window');
+      },
     },
   },
   {
-    scenarioName: 'studio',
+    startBackend: selectScenario('empty'),
+    hasRealTimeouts: true,
+    states: {
+      'knob-editor-midi-timed-out': async (app) => {
+        await app.tryAlone(18);
+        await app.pressControl(/^Edit knob 1/);
+        await app.pressControl('MIDI learn', 'switch');
+        await app.waitForText('Nothing arrived');
+      },
+    },
+  },
+  {
+    startBackend: selectScenario('windowOnly'),
+    states: {
+      'player-no-parameters': (app) => app.openPlugin(WINDOW_ONLY_ENTRY.name),
+      'parameters-none': (app) => openPane(app.page, 'Parameters'),
+      'effects-none-installed': async (app) => {
+        await openPane(app.page, 'Effects');
+        await app.pressControl('Add effect');
+      },
+      'window-opening': async (app) => {
+        await app.closeSheet();
+        await app.changePeer('Studio PC', (peer) => peer.setFault('never_answers'));
+        await openPane(app.page, 'Window');
+        await app.waitForText('Opening the window');
+      },
+    },
+  },
+  {
+    startBackend: selectScenario('studio'),
     states: {
       'player-presets': async (app) => {
         await app.openPlugin('Library Keys');
@@ -73,7 +122,7 @@ export const PLAYER_SCRIPTS: ScreenshotScript[] = [
     },
   },
   {
-    scenarioName: 'studio',
+    startBackend: selectScenario('studio'),
     states: {
       'parameters-list': async (app) => {
         await app.openPlugin('Modular Matrix');
@@ -103,7 +152,7 @@ export const PLAYER_SCRIPTS: ScreenshotScript[] = [
     },
   },
   {
-    scenarioName: 'studio',
+    startBackend: selectScenario('studio'),
     states: {
       'effects-empty': async (app) => {
         await app.openPlugin('Basement Bass');
@@ -125,6 +174,15 @@ export const PLAYER_SCRIPTS: ScreenshotScript[] = [
       'effects-parameters': async (app) => {
         await app.closeToast();
         await app.pressControl('Edit Reel Echo');
+      },
+      'effects-plugin-choice': (app) => app.pressControl('Plugin, Reel Echo'),
+      'effects-loading': async (app) => {
+        await app.closeSheet();
+        await openPane(app.page, 'Effects');
+        await app.changePeer('Studio PC', (peer) => peer.setFault('never_answers'));
+        await app.pressControl('Add effect');
+        await app.pressControl(/^Spring Tank/);
+        await app.waitForText('Loading Spring Tank');
       },
     },
   },

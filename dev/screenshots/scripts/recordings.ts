@@ -1,9 +1,10 @@
+import { selectScenario } from '../backends/simulation';
 import type { ScreenshotScript } from '../script';
 
 export const RECORDING_SCRIPTS: ScreenshotScript[] = [
-  { scenarioName: 'empty', states: { 'recordings-empty': (app) => app.openTab('Recordings') } },
+  { startBackend: selectScenario('empty'), states: { 'recordings-empty': (app) => app.openTab('Recordings') } },
   {
-    scenarioName: 'studio',
+    startBackend: selectScenario('studio'),
     states: {
       'recordings-list': async (app) => {
         await app.openTab('Recordings');
@@ -19,6 +20,12 @@ export const RECORDING_SCRIPTS: ScreenshotScript[] = [
         await app.pressControl(/^Options for 夜明け/);
         await app.pressControl('Delete');
         await app.waitForText('Delete recording');
+      },
+      'recordings-playback-failed': async (app) => {
+        await app.closeSheet();
+        await app.page.evaluate(() => scenario.platform.recordingFiles.contentsByName.clear());
+        await app.pressControl(/^夜明け/);
+        await app.waitForText('Couldn’t play this recording');
       },
     },
   },

@@ -1,25 +1,18 @@
 import { ignoreError } from '@lib/util/errors';
 
 import { addEffect, dragMouse, getCenter, getSlider, openPane } from '../../../e2e/app/support/playerSteps';
-import type { ScreenshotDriver } from '../screenshotDriver';
+import { selectServer, type ServerBackend } from '../backends/server';
+import { SIZES } from '../displays';
 import type { ScreenshotScript } from '../script';
 
 const PING_RECOVERY_TIMEOUT_MS = 8000;
 
-/** A new layout restarts the window's stream, and its first picture arrives in many frames. */
-async function waitForWindowTiles({ page }: ScreenshotDriver): Promise<void> {
-  await page.waitForFunction(() => {
-    const picture = document.querySelector('[aria-label^="Window of"]');
-    const [pictureArea = 0, ...tileAreas] = (picture ? [picture, ...picture.querySelectorAll('img')] : [])
-      .map((element) => element.getBoundingClientRect())
-      .map(({ width, height }) => Math.ceil(width * height));
-    return tileAreas.reduce((sum, area) => sum + area, 0) >= pictureArea;
-  });
-}
-
-export const SERVER_SCRIPT: ScreenshotScript = {
+const PLAYING_SCRIPT: ScreenshotScript<ServerBackend> = {
+  startBackend: selectServer(),
+  // Otherwise a toast about slow audio would stay in every later screenshot.
+  hasRealTimeouts: true,
   async waitUntilReady(app) {
-    await waitForWindowTiles(app);
+    await app.waitForWindowTiles();
     // A resize delays pings. On a busy machine the warning stays, and is captured.
     await app.page
       .getByLabel(/high latency/)
@@ -29,12 +22,12 @@ export const SERVER_SCRIPT: ScreenshotScript = {
       .catch(ignoreError);
   },
   states: {
-    'server-knob-editor': async (app) => {
+    'server-knob-editor': async (app, { host }) => {
       // Each screenshot stalls the page, and an automatic buffer would grow to cover those stalls.
       await app.openTab('Settings');
       await app.pressControl(/^Audio buffer size/);
       await app.pressControl(/^512 samples/, 'radio');
-      await app.pairAndOpen('Calf Monosynth', app.host);
+      await app.pairAndOpen('Calf Monosynth', host);
       for (const slotNumber of [1, 2, 3]) {
         await app.pressControl('Next preset');
         await app.saveSnapshot(slotNumber);
@@ -59,9 +52,29 @@ export const SERVER_SCRIPT: ScreenshotScript = {
       await openPane(app.page, 'Window');
       await app.getControl('Window of Calf Monosynth', 'img').waitFor();
     },
+    'server-window-typing': (app) => app.pressControl('Type text', 'switch'),
+    'server-window-enlarged': async (app) => {
+      await app.pressControl('Type text', 'switch');
+      await app.pressControl('Show keyboard', 'switch');
+      await app.page.setViewportSize(SIZES['1180x820']);
+      await app.pressControl('Enlarge window', 'switch');
+    },
     'server-plugins': async (app) => {
       await app.hidePlayer();
       await app.pressControl('Favorite Calf Monosynth', 'switch');
     },
   },
 };
+
+const MISSING_XVFB_SCRIPT: ScreenshotScript<ServerBackend> = {
+  startBackend: selectServer({ environment: { PATH: '' } }),
+  states: {
+    'server-window-failed': async (app, { host }) => {
+      await app.pairAndOpen('Calf Monosynth', host);
+      await openPane(app.page, 'Window');
+      await app.waitForText('Window unavailable');
+    },
+  },
+};
+
+export const SERVER_SCRIPTS = [PLAYING_SCRIPT, MISSING_XVFB_SCRIPT];

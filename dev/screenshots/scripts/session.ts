@@ -1,20 +1,18 @@
+import { selectScenario } from '../backends/simulation';
 import type { ScreenshotDriver } from '../screenshotDriver';
 import type { ScreenshotScript } from '../script';
 
 /** The session closes 30 s after its link drops. */
 const SESSION_CLOSE_TIMEOUT_MS = 60_000;
 
-async function dropLinks(app: ScreenshotDriver): Promise<void> {
-  await app.page.evaluate(() => {
-    const { directory } = scenario.network;
-    directory.getState().peers.forEach((peer) => directory.getPeer(peer.getDevice().id)?.dropLink());
-  });
+async function dropLink(app: ScreenshotDriver): Promise<void> {
+  await app.changePeer('Studio PC', (peer) => peer.dropLink());
   await app.waitForText('Reconnecting…');
 }
 
 export const SESSION_SCRIPTS: ScreenshotScript[] = [
   {
-    scenarioName: 'studio',
+    startBackend: selectScenario('studio'),
     states: {
       'session-recording': async (app) => {
         await app.openPlugin('Symphonic');
@@ -32,6 +30,12 @@ export const SESSION_SCRIPTS: ScreenshotScript[] = [
         await app.pressControl('Stop recording');
         await app.page.getByRole('status').waitFor();
       },
+      'session-low-space': async (app) => {
+        await app.closeToast();
+        await app.page.evaluate(() => (scenario.platform.recordingFiles.freeByteCount = 0));
+        await app.pressControl('Record');
+        await app.waitForText('Couldn’t record');
+      },
       'session-interrupted': async (app) => {
         await app.closeToast();
         await app.page.evaluate(() => (soundProbe?.context as AudioContext).suspend());
@@ -39,12 +43,41 @@ export const SESSION_SCRIPTS: ScreenshotScript[] = [
       },
       'session-reconnecting': async (app) => {
         await app.pressControl('Resume');
-        await dropLinks(app);
+        await dropLink(app);
+      },
+      'session-reconnecting-mini-player': (app) => app.hidePlayer(),
+    },
+  },
+  {
+    startBackend: selectScenario('studio'),
+    states: {
+      'session-latency': async (app) => {
+        await app.openPlugin('عود');
+        await app.pressControl(/^عود/);
+      },
+      'session-plugin-restarted': async (app) => {
+        await app.closeSheet();
+        await app.changePeer('Studio PC', (peer) => peer.setFault('crashes_once'));
+        await app.waitForText('restarted');
+      },
+      'session-plugin-crashed': async (app) => {
+        await app.changePeer('Studio PC', (peer) => peer.setFault('crashes'));
+        await app.waitForText(/^Open with .*default sound/);
+        await app.closeToast();
+      },
+      'session-stopped-in-background': async (app) => {
+        await app.changePeer('Studio PC', (peer) => peer.setFault(undefined));
+        await app.pressControl('Try again');
+        await app.waitForPlayer();
+        await app.hidePlayer();
+        await app.openTab('Recordings');
+        await app.changePeer('Studio PC', (peer) => peer.setFault('crashes'));
+        await app.waitForText(/stopped$/);
       },
     },
   },
   {
-    scenarioName: 'problems',
+    startBackend: selectScenario('problems'),
     states: {
       'session-loading': async (app) => {
         await app.choosePlugin('Basement Bass');
@@ -55,12 +88,12 @@ export const SESSION_SCRIPTS: ScreenshotScript[] = [
     },
   },
   {
-    scenarioName: 'studio',
+    startBackend: selectScenario('studio'),
     hasRealTimeouts: true,
     states: {
       'session-closed': async (app) => {
         await app.openPlugin('さくら');
-        await dropLinks(app);
+        await dropLink(app);
         await app.getControl('Open again').waitFor({ timeout: SESSION_CLOSE_TIMEOUT_MS });
       },
       'session-failed': async (app) => {
