@@ -24,6 +24,13 @@ it('lists a controller once although it advertises repeatedly', async () => {
   expect(inputs.store.getState().inputs).toEqual([{ ...keyboard, status: 'found' }]);
 });
 
+it('keeps a controller connected when a scan finds it again', async () => {
+  const { inputs, getStatuses } = createInputs();
+  await inputs.connectInput(keyboard);
+  await inputs.startScan();
+  expect(getStatuses()).toEqual(['connected']);
+});
+
 it('does not scan without permission', async () => {
   const { inputs, transport } = createInputs();
   transport.access = 'denied';

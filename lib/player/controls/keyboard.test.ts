@@ -58,6 +58,14 @@ it("silences a controller's sustained note on Panic", async () => {
   expect(await isAudible()).toBe(false);
 });
 
+it('sends each note-off on Panic, for plugins that ignore All Notes Off', async () => {
+  const { controls, keyboard } = await openKeyboard();
+  keyboard.sendMessage([0x93, 60, 100]);
+  const sendMidi = jest.spyOn(controls.session, 'sendMidi');
+  keyboard.sendPanic();
+  expect(sendMidi).toHaveBeenCalledWith([0x83, 60, 0]);
+});
+
 it('ends a sustained note although MIDI learn captures the release of the pedal', async () => {
   const { controls, tapKey, isAudible } = await openKeyboard();
   controls.handleMidiMessage([0xb0, 64, 127]);

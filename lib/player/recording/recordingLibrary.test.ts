@@ -22,10 +22,16 @@ it('lists recordings again after a restart', async () => {
   expect(await fixture.listAfterRestart()).toEqual([recording]);
 });
 
-it('lists the newest recording first', async () => {
-  await fixture.recordAudio(AUDIO);
-  await fixture.recordAudio(AUDIO);
-  expect(fixture.library.getRecordings().map(({ id }) => id)).toEqual(['take-2', 'take-1']);
+it('lists the newest recording first, also after an older one was renamed', async () => {
+  jest.useFakeTimers();
+  const { id: olderId } = await fixture.recordAudio(AUDIO);
+  jest.advanceTimersByTime(1000);
+  const { id: newerId } = await fixture.recordAudio(AUDIO);
+  jest.useRealTimers();
+
+  await fixture.library.renameRecording(olderId, 'Verse idea');
+
+  expect(fixture.library.getRecordings().map(({ id }) => id)).toEqual([newerId, olderId]);
 });
 
 it('recovers a take of a killed app with its header and waveform', async () => {

@@ -191,7 +191,7 @@ describe('a crashed plugin', () => {
   });
 });
 
-it("closes for good when the host's owner stops it", async () => {
+it("closes without a reconnect when the host's owner stops it", async () => {
   const { session, peer } = await openTestPeerSession();
   peer.host.stopSession(session.id);
   await jest.advanceTimersByTimeAsync(1000);
