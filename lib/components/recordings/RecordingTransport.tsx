@@ -9,11 +9,12 @@ import { pausePlayback, playRecording } from '@lib/stores/recordings';
 import { formatDuration } from '@lib/text/time';
 import { MAX_CONTROL_FONT_SCALE } from '@lib/theme/theme';
 
+import { getAdjustableProps } from '../controls/adjustableProps';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Waveform } from './Waveform';
 
-/** The part of the recording that one screen-reader adjustment skips. */
+/** The part of the recording that one screen-reader adjustment or arrow key skips. */
 const ADJUSTMENT_STEP = 0.1;
 
 interface RecordingTransportProps {
@@ -25,6 +26,15 @@ export function RecordingTransport({ recording, waveformHeight }: RecordingTrans
   const { isPlaying, progress, elapsedSeconds, seekTo } = usePlaybackPosition(recording);
   const elapsedText = formatDuration(elapsedSeconds);
   const durationText = formatDuration(Math.round(recording.durationSec));
+  const position = elapsedSeconds / Math.max(recording.durationSec, 1);
+  const adjustableProps = getAdjustableProps({
+    label: 'Position',
+    position,
+    positionStep: ADJUSTMENT_STEP,
+    valueText: `${elapsedText} of ${durationText}`,
+    // `position` has whole seconds, which is coarser than one step of a short take.
+    onChange: (newPosition) => seekTo(newPosition === 0 ? 0 : progress.get() + newPosition - position),
+  });
   return (
     <View style={styles.transport}>
       <IconButton
@@ -34,20 +44,7 @@ export function RecordingTransport({ recording, waveformHeight }: RecordingTrans
         label={isPlaying ? 'Pause' : 'Play'}
         onPress={() => (isPlaying ? pausePlayback() : playRecording(recording))}
       />
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label="Position"
-        aria-valuemin={0}
-        aria-valuemax={Math.ceil(recording.durationSec)}
-        aria-valuenow={elapsedSeconds}
-        aria-valuetext={`${elapsedText} of ${durationText}`}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          seekTo(progress.get() + (nativeEvent.actionName === 'increment' ? ADJUSTMENT_STEP : -ADJUSTMENT_STEP))
-        }
-        style={styles.waveform}
-      >
+      <View {...adjustableProps} style={styles.waveform}>
         <Waveform peaks={recording.peaks} height={waveformHeight} progress={progress} onSeek={seekTo} />
       </View>
       {/* Poppins has no tabular digits, so the width is fixed to keep the waveform still. */}
