@@ -4,8 +4,8 @@ import { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 import { CONTROL_CHANGE } from '@lib/midi/messages';
 
 import { advanceTime, closeApp, pressControl, typeText } from '../dev/testing/renderApp';
-import { performAccessibilityAction, renderPlayer } from '../dev/testing/renderPlayer';
-import { MANY_PARAMETERS_ENTRY, MANY_PRESETS_ENTRY } from '../dev/testPeer/catalogs';
+import { performAccessibilityAction, renderPlayer, setWindowSize } from '../dev/testing/renderPlayer';
+import { MANY_PARAMETERS_ENTRY, MANY_PRESETS_ENTRY, WINDOW_ONLY_ENTRY } from '../dev/testPeer/catalogs';
 import { TestPeer } from '../dev/testPeer/testPeer';
 
 jest.useFakeTimers();
@@ -236,6 +236,18 @@ describe('panes', () => {
     await pressControl('tab', 'Window');
 
     expect(screen.getByText('Window unavailable')).toBeOnTheScreen();
+  });
+
+  it("keeps the window's text input open across a rotation", async () => {
+    const peer = new TestPeer({ catalog: { plugins: [WINDOW_ONLY_ENTRY] } });
+    await renderPlayer({ peer, plugin: WINDOW_ONLY_ENTRY });
+    await pressControl('tab', 'Window');
+    await pressControl('switch', 'Type text');
+
+    setWindowSize({ width: 844, height: 390 });
+    await advanceTime();
+
+    expect(screen.getByLabelText('Text for the plugin')).toBeOnTheScreen();
   });
 
   it('moves the rows that do not fit on a short phone to a sheet', async () => {
