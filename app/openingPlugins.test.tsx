@@ -109,13 +109,13 @@ describe('pairing', () => {
     expect(screen.getAllByLabelText('Pairing code', { includeHiddenElements: true })).toHaveLength(1);
   });
 
-  it('counts the tries after a wrong code', async () => {
+  it('shows the remaining attempts after a wrong code', async () => {
     await showPairingSheet();
     await typeText('Pairing code', '000000');
     expect(screen.getByText('Wrong code. 4 tries left.')).toBeOnTheScreen();
   });
 
-  it('gives up on a code after five wrong tries', async () => {
+  it('ends the pairing after five wrong codes', async () => {
     await showPairingSheet();
     for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
       await typeText('Pairing code', '000000');

@@ -1,11 +1,10 @@
-import { encodeWavHeader } from '@lib/audio/wav';
+import { encodeWavHeader, getWavFrameOffset } from '@lib/audio/wav';
 import type { Platform } from '@lib/platform/platform';
 import { getRecordingFileName, RECORDING_RECORD, type StoredRecording } from '@lib/player/recording/recording';
 
 import { createMemoryRecordStore } from '../testing/memoryStorage';
 
 const SAMPLE_RATE = 48_000;
-const BYTES_PER_FRAME = 6;
 const PEAK_COUNT = 128;
 
 export type SampleRecording = Pick<StoredRecording, 'pluginName' | 'durationSec' | 'createdAt'> & { name?: string };
@@ -18,7 +17,7 @@ export async function storeSampleRecording(platform: Platform, sample: SampleRec
   const header = encodeWavHeader(SAMPLE_RATE, frameCount);
   const file = await platform.recordingFiles.createFile(getRecordingFileName(id));
   await file.writeBytes(0, header);
-  await file.writeBytes(header.length, new Uint8Array(frameCount * BYTES_PER_FRAME));
+  await file.writeBytes(header.length, new Uint8Array(getWavFrameOffset(frameCount) - header.length));
   await file.close();
 
   const peaks = Array.from(

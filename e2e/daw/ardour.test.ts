@@ -7,7 +7,8 @@ import type { TestPluginName } from '../../dev/daw/studio';
 import { measurePeak, measurePitch } from '../../dev/testing/audioAnalysis';
 import { describeWithRequirements, SOX } from '../../dev/testing/requirements';
 import { ChannelListener } from './channelListener';
-import { findDifference, setUpStudio } from './support';
+import { setUpStudio } from './fixtures';
+import { findDifference } from './samples';
 
 const SAMPLE_RATE = 48_000;
 /** At Ardour's default tempo of 120 beats per minute. */

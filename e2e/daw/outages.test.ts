@@ -6,7 +6,8 @@ import { pollUntil } from '../../dev/daw/pollUntil';
 import { PARAMETER_IDS, TestHost } from '../../dev/daw/testHost';
 import { createWindowClient } from '../../dev/harness/desktopWindow';
 import { measurePeak } from '../../dev/testing/audioAnalysis';
-import { createRamp, ENDLESS_FRAME_COUNT, findDifference, setUpStudio, setUpTestHost } from './support';
+import { ENDLESS_FRAME_COUNT, setUpStudio, setUpTestHost } from './fixtures';
+import { createRamp, findDifference } from './samples';
 
 describe('an outage', () => {
   const fixture = setUpTestHost('address');

@@ -1,6 +1,7 @@
 import { pollUntil } from '../../dev/daw/pollUntil';
 import { CALF_BUNDLE, describeWithRequirements } from '../../dev/testing/requirements';
-import { ENDLESS_FRAME_COUNT, readDocument, setUpTestHost } from './support';
+import { ENDLESS_FRAME_COUNT, setUpTestHost } from './fixtures';
+import { readDocument } from './savedState';
 
 const LEVEL = { instanceId: 0, index: 0 };
 

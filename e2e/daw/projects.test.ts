@@ -9,7 +9,8 @@ import { PARAMETER_IDS, type TestTrack } from '../../dev/daw/testHost';
 import { pairDesktop } from '../../dev/harness/desktopWindow';
 import { startPhoneHost } from '../../dev/harness/phoneHost';
 import { measurePitch } from '../../dev/testing/audioAnalysis';
-import { editDocument, ENDLESS_FRAME_COUNT, readDocument, setUpTestHost } from './support';
+import { ENDLESS_FRAME_COUNT, setUpTestHost } from './fixtures';
+import { editDocument, readDocument } from './savedState';
 
 /** The output of `createSound`: a level of 0.25, scaled by a controller that only the plugin's state holds. */
 const SOUND_LEVEL = 0.25 * (64 / 127);

@@ -1,7 +1,8 @@
 import { PARAMETER_IDS } from '../../dev/daw/testHost';
 import { pollUntil } from '../../dev/daw/pollUntil';
 import { measureLargestStep, measurePeak, measurePitch } from '../../dev/testing/audioAnalysis';
-import { createRamp, ENDLESS_FRAME_COUNT, findDifference, setUpTestHost } from './support';
+import { ENDLESS_FRAME_COUNT, setUpTestHost } from './fixtures';
+import { createRamp, findDifference } from './samples';
 
 /** The slot positions of Test Probe's parameter `signal`. */
 const SIGNAL = { slotIndex: 1, cosine: 0.25, transport: 0.5, midi: 0.75, meter: 1 };
@@ -151,10 +152,11 @@ describe.each(['address', 'thread'] as const)('rendering, with the %s sanitizer'
     await fixture.studio.client.setLinkLatency(id, 300);
     await track.startRender('realTime', ENDLESS_FRAME_COUNT);
 
+    let previousId = id;
     for (let index = 0; index < 5; index++) {
       await track.automateParameter(0, 0.25);
       await track.loadState(await track.saveState());
-      await fixture.studio.waitForInstances(1, (instance) => instance.id !== id);
+      [{ id: previousId }] = await fixture.studio.waitForInstances(1, (instance) => instance.id !== previousId);
     }
     await track.automateParameter(0, 0.25);
     const { allocationCount } = await track.finishRender({ stopsEarly: true });

@@ -10,7 +10,8 @@ import { DISTRIBUTION_DIRECTORY } from '../../dev/harness/paths';
 import { generateSine, measureLargestStep, measurePeak, measurePitch } from '../../dev/testing/audioAnalysis';
 import { waitForSessionState } from '../../dev/testing/sessionListener';
 import { ChannelListener } from './channelListener';
-import { ENDLESS_FRAME_COUNT, findDifference, setUpTestHost } from './support';
+import { ENDLESS_FRAME_COUNT, setUpTestHost } from './fixtures';
+import { findDifference } from './samples';
 
 describe.each(['address', 'thread'] as const)('Plughop Share, with the %s sanitizer', (buildName) => {
   const fixture = setUpTestHost(buildName, { bundlePaths: [join(DISTRIBUTION_DIRECTORY, 'Plughop.vst3')] });

@@ -12,15 +12,15 @@ const SUSTAIN_ON = [0xb0, 64, 127];
 
 const { addCleanup, createNetwork } = setUpNetworkTests();
 let network: NamespaceNetwork;
-let playing: NamespaceSession;
+let probeSession: NamespaceSession;
 let session: PlayerSession;
 let workerProcessIds: number[];
 
 beforeEach(async () => {
   network = await createNetwork();
-  playing = await NamespaceSession.start(network, addCleanup);
-  session = playing.session;
-  workerProcessIds = await listWorkerProcessIds(playing.server);
+  probeSession = await NamespaceSession.start(network, addCleanup);
+  session = probeSession.session;
+  workerProcessIds = await listWorkerProcessIds(probeSession.server);
 });
 
 it('moves to a cable and back with one plugin instance, and stays open', async () => {
@@ -29,30 +29,30 @@ it('moves to a cable and back with one plugin instance, and stays open', async (
   session.setParameter(LEVEL_PARAMETER, 0.25);
 
   await network.plugInCable();
-  await playing.waitForLink('cable');
+  await probeSession.waitForLink('cable');
   await network.setWifiForwarding(false);
-  expect(await playing.measureNoteLevel()).toBe(0.25);
+  expect(await probeSession.measureNoteLevel()).toBe(0.25);
 
   await network.setWifiForwarding(true);
   await network.unplugCable();
-  await playing.waitForLink('wifi');
-  expect(await playing.measureNoteLevel()).toBe(0.25);
+  await probeSession.waitForLink('wifi');
+  expect(await probeSession.measureNoteLevel()).toBe(0.25);
 
-  expect(await listWorkerProcessIds(playing.server)).toEqual(workerProcessIds);
+  expect(await listWorkerProcessIds(probeSession.server)).toEqual(workerProcessIds);
   expect([...states]).toEqual(['open']);
 });
 
 it('keeps a held note sounding through a move to a cable and back', async () => {
-  const expectedLevel = await playing.measureNoteLevel();
+  const expectedLevel = await probeSession.measureNoteLevel();
 
   await network.plugInCable();
-  await playing.waitForLink('cable');
-  await playing.audioOutput.captureSeconds(0.5);
+  await probeSession.waitForLink('cable');
+  await probeSession.audioOutput.captureSeconds(0.5);
   await network.unplugCable();
-  await playing.waitForLink('wifi');
-  await playing.audioOutput.captureSeconds(0.5);
+  await probeSession.waitForLink('wifi');
+  await probeSession.audioOutput.captureSeconds(0.5);
 
-  expect(measurePeak((await playing.audioOutput.captureSeconds(1)).left)).toBe(expectedLevel);
+  expect(measurePeak((await probeSession.audioOutput.captureSeconds(1)).left)).toBe(expectedLevel);
 });
 
 it('keeps an edit that the drop interrupted, with one plugin instance', async () => {
@@ -62,13 +62,13 @@ it('keeps an edit that the drop interrupted, with one plugin instance', async ()
 
   await network.setWifiForwarding(true);
 
-  expect(await playing.measureNoteLevel()).toBe(0.125);
-  expect(await listWorkerProcessIds(playing.server)).toEqual(workerProcessIds);
+  expect(await probeSession.measureNoteLevel()).toBe(0.125);
+  expect(await listWorkerProcessIds(probeSession.server)).toEqual(workerProcessIds);
 });
 
 it('leaves no voice sounding after a drop with a key and sustain held', async () => {
   session.sendMidi(SUSTAIN_ON);
-  await playing.measureNoteLevel();
+  await probeSession.measureNoteLevel();
 
   await network.setHostWifi(false);
   await waitForSessionState(session, 'reconnecting');
