@@ -33,6 +33,9 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
   const isLandscape = formFactor === 'phoneLandscape';
   const isScrollMode = usePlayerViewStore((view) => view.isWindowScrollMode);
   const isTyping = usePlayerViewStore((view) => view.isWindowTextInputShown);
+  const isKeyboardShown = usePlayerViewStore((view) => view.isOptionalKeyboardShown);
+  // Above the keyboard, one column has no room for the plugin picker as well.
+  const hasToolGrid = isLandscape && isKeyboardShown && hasEffects;
   const { hasWindow } = instance;
   const hasMouse = getComputerInput() !== undefined;
   const touchHint = isScrollMode ? SCROLL_HINT : POINTER_HINT;
@@ -40,7 +43,7 @@ export const WindowPane = memo(function WindowPane(): ReactElement {
 
   return (
     <View style={[styles.pane, isLandscape && styles.landscapePane]}>
-      <View style={[styles.toolbar, !isLandscape && styles.toolbarRow]}>
+      <View style={[styles.toolbar, !isLandscape && styles.toolbarRow, hasToolGrid && styles.toolGrid]}>
         <InstancePicker isCompact={isLandscape} />
         {!hasEffects && !isLandscape && (
           <ControlText variant="section" role="heading" style={styles.heading}>
@@ -121,6 +124,7 @@ const styles = StyleSheet.create({
   landscapePane: { flexDirection: 'row' },
   toolbar: { gap: 6 },
   toolbarRow: { flexDirection: 'row', alignItems: 'center' },
+  toolGrid: { width: 2 * MIN_TOUCH_SIZE + 6, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start' },
   heading: { flex: 1 },
   hint: { padding: 6 },
   frame: { flex: 1, borderRadius: RADII.button, overflow: 'hidden' },
