@@ -14,5 +14,5 @@ export function describeVersionMismatch({ name, protocolVersion }: Device): stri
   if (protocolVersion === PROTOCOL_VERSION) {
     return undefined;
   }
-  return protocolVersion < PROTOCOL_VERSION ? `Update Plughop on ${name}` : 'It has a newer Plughop. Update yours.';
+  return `Update Plughop on ${protocolVersion < PROTOCOL_VERSION ? name : 'this device'}`;
 }
