@@ -11,7 +11,7 @@ import { type AddCleanup, trackDisposable } from '../harness/commandLine';
 import { createWindowClient, DESKTOP_EXECUTABLE, pairDesktop } from '../harness/desktopWindow';
 import { TEST_PLUGIN_DIRECTORY } from '../harness/paths';
 import { TestServer } from '../harness/testServer';
-import { pollUntil } from './pollUntil';
+import { pollUntil } from '../testing/pollUntil';
 import type { TestHost, TestTrack, TrackOptions } from './testHost';
 
 // Node 20 has no WebSocket of its own, and the window's editor needs one.

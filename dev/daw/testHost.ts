@@ -6,9 +6,9 @@ import { NOTE_OFF, NOTE_ON } from '@lib/midi/messages';
 
 import type { DawInstanceKind } from '../../desktop/api/daw';
 import type { TestServer } from '../harness/testServer';
+import { pollUntil } from '../testing/pollUntil';
 import { type BuildName, getBuildPath, getModulePath } from './builds';
 import { LineProcess } from './lineProcess';
-import { pollUntil } from './pollUntil';
 
 /** The ids of daw/src/plugin.h. Slot n has the id n. */
 export const PARAMETER_IDS = { status: 128, openWindow: 129, bypass: 130, firstController: 1000 };

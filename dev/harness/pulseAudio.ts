@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-import { pollUntil } from '../daw/pollUntil';
+import { pollUntil } from '../testing/pollUntil';
 import { type ProcessGroup, startProcessGroup } from './processGroup';
 
 /** Starts a private PulseAudio on `socketPath`, with a null sink for each of `sinkNames`. The first is the default. */

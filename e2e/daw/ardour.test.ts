@@ -2,9 +2,9 @@ import { NOTE_OFF, NOTE_ON } from '@lib/midi/messages';
 
 import { LINK_PROFILES } from '../../dev/bench/linkModel';
 import { Ardour, ARDOUR } from '../../dev/daw/ardour';
-import { pollUntil } from '../../dev/daw/pollUntil';
 import type { TestPluginName } from '../../dev/daw/studio';
 import { measurePeak, measurePitch } from '../../dev/testing/audioAnalysis';
+import { pollUntil } from '../../dev/testing/pollUntil';
 import { describeWithRequirements, SOX } from '../../dev/testing/requirements';
 import { ChannelListener } from './channelListener';
 import { setUpStudio } from './fixtures';

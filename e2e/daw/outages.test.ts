@@ -2,10 +2,10 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 import type { HostedSession } from '../../desktop/api/local';
-import { pollUntil } from '../../dev/daw/pollUntil';
 import { PARAMETER_IDS, TestHost } from '../../dev/daw/testHost';
 import { createWindowClient } from '../../dev/harness/desktopWindow';
 import { measurePeak } from '../../dev/testing/audioAnalysis';
+import { pollUntil } from '../../dev/testing/pollUntil';
 import { ENDLESS_FRAME_COUNT, setUpStudio, setUpTestHost } from './fixtures';
 import { createRamp, findDifference } from './samples';
 

@@ -1,4 +1,4 @@
-import { pollUntil } from '../../dev/daw/pollUntil';
+import { pollUntil } from '../../dev/testing/pollUntil';
 import { CALF_BUNDLE, describeWithRequirements } from '../../dev/testing/requirements';
 import { ENDLESS_FRAME_COUNT, setUpTestHost } from './fixtures';
 import { readDocument } from './savedState';

@@ -3,12 +3,12 @@ import { execFileSync } from 'node:child_process';
 import { SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
 
 import { getBuildPath } from '../../dev/daw/builds';
-import { pollUntil } from '../../dev/daw/pollUntil';
 import { getTestPluginId } from '../../dev/daw/studio';
 import { PARAMETER_IDS, type TestTrack } from '../../dev/daw/testHost';
 import { pairDesktop } from '../../dev/harness/desktopWindow';
 import { startPhoneHost } from '../../dev/harness/phoneHost';
 import { measurePitch } from '../../dev/testing/audioAnalysis';
+import { pollUntil } from '../../dev/testing/pollUntil';
 import { ENDLESS_FRAME_COUNT, setUpTestHost } from './fixtures';
 import { editDocument, readDocument } from './savedState';
 

@@ -1,6 +1,6 @@
 import { PARAMETER_IDS } from '../../dev/daw/testHost';
-import { pollUntil } from '../../dev/daw/pollUntil';
 import { measureLargestStep, measurePeak, measurePitch } from '../../dev/testing/audioAnalysis';
+import { pollUntil } from '../../dev/testing/pollUntil';
 import { ENDLESS_FRAME_COUNT, setUpTestHost } from './fixtures';
 import { createRamp, findDifference } from './samples';
 

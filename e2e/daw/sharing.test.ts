@@ -3,11 +3,11 @@ import { join } from 'node:path';
 import type { PluginEntry } from '@lib/api';
 import { NOTE_ON } from '@lib/midi/messages';
 
-import { pollUntil } from '../../dev/daw/pollUntil';
 import type { TestTrack } from '../../dev/daw/testHost';
 import { getTestPluginId } from '../../dev/daw/studio';
 import { DISTRIBUTION_DIRECTORY } from '../../dev/harness/paths';
 import { generateSine, measureLargestStep, measurePeak, measurePitch } from '../../dev/testing/audioAnalysis';
+import { pollUntil } from '../../dev/testing/pollUntil';
 import { waitForSessionState } from '../../dev/testing/sessionListener';
 import { ChannelListener } from './channelListener';
 import { ENDLESS_FRAME_COUNT, setUpTestHost } from './fixtures';

@@ -1,7 +1,7 @@
-import { pollUntil } from '@/dev/daw/pollUntil';
 import { measurePitch, measureRms } from '@/dev/testing/audioAnalysis';
 import { type ControlsDriver, SAMPLE_RATE } from '@/dev/testing/controlsDriver';
 import { createMemoryRecordStore } from '@/dev/testing/memoryStorage';
+import { pollUntil } from '@/dev/testing/pollUntil';
 import { defineTestPlugin, describeWithRequirements, WORKER } from '@/dev/testing/requirements';
 import { setUpServerControls } from '@/dev/testing/serverControls';
 import type { ParameterAddress } from '@lib/api';

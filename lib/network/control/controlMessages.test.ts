@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { pollUntil } from '@/dev/daw/pollUntil';
 import { LOOPBACK_IDENTITY } from '@/dev/testing/host/loopbackHost';
+import { pollUntil } from '@/dev/testing/pollUntil';
 import type { HostMessage } from '@lib/api';
 import { Host } from '@lib/host/host';
 import { DELAY_PLUGIN_ID, SYNTH_PLUGIN_ID } from '@lib/synth/pluginIds';
