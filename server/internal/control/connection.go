@@ -2,6 +2,7 @@ package control
 
 import (
 	"bytes"
+	"context"
 	"encoding/json"
 	"fmt"
 	"sync"
@@ -94,12 +95,19 @@ func (c *Connection) writeMessage(data []byte) {
 func (c *Connection) ReadMessages(handle Handler) error {
 	// backlog holds a large message and the ordered messages that arrive while it is decoded.
 	backlog := newMessageQueue(maxQueuedBytes)
+	// With one throttle, large messages would delay notes.
+	inlineThrottle, backlogThrottle := newThrottle(c.decoder.valuesPerSecond), newThrottle(c.decoder.valuesPerSecond)
+	ctx, cancel := context.WithCancel(context.Background())
 	var backlogConsumer sync.WaitGroup
 	backlogConsumer.Go(func() {
-		backlog.consume(func(data []byte) { handle(c.decoder.DecodeMessage(data)) })
+		backlog.consume(func(data []byte) {
+			backlogThrottle.delayMessage(ctx, data)
+			handle(c.decoder.DecodeMessage(data))
+		})
 	})
 	defer backlogConsumer.Wait()
 	defer backlog.close()
+	defer cancel()
 
 	for {
 		data, err := c.socket.ReadMessage()
@@ -107,6 +115,7 @@ func (c *Connection) ReadMessages(handle Handler) error {
 			return err
 		}
 		if len(data) <= maxInlineBytes {
+			inlineThrottle.delayMessage(ctx, data)
 			if envelope, err := c.decoder.DecodeMessage(data); isUrgent(envelope.Type) || backlog.isIdle() {
 				handle(envelope, err)
 				continue

@@ -8,6 +8,7 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	json "github.com/go-json-experiment/json/v1"
+	"golang.org/x/time/rate"
 
 	"plughop/server/api"
 	"plughop/server/internal/schema"
@@ -25,21 +26,27 @@ type Decoder struct {
 	schemasByType   map[string]*openapi3.Schema
 	sessionIDSchema *openapi3.Schema
 	maxValueCount   int
+	valuesPerSecond rate.Limit
 }
 
 // NewPlayerMessageDecoder returns the Decoder that a host uses. document is api.Document.
 func NewPlayerMessageDecoder(document *openapi3.T) *Decoder {
-	return newDecoder(document, "PlayerMessage", maxPlayerValueCount)
+	return newDecoder(document, "PlayerMessage", maxPlayerValueCount, playerValuesPerSecond)
 }
 
 // NewHostMessageDecoder returns the Decoder that a player uses. document is api.Document.
 func NewHostMessageDecoder(document *openapi3.T) *Decoder {
-	return newDecoder(document, "HostMessage", math.MaxInt)
+	return newDecoder(document, "HostMessage", math.MaxInt, rate.Inf)
 }
 
-func newDecoder(document *openapi3.T, unionName string, maxValueCount int) *Decoder {
+func newDecoder(document *openapi3.T, unionName string, maxValueCount int, valuesPerSecond rate.Limit) *Decoder {
 	schemas := document.Components.Schemas
-	decoder := &Decoder{schemasByType: map[string]*openapi3.Schema{}, sessionIDSchema: schemas["Uuid"].Value, maxValueCount: maxValueCount}
+	decoder := &Decoder{
+		schemasByType:   map[string]*openapi3.Schema{},
+		sessionIDSchema: schemas["Uuid"].Value,
+		maxValueCount:   maxValueCount,
+		valuesPerSecond: valuesPerSecond,
+	}
 	for _, variant := range schemas[unionName].Value.OneOf {
 		messageType := variant.Value.Properties["type"].Value.Enum[0].(string)
 		decoder.schemasByType[messageType] = variant.Value

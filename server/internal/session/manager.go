@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"golang.org/x/sync/semaphore"
+	"golang.org/x/time/rate"
 
 	"plughop/server/api"
 	"plughop/server/internal/control"
@@ -62,9 +63,11 @@ type Manager struct {
 	workerSlots *semaphore.Weighted
 
 	// mutex guards the fields below it. It is never held together with a session's mutex.
-	mutex      sync.Mutex
-	sessions   map[sessionKey]*session
-	isShutDown bool
+	mutex    sync.Mutex
+	sessions map[sessionKey]*session
+	// startLimiters holds one limiter per pairing key.
+	startLimiters map[api.UUID]*rate.Limiter
+	isShutDown    bool
 }
 
 // NewManager returns a Manager with no sessions.
@@ -75,7 +78,12 @@ func NewManager(config Config) *Manager {
 	if config.GetSoundOutputName == nil {
 		config.GetSoundOutputName = func() string { return "" }
 	}
-	return &Manager{config: config, workerSlots: semaphore.NewWeighted(maxWorkerCount), sessions: map[sessionKey]*session{}}
+	return &Manager{
+		config:        config,
+		workerSlots:   semaphore.NewWeighted(maxWorkerCount),
+		sessions:      map[sessionKey]*session{},
+		startLimiters: map[api.UUID]*rate.Limiter{},
+	}
 }
 
 // HandleRequest dispatches request and sends each reply or error through connection. Call it on the

@@ -50,14 +50,17 @@ func (r *audioRelay) forwardRequests(socket AudioSocket) error {
 	defer r.removeSocket(socket)
 
 	r.getClient().WriteAudio([]byte(workerprotocol.AudioBarrier))
+	throttle := newRenderThrottle()
 	for {
 		message, err := socket.ReadMessage()
 		if err != nil {
 			return err
 		}
-		if _, err := audiomessage.DecodeRequest(message); err != nil {
+		request, err := audiomessage.DecodeRequest(message)
+		if err != nil {
 			return err
 		}
+		throttle.delayRequest(request.FrameCount)
 		r.getClient().WriteAudio(message)
 	}
 }

@@ -50,6 +50,9 @@ type openedWorker struct {
 // startWorker starts a worker that ends with the session, or earlier with stopWorker, which does not block.
 func (s *session) startWorker(launcher worker.Launcher) (client *worker.Client, stopWorker func(), err error) {
 	manager := s.manager
+	if err := manager.delayWorkerStart(s.ctx, s.key.keyID); err != nil {
+		return nil, nil, err
+	}
 	if err := manager.workerSlots.Acquire(s.ctx, 1); err != nil {
 		return nil, nil, err
 	}
