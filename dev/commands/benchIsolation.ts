@@ -1,10 +1,12 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import { Command, Option } from 'commander';
 
 import { type BenchLink, startBenchLink } from '../bench/benchLink';
+import { getHostCorePrefix, leaveHostCores } from '../bench/cores';
 import { ISOLATION_LOADS, type IsolationLoadName } from '../bench/isolationLoads';
 import { runLatencyTrial, type TrialResult } from '../bench/latencyTrial';
 import { LINK_PROFILES, type LinkProfileName } from '../bench/linkModel';
@@ -12,8 +14,8 @@ import { PLAYER_MODELS } from '../bench/playerModel';
 import { printJsonLine } from '../bench/report/format';
 import { buildServer, buildTestPlugins } from '../harness/build';
 import { type AddCleanup, createIntegerParser, runWithCleanup } from '../harness/commandLine';
-import { TEST_PLUGIN_DIRECTORY } from '../harness/paths';
 import type { TestServer } from '../harness/testServer';
+import { PROBE_BUNDLE } from '../testing/requirements';
 
 const MAX_SECONDS = 600;
 
@@ -25,7 +27,7 @@ interface BenchOptions {
   warmUpSeconds: number;
 }
 
-type LoadFigures = Pick<TrialResult, 'roundTripMs' | 'dropoutBlockPercent'>;
+type LoadFigures = Pick<TrialResult, 'roundTripMs' | 'dropoutBlockPercent' | 'machineStallCount'>;
 
 function waitUntilRunning(child: ChildProcess, server: TestServer): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -50,28 +52,25 @@ async function measureUnderLoad(link: BenchLink, loadName: string, options: Benc
   }
   await once(child, 'exit');
   link.player.closeSessions();
-  const { roundTripMs, dropoutBlockPercent } = result;
-  return { roundTripMs, dropoutBlockPercent };
+  const { roundTripMs, dropoutBlockPercent, machineStallCount } = result;
+  return { roundTripMs, dropoutBlockPercent, machineStallCount };
 }
 
 async function runBenchmark({ loadNames, ...settings }: BenchOptions, addCleanup: AddCleanup): Promise<void> {
   buildServer();
   buildTestPlugins('lv2');
-  const bundlePaths = [join(TEST_PLUGIN_DIRECTORY, 'lv2/probe.lv2')];
-  const link = await startBenchLink(LINK_PROFILES[settings.linkProfile], settings.seed, { bundlePaths }, addCleanup);
+  // The players and the link stand for other devices, which share no core with the host.
+  const hostCoreCount = Math.floor(availableParallelism() / 2);
+  leaveHostCores(hostCoreCount);
+  const serverOptions = { bundlePaths: [PROBE_BUNDLE.path], commandPrefix: getHostCorePrefix(hostCoreCount) };
+  const link = await startBenchLink(LINK_PROFILES[settings.linkProfile], settings.seed, serverOptions, addCleanup);
 
   const loads: Record<string, LoadFigures> = {};
   for (const loadName of loadNames) {
     console.error(`Measuring beside the load ${loadName}.`);
     loads[loadName] = await measureUnderLoad(link, loadName, { loadNames, ...settings });
   }
-  const getWorst = (name: keyof LoadFigures): number => Math.max(...Object.values(loads).map((load) => load[name]));
-  const worst = {
-    worstRoundTripMs: getWorst('roundTripMs'),
-    worstDropoutBlockPercent: getWorst('dropoutBlockPercent'),
-  };
-  const report = { ...settings, loads, ...worst };
-  printJsonLine(report);
+  printJsonLine({ ...settings, loads });
 }
 
 const allLoadNames = Object.keys(ISOLATION_LOADS);

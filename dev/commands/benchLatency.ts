@@ -1,11 +1,11 @@
 import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
 
 import { Command, Option } from 'commander';
 
 import { MAX_SESSION_COUNT } from '@lib/constants/protocol';
 
 import { enterPlayerNamespace, readNamespaceLink, startBenchLink } from '../bench/benchLink';
+import { getHostCorePrefix } from '../bench/cores';
 import { runLatencyTrial } from '../bench/latencyTrial';
 import { LINK_PROFILES, type LinkProfileName } from '../bench/linkModel';
 import { addPacketLoss } from '../bench/packetLoss';
@@ -13,7 +13,7 @@ import { PLAYER_MODELS, type PlayerModelName } from '../bench/playerModel';
 import { printJsonLine } from '../bench/report/format';
 import { buildServer, buildTestPlugins } from '../harness/build';
 import { type AddCleanup, createIntegerParser, runWithCleanup } from '../harness/commandLine';
-import { TEST_PLUGIN_DIRECTORY } from '../harness/paths';
+import { PROBE_BUNDLE } from '../testing/requirements';
 
 const MAX_SECONDS = 86_400;
 
@@ -34,8 +34,8 @@ async function runBenchmark(options: BenchOptions, addCleanup: AddCleanup): Prom
   buildTestPlugins('lv2');
   enterPlayerNamespace();
 
-  const bundlePaths = [join(TEST_PLUGIN_DIRECTORY, 'lv2/probe.lv2')];
-  const commandPrefix = options.hostCoreCount ? ['taskset', '--cpu-list', `0-${options.hostCoreCount - 1}`] : [];
+  const bundlePaths = [PROBE_BUNDLE.path];
+  const commandPrefix = options.hostCoreCount ? getHostCorePrefix(options.hostCoreCount) : [];
   const profile = LINK_PROFILES[options.linkProfile];
   const link = await startBenchLink(profile, options.seed, { bundlePaths, commandPrefix }, addCleanup);
   if (options.lossPerMille) {
