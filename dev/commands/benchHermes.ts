@@ -10,8 +10,6 @@ const BLOCK_SECONDS = QUANTUM_FRAME_COUNT / SAMPLE_RATE;
 /** Many short runs, so that one of them has the core and its caches to itself. */
 const AUDIO_SECONDS = 1;
 const RUN_COUNT = 12;
-const TARGET_REAL_TIME_FACTOR = 5;
-const TARGET_RECEIVE_PERCENT = 15;
 
 /** Prints the workload's cost, and returns it as a percentage of real time. */
 function reportWorkload(title: string, moduleName: string, exportName: string): number {
@@ -37,10 +35,4 @@ const recordPercent = reportWorkload('Record', 'record', 'createRecordWorkload')
 
 const synthRealTimeFactor = Number((100 / synthPercent).toFixed(1));
 const receiveAndRecordPercent = Number((receivePercent + recordPercent).toFixed(1));
-console.log(
-  `\nSynth with effects: ${synthRealTimeFactor} times real time (target: ${TARGET_REAL_TIME_FACTOR} or more)`,
-);
-console.log(
-  `Receive and record: ${receiveAndRecordPercent}% of real time (target: ${TARGET_RECEIVE_PERCENT}% or less)`,
-);
 printJsonLine({ synthRealTimeFactor, receiveAndRecordPercent, base64Percent });

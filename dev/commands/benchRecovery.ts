@@ -20,7 +20,6 @@ const OUTAGE_SPREAD_MS = 1000;
 interface Measurement {
   name: string;
   title: string;
-  targetMs?: number;
   /** `runFraction` is the run's index divided by the run count. */
   measureMs(runFraction: number): Promise<number>;
 }
@@ -34,7 +33,7 @@ function defineMeasurements(network: NamespaceNetwork, probeSession: NamespaceSe
     return probeSession.measureSilenceMs(async () => undefined);
   };
   return [
-    { name: 'hostAppearsMs', title: 'Host appears in Devices', targetMs: 1000, measureMs: measureDiscoveryMs },
+    { name: 'hostAppearsMs', title: 'Host appears in Devices', measureMs: measureDiscoveryMs },
     {
       name: 'cablePluggedInMs',
       title: 'Silence: cable plugged in',
@@ -44,13 +43,11 @@ function defineMeasurements(network: NamespaceNetwork, probeSession: NamespaceSe
     {
       name: 'cableUnpluggedMs',
       title: 'Silence: cable unplugged',
-      targetMs: 1000,
       measureMs: () => probeSession.measureSilenceMs(() => network.unplugCable()),
     },
     {
       name: 'workerKilledMs',
       title: 'Silence: worker killed',
-      targetMs: 1000,
       measureMs: () => probeSession.measureSilenceMs(() => killWorker(server)),
     },
     {
@@ -61,13 +58,11 @@ function defineMeasurements(network: NamespaceNetwork, probeSession: NamespaceSe
     {
       name: 'shortOutageMs',
       title: 'Silence after a 2 s outage ends',
-      targetMs: 1000,
       measureMs: (runFraction) => measureLinkReturnMs(SHORT_OUTAGE_MS + runFraction * OUTAGE_SPREAD_MS),
     },
     {
       name: 'longOutageMs',
       title: 'Silence after a 10 s outage ends',
-      targetMs: 1000,
       measureMs: (runFraction) => measureLinkReturnMs(LONG_OUTAGE_MS + runFraction * OUTAGE_SPREAD_MS),
     },
   ];
@@ -99,11 +94,9 @@ void runWithCleanup(async (addCleanup) => {
     await minimumDuration;
   }
 
-  for (const { title, targetMs, timesMs } of results) {
+  for (const { title, timesMs } of results) {
     const [median, maximum] = [getMedian(timesMs), Math.max(...timesMs)].map((timeMs) => `${timeMs} ms`.padStart(7));
-    console.log(
-      `${title.padEnd(38)}median ${median}   maximum ${maximum}${targetMs ? `   target ${targetMs} ms` : ''}`,
-    );
+    console.log(`${title.padEnd(38)}median ${median}   maximum ${maximum}`);
   }
   printJsonLine(Object.fromEntries(results.map(({ name, timesMs }) => [name, getMedian(timesMs)])));
 });
