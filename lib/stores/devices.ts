@@ -4,8 +4,6 @@ import { shallow } from 'zustand/shallow';
 import type { PluginEntry, PluginList } from '@lib/api';
 import type { Device, Peer } from '@lib/network/peer';
 import type { CheckStep, DirectoryState } from '@lib/network/peerDirectory';
-import { isPeerError } from '@lib/network/peerError';
-import { UserFacingError } from '@lib/util/errors';
 
 import { getServices } from './services';
 
@@ -74,11 +72,7 @@ export function findPluginPeer({ deviceId, format }: PluginEntry): Peer | undefi
 }
 
 export async function addDeviceByAddress(address: string): Promise<void> {
-  try {
-    await getServices().peerDirectory.addPeerByAddress(address);
-  } catch (error) {
-    throw isPeerError(error, 'unreachable') ? new UserFacingError(error.message) : error;
-  }
+  await getServices().peerDirectory.addPeerByAddress(address);
 }
 
 /** Ends the pairing in both directions. */

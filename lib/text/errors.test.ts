@@ -16,6 +16,19 @@ describe('describeError', () => {
     expect(describeError(error)).toBe('Host did not respond');
   });
 
+  it.each([
+    ['unreachable', 'Plughop is not running on this computer'],
+    ['limit_exceeded', 'The host has reached its limit of 16 sessions'],
+  ] as const)('keeps a message of %s that is worded for the user', (code, message) => {
+    expect(describeError(new PeerError(code, message))).toBe(message);
+  });
+
+  it('replaces the message of a protocol limit', () => {
+    const error = new PeerError('limit_exceeded', 'message exceeds the limit of 100000 JSON values');
+
+    expect(describeError(error)).toBe('That is more than the other device can take at once');
+  });
+
   it('keeps the message of a UserFacingError', () => {
     expect(describeError(new UserFacingError('iPad has no free space'))).toBe('iPad has no free space');
   });

@@ -15,6 +15,11 @@ function removeCause(message: string): string {
   return message.replace(/( \([^:]*\)|( \([^)]*)?: .*)$/s, '');
 }
 
+/** For a code with both kinds of message. In Go and TypeScript alike, only one for the user starts in upper case. */
+function replaceTechnicalMessage(message: string, replacement: string): string {
+  return /^[A-Z]/.test(message) ? message : replacement;
+}
+
 /** Converts the message of an error with this code to text for the user. */
 const MESSAGE_CONVERTERS: Record<ErrorCode, (message: string) => string> = {
   connection_lost: keepMessage,
@@ -22,7 +27,6 @@ const MESSAGE_CONVERTERS: Record<ErrorCode, (message: string) => string> = {
   hosting_unavailable: keepMessage,
   incompatible_version: keepMessage,
   invalid_address: keepMessage,
-  limit_exceeded: keepMessage,
   pairing_expired: keepMessage,
   plugin_not_found: keepMessage,
   rate_limited: keepMessage,
@@ -41,6 +45,9 @@ const MESSAGE_CONVERTERS: Record<ErrorCode, (message: string) => string> = {
   state_missing: removeCause,
   storage_unavailable: removeCause,
 
+  limit_exceeded: (message) => replaceTechnicalMessage(message, 'That is more than the other device can take at once'),
+  unreachable: (message) => replaceTechnicalMessage(message, 'Host did not respond'),
+
   // The messages of these codes name sockets, ids and protocol fields.
   connection_closed: () => 'The link to the other device dropped',
   forbidden: () => 'The other device refused the connection',
@@ -49,7 +56,6 @@ const MESSAGE_CONVERTERS: Record<ErrorCode, (message: string) => string> = {
   not_found: () => 'It is no longer available',
   not_paired: () => 'The two devices are no longer paired',
   session_not_found: () => 'The other device has closed this plugin',
-  unreachable: () => 'Host did not respond',
 };
 
 const CONNECTION_ADVICE = 'Check that it’s awake, connected, and has Plughop open.';
