@@ -109,6 +109,8 @@ export interface SessionEvents {
   status(status: SessionStatus): void;
   notice(notice: SessionNotice): void;
   parameters(changes: readonly ParameterChange[], origin: ChangeOrigin): void;
+  /** A snapshot other than `last` is about to be saved. It includes the edits that a listener makes. */
+  snapshotSaveStart(): void;
   /** A preset or a snapshot is about to be requested. An edit that follows wins over its values. */
   stateLoadStart(): void;
   /** A preset or a snapshot was loaded, which can change a plugin's state without changing a parameter. */

@@ -4,6 +4,7 @@ import { MANY_PARAMETERS_ENTRY } from '@/dev/testPeer/catalogs';
 import { TestPeer } from '@/dev/testPeer/testPeer';
 import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
 import { DELAY_PLUGIN_ID } from '@lib/synth/pluginIds';
+import { sleep } from '@lib/util/sleep';
 
 import { MAX_CHANGES_PER_TASK } from './morph';
 
@@ -72,6 +73,16 @@ it('replaces a deleted end by another filled slot', async () => {
   expect(controls.morph.store.getState()).toMatchObject({ aSlot: 2, bSlot: 1 });
 });
 
+it("does not overwrite a snapshot that is recalled before the host's curves arrive", async () => {
+  const { controls, getAddress, getValue } = await openWithSnapshots('cutoff', 200, 1000);
+  controls.session.getParameter(getAddress('cutoff'))!.display = '1 kHz';
+  jest.spyOn(controls.session, 'getParameterCurves').mockImplementation(() => sleep(1000).then(() => []));
+  controls.morph.setPosition(0.5);
+  await controls.snapshots.recallSlot(0);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(getValue('cutoff')).toBe(200);
+});
+
 describe('with 5,000 parameters that go from their minimum in A to their maximum in B', () => {
   async function openAtSnapshotB() {
     const peer = new TestPeer({ latencyMs: 0 });
@@ -84,7 +95,8 @@ describe('with 5,000 parameters that go from their minimum in A to their maximum
       );
       await snapshots.saveSlot(slot);
     }
-    return { snapshots, morph, countValuesOfA: () => parameters.filter(({ value, min }) => value === min).length };
+    const countValuesOfA = () => parameters.filter(({ value, min }) => value === min).length;
+    return { controls, snapshots, morph, parameters, countValuesOfA };
   }
 
   it('changes them all, in several tasks', async () => {
@@ -101,5 +113,28 @@ describe('with 5,000 parameters that go from their minimum in A to their maximum
     await snapshots.recallSlot(1);
     await jest.advanceTimersByTimeAsync(400);
     expect(countValuesOfA()).toBe(0);
+  });
+
+  it('does not overwrite an edit that is made before it has finished', async () => {
+    const { controls, morph, parameters } = await openAtSnapshotB();
+    const { index, min, max } = parameters.findLast(({ kind }) => kind === 'continuous')!;
+    morph.setPosition(0);
+    controls.session.setParameter({ instanceId: MAIN_INSTANCE_ID, index }, (min + max) / 2);
+    await jest.advanceTimersByTimeAsync(400);
+    expect(parameters[index].value).toBe((min + max) / 2);
+  });
+
+  it('finishes before a snapshot is saved', async () => {
+    const { controls, morph, parameters } = await openAtSnapshotB();
+    morph.setPosition(0);
+    const [{ values }] = await controls.session.saveSnapshot(2);
+    expect(parameters.filter(({ id, min }) => values[id] === min).length).toBe(5000);
+  });
+
+  it('finishes before the session closes', async () => {
+    const { controls, morph, countValuesOfA } = await openAtSnapshotB();
+    morph.setPosition(0);
+    await controls.close();
+    expect(countValuesOfA()).toBe(5000);
   });
 });

@@ -25,8 +25,14 @@ export class Morph {
   readonly store: StoreApi<MorphState>;
   /** The parameters that both snapshots have. Undefined until the next move. */
   private spans: MorphSpan[] | undefined;
+  /** The spans of the latest move, which has finished when `spanCursor` reaches `endCursor`. */
+  private movingSpans: MorphSpan[] = [];
   /** Each move continues where the previous one stopped, so that a drag reaches every parameter. */
   private spanCursor = 0;
+  private endCursor = 0;
+  /** The parameters that the player has set since the latest move. The rest of that move skips them. */
+  private readonly editedKeys = new Set<number>();
+  private isSettingParameters = false;
   private continuationTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -42,7 +48,13 @@ export class Morph {
       }
     });
     subscribeToInstances(session, () => (this.spans = undefined));
-    session.on('stateLoadStart', () => clearTimeout(this.continuationTimer));
+    session.on('parameters', (changes, origin) => {
+      if (origin === 'player' && !this.isSettingParameters) {
+        changes.forEach((change) => this.editedKeys.add(getParameterKey(change)));
+      }
+    });
+    session.on('snapshotSaveStart', () => this.finishMove());
+    session.on('stateLoadStart', () => this.cancelMove());
   }
 
   /** Choosing the other end's slot swaps the two. */
@@ -62,7 +74,13 @@ export class Morph {
       this.spans = this.listSpans();
       void this.loadCurves(this.spans);
     }
-    this.applySpans(this.spans);
+    this.editedKeys.clear();
+    this.startMove(this.spans);
+  }
+
+  /** Applies the remaining changes of the latest move in this task. */
+  finishMove(): void {
+    this.continueMove(Infinity);
   }
 
   /** Replaces an end that is unset or empty by the first unused filled slot. */
@@ -126,25 +144,39 @@ export class Morph {
     for (const span of textSpans) {
       span.values = valuesByAddress.get(getParameterKey(span)) ?? span.values;
     }
-    this.applySpans(spans);
+    this.startMove(spans);
   }
 
-  private applySpans(spans: MorphSpan[], endCursor: number = this.spanCursor + spans.length): void {
+  private startMove(spans: MorphSpan[]): void {
+    this.movingSpans = spans;
+    this.endCursor = this.spanCursor + spans.length;
+    this.continueMove(MAX_CHANGES_PER_TASK);
+  }
+
+  /** Also discards the curves that are still being loaded, which would start the move again. */
+  private cancelMove(): void {
+    this.endCursor = this.spanCursor;
+    this.spans = undefined;
+  }
+
+  private continueMove(maxChangeCount: number): void {
     clearTimeout(this.continuationTimer);
     const { position } = this.store.getState();
     const changes = [];
-    while (this.spanCursor < endCursor && changes.length < MAX_CHANGES_PER_TASK) {
-      const span = spans[this.spanCursor++ % spans.length];
+    while (this.spanCursor < this.endCursor && changes.length < maxChangeCount) {
+      const span = this.movingSpans[this.spanCursor++ % this.movingSpans.length];
       const { instanceId, index, startValue, endValue, parameter, values } = span;
       const value =
         startValue === endValue ? startValue : quantizeValue(parameter, interpolateValues(values, position));
-      if (value !== this.session.getParameter(span)?.value) {
+      if (value !== this.session.getParameter(span)?.value && !this.editedKeys.has(getParameterKey(span))) {
         changes.push({ instanceId, index, value });
       }
     }
+    this.isSettingParameters = true;
     this.session.setParameters(changes);
-    if (this.spanCursor < endCursor) {
-      this.continuationTimer = setTimeout(() => this.applySpans(spans, endCursor), CONTINUATION_DELAY_MS);
+    this.isSettingParameters = false;
+    if (this.spanCursor < this.endCursor) {
+      this.continuationTimer = setTimeout(() => this.continueMove(maxChangeCount), CONTINUATION_DELAY_MS);
     }
   }
 }

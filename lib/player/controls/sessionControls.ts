@@ -82,6 +82,7 @@ export class SessionControls {
 
   /** Stores pending changes now. */
   async flush(): Promise<void> {
+    this.morph.finishMove();
     await Promise.all([this.recordTask.flush(), this.soundAutosave.flush()]);
   }
 

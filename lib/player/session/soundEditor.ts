@@ -53,6 +53,9 @@ export class SoundEditor {
   }
 
   async saveSnapshot(slot: SnapshotSlot | 'undo'): Promise<Sound[]> {
+    if (slot !== 'last') {
+      this.store.events.emit('snapshotSaveStart');
+    }
     this.sender.flush();
     const { sounds } = await (slot === 'last'
       ? this.saveLastSound()
