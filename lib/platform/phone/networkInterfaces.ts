@@ -7,10 +7,10 @@ import type { InterfaceKind } from '@lib/api';
 import type { NetworkInterface } from '../networkStatus';
 
 /** Android's modems and their tunnels. Unlike those of iOS, they are not marked as point-to-point. */
-const MOBILE_DATA_NAME_PATTERN = /rmnet|^(ccmni|seth|sipa|wwan|v4-|clat|ipsec)/;
+const MOBILE_DATA_NAME_PATTERN = /rmnet|^(ccmni|seth|sipa_eth|wwan|v4-|clat|ipsec)/;
 const WIFI_NAME_PATTERN = /^en0$|wlan|ap\d/;
 /** iOS has one bridge for USB and its Wi-Fi hotspot. On the latter the other end reports Wi-Fi, which prevails. */
-const CABLE_NAME_PATTERN = /^(rndis|ncm|usb|bridge)\d/;
+const CABLE_NAME_PATTERN = /^(rndis|ncm|usb|sipa_usb|bridge)\d/;
 
 export interface InterfaceAddress {
   interfaceName: string;

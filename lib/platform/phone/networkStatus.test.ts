@@ -46,6 +46,7 @@ it.each([
   ['ios', 'bridge100', 'cable'],
   ['android', 'swlan0', 'wifi'],
   ['android', 'rndis0', 'cable'],
+  ['android', 'sipa_usb0', 'cable'],
   ['android', 'eth0', 'other'],
 ] as const)('classifies the %s interface %s as %s', async (system, interfaceName, kind) => {
   jest.replaceProperty(Platform, 'OS', system);
@@ -56,7 +57,7 @@ it.each([
   expect(interfaces).toEqual([{ address: '172.20.10.1', netmask: '255.255.255.240', kind }]);
 });
 
-it.each(['rmnet_data2', 'ccmni0', 'v4-wlan0'])('is offline with only %s', async (interfaceName) => {
+it.each(['rmnet_data2', 'ccmni0', 'sipa_eth0', 'v4-wlan0'])('is offline with only %s', async (interfaceName) => {
   simulateNetwork('cellular', [{ interfaceName, address: '10.142.7.9', prefixLength: 8 }]);
 
   expect(await createPhoneNetworkStatus().getState()).toEqual({ isConnected: false, interfaces: [] });
