@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import type { GestureTouchEvent, ManualGesture } from 'react-native-gesture-handler';
+import { GestureDetector, type GestureTouchEvent, type ManualGesture } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as textModule from '@lib/components/Text';
@@ -143,4 +143,19 @@ it('plays a held note through a 100 ms task that follows a touch on a pane tab',
   player.audioOutput.skipSeconds(0.1);
 
   expect(Math.min(...quantumPeaks)).toBeGreaterThan(0);
+});
+
+it('prefetches no audio at the start of a recording, where it would delay the first note', async () => {
+  const { session } = (await renderPlayer()).controls;
+  const prefetchAudio = jest.spyOn(session, 'prefetchAudio');
+  const beginTap = (label: string) =>
+    screen.UNSAFE_getByProps({ label }).findByType(GestureDetector).props.gesture.handlers.onBegin();
+
+  beginTap('Record');
+  await pressControl('button', 'Record');
+  expect(prefetchAudio).not.toHaveBeenCalled();
+
+  beginTap('Stop recording');
+  await pressControl('button', 'Stop recording');
+  expect(prefetchAudio).toHaveBeenCalled();
 });

@@ -22,7 +22,8 @@ export function RecordButton(): ReactElement {
     <TapTarget
       label={isRecording ? 'Stop recording' : 'Record'}
       disabled={state === 'saving' || (state === 'idle' && !isOpen)}
-      prefetchesAudio
+      // At the start, a prefetch would delay the take's first note and omit the prefetched audio.
+      prefetchesAudio={isRecording}
       style={[styles.button, { backgroundColor: isRecording ? colors.recording : colors.fill }]}
       onPress={() => {
         playHaptic('impact');
