@@ -115,9 +115,9 @@ describe('Settings', () => {
     expect(network.deviceName).toBe('Stage phone');
   });
 
-  it('refuses an empty device name', async () => {
+  it('refuses an invisible device name', async () => {
     await showSettings();
-    await submitDeviceName(' ');
+    await submitDeviceName('\u200b ');
     expect(screen.getByText('Enter a name')).toBeOnTheScreen();
   });
 

@@ -3,20 +3,17 @@ import { create } from 'zustand';
 
 import type { PlatformDevice } from '@lib/platform/device';
 import type { RecordStore, RecordType } from '@lib/storage/recordStore';
+import { createNameSchema } from '@lib/text/nameSchema';
 import { UserFacingError } from '@lib/util/errors';
 
 import { getServices } from './services';
 
 const MAX_DEVICE_NAME_LENGTH = 60;
 
-const deviceNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name')
-  .max(MAX_DEVICE_NAME_LENGTH, `Use at most ${MAX_DEVICE_NAME_LENGTH} characters`);
+const deviceNameSchema = createNameSchema(MAX_DEVICE_NAME_LENGTH);
 
 const settingsSchema = z.object({
-  deviceName: deviceNameSchema,
+  deviceName: z.string().min(1).max(MAX_DEVICE_NAME_LENGTH),
   preferredLink: z.enum(['auto', 'cable', 'wifi']),
   bufferSize: z.union([z.literal('auto'), z.number().int().positive()]),
   tryOutLatencyMs: z.literal([18, 100]),

@@ -1,15 +1,11 @@
 import { z } from 'zod';
 
 import type { RecordType } from '@lib/storage/recordStore';
+import { createNameSchema } from '@lib/text/nameSchema';
 
 const MAX_RECORDING_NAME_LENGTH = 80;
 
-/** The rule for a name that the user types. */
-export const recordingNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name')
-  .max(MAX_RECORDING_NAME_LENGTH, `Use at most ${MAX_RECORDING_NAME_LENGTH} characters`);
+export const recordingNameSchema = createNameSchema(MAX_RECORDING_NAME_LENGTH);
 
 const storedRecordingSchema = z.object({
   id: z.string(),

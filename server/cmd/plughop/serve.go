@@ -17,6 +17,7 @@ import (
 	"plughop/server/internal/cli"
 	"plughop/server/internal/host"
 	"plughop/server/internal/interfaces"
+	"plughop/server/internal/printable"
 )
 
 const (
@@ -67,6 +68,9 @@ func newHostConfig(options *cli.Options, values serveFlags, hasName bool) (host.
 	name := strings.TrimSpace(values.name)
 	if length := utf8.RuneCountInString(name); hasName && length == 0 || length > maxNameLength {
 		return host.Config{}, fmt.Errorf("--name has %d characters; expected 1 to %d", length, maxNameLength)
+	}
+	if hasName && !printable.HasVisibleCharacter(name) {
+		return host.Config{}, fmt.Errorf("--name %+q has no visible character", name)
 	}
 	logger := options.NewLogger(slog.LevelInfo)
 	config := host.Config{

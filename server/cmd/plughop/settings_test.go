@@ -9,6 +9,8 @@ import (
 
 	"plughop/server/api"
 	"plughop/server/api/local"
+	"plughop/server/internal/apitest"
+	"plughop/server/internal/cli"
 	"plughop/server/internal/httpjson"
 	"plughop/server/internal/servertest"
 )
@@ -42,6 +44,21 @@ func TestNewNameSurvivesARestart(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, "Stage rig", info.Name)
+}
+
+func TestInvisibleNameIsRefused(t *testing.T) {
+	t.Parallel()
+	client := servertest.NewInstallation(t).StartServer().ConnectAdministration()
+
+	_, err := httpjson.ReadResponse[local.ServerSettings](client.UpdateSettings(t.Context(), local.ServerSettings{Name: new("\u200b")}))
+
+	assert.Contains(t, apitest.RequireErrorCode(t, api.ErrorCodeInvalidMessage, err).Message, "no visible character")
+}
+
+func TestInvisibleNameFlagIsRefused(t *testing.T) {
+	_, err := newHostConfig(&cli.Options{}, serveFlags{name: "\u200b"}, true)
+
+	assert.EqualError(t, err, `--name "\u200b" has no visible character`)
 }
 
 func TestWifiPreferenceSurvivesARestart(t *testing.T) {

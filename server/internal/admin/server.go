@@ -5,6 +5,7 @@ import (
 	"net/netip"
 	"strings"
 
+	"plughop/server/api"
 	"plughop/server/api/local"
 	"plughop/server/internal/endpoint"
 	"plughop/server/internal/pairing"
@@ -81,6 +82,9 @@ func (s Server) GetSettings() local.ServerSettings {
 }
 
 func (s Server) applySettings(ctx context.Context, changes local.ServerSettings) error {
+	if name := changes.Name; name != nil && *name != "" && !printable.HasVisibleCharacter(*name) {
+		return api.Errorf(api.ErrorCodeInvalidMessage, "name %+q has no visible character", *name)
+	}
 	defer s.Directory.RefreshPeers()
 	return s.Settings.UpdateValues(ctx, func(values *settings.Values) {
 		if changes.Name != nil {

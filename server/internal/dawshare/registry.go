@@ -117,6 +117,9 @@ func createLinkedShare(share dawstate.Share) *dawstate.Share {
 // Configure replaces the member's settings. If the channel stays the same, its other instance follows.
 func (m *Member) Configure(share dawstate.Share) {
 	share.Name = strings.TrimSpace(printable.SanitizeText(share.Name))
+	if !printable.HasVisibleCharacter(share.Name) {
+		share.Name = ""
+	}
 	m.registry.update(func() {
 		if linkedMember := m.registry.findLinkedMemberLocked(m); linkedMember != nil && share.ChannelID == m.share.ChannelID {
 			linkedMember.share = createLinkedShare(share)

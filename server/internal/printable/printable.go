@@ -16,3 +16,14 @@ func SanitizeText(text string) string {
 		return character
 	}, text)
 }
+
+// brailleBlank is invisible, although Unicode classifies it as a symbol.
+const brailleBlank = '\u2800'
+
+// HasVisibleCharacter reports whether text has more than spaces, controls and default-ignorable code points.
+func HasVisibleCharacter(text string) bool {
+	return strings.ContainsFunc(text, func(character rune) bool {
+		return character != brailleBlank &&
+			!unicode.In(character, unicode.Z, unicode.Cc, unicode.Cf, unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point)
+	})
+}
