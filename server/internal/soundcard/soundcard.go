@@ -9,6 +9,7 @@ import (
 	"fmt"
 	"runtime"
 	"slices"
+	"strings"
 	"unsafe"
 
 	"github.com/gen2brain/malgo"
@@ -24,6 +25,16 @@ const (
 
 // backends omits miniaudio's null backend, which would hide that the host has no sound output.
 var backends = []malgo.Backend{malgo.BackendPulseaudio, malgo.BackendAlsa, malgo.BackendJack}
+
+// pseudoDeviceIDs are PulseAudio's dummy sink, and ALSA's converters and aliases. ALSA is used only
+// when PulseAudio does not answer, so its device "pulse" cannot play either.
+var pseudoDeviceIDs = []string{
+	"auto_null", "null", "default", "sysdefault", "pulse", "oss",
+	"lavrate", "samplerate", "speexrate", "speex", "upmix", "vdownmix",
+}
+
+// soundServerDeviceIDs are the devices that ALSA lists whether or not their sound server runs.
+var soundServerDeviceIDs = []string{"jack", "pipewire"}
 
 // RenderFunc returns the next frameCount frames. It runs on the device's own thread.
 type RenderFunc func(frameCount int) plugin.StereoBuffer
@@ -42,7 +53,7 @@ func connectToSoundSystem() (*Output, error) {
 	return &Output{context: context}, nil
 }
 
-// ListOutputNames returns the names that Open accepts.
+// ListOutputNames returns the outputs that can make sound, by the names that Open accepts.
 func ListOutputNames() ([]string, error) {
 	output, err := connectToSoundSystem()
 	if err != nil {
@@ -52,11 +63,21 @@ func ListOutputNames() ([]string, error) {
 	devices, err := output.context.Devices(malgo.Playback)
 	names := []string{}
 	for _, device := range devices {
-		if !slices.Contains(names, device.Name()) {
+		if output.isAudibleDevice(device.ID) && !slices.Contains(names, device.Name()) {
 			names = append(names, device.Name())
 		}
 	}
 	return names, err
+}
+
+func (o *Output) isAudibleDevice(deviceID malgo.DeviceID) bool {
+	// The ids of ALSA and PulseAudio are C strings.
+	idText, _, _ := strings.Cut(string(deviceID[:]), "\x00")
+	if slices.Contains(soundServerDeviceIDs, idText) {
+		_, err := o.context.DeviceInfo(malgo.Playback, deviceID, malgo.Shared)
+		return err == nil
+	}
+	return !slices.Contains(pseudoDeviceIDs, idText)
 }
 
 // Open starts the playback device outputName, or the default one if that is empty. The device calls
