@@ -8,6 +8,7 @@ import { MAIN_INSTANCE_ID } from '@lib/constants/protocol';
 import { MAX_DATA_VALUE } from '@lib/midi/messages';
 import type { AudioOutput } from '@lib/platform/audioOutput';
 import type { PlayerSession } from '@lib/player/playerSession';
+import { formatErrorWithDetail } from '@lib/util/errors';
 
 import { buildServer } from '../harness/build';
 import { type AddCleanup, createIntegerParser, runWithCleanup, trackDisposable } from '../harness/commandLine';
@@ -65,7 +66,7 @@ async function openSound(
 function waitForFault(session: PlayerSession): Promise<never> {
   return new Promise((_, reject) => {
     session.on('notice', ({ message }) => reject(new Error(message)));
-    session.on('status', ({ error }) => error && reject(new Error(error.message)));
+    session.on('status', ({ error }) => error && reject(new Error(formatErrorWithDetail(error))));
   });
 }
 

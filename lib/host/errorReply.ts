@@ -8,8 +8,8 @@ export function convertToErrorBody(error: unknown): ErrorBody {
   if (!(error instanceof PeerError)) {
     return { code: 'internal', message: getErrorMessage(error) };
   }
-  const { code, message, remainingAttemptCount, retryAfterSeconds } = error;
-  return { code: zErrorCode.catch('internal').parse(code), message, remainingAttemptCount, retryAfterSeconds };
+  const { code, message, detail, remainingAttemptCount, retryAfterSeconds } = error;
+  return { code: zErrorCode.catch('internal').parse(code), message, detail, remainingAttemptCount, retryAfterSeconds };
 }
 
 export function createErrorReply(request: { id: number; sessionId: string }, error: unknown): HostErrorMessage {

@@ -125,7 +125,8 @@ describe('a faulty plugin', () => {
     loadPlugin.mockRejectedValueOnce(new Error('out of memory'));
     await expect(loopback.openSession()).rejects.toMatchObject({
       code: 'plugin_failed',
-      message: 'Plughop Synth failed to load: out of memory',
+      message: 'Plughop Synth failed to load',
+      detail: 'out of memory',
     });
   });
 

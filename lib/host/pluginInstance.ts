@@ -32,7 +32,7 @@ export class PluginInstance {
     } catch (error) {
       throw error instanceof PeerError
         ? error
-        : new PeerError('plugin_failed', `${entry.name} failed to load: ${getErrorMessage(error)}`);
+        : new PeerError('plugin_failed', `${entry.name} failed to load`, { detail: getErrorMessage(error) });
     }
   }
 

@@ -147,7 +147,7 @@ export class Session {
   }
 
   private handleCrash(pluginName: string, cause: unknown): void {
-    const error = new PeerError('plugin_crashed', `${pluginName} crashed: ${getErrorMessage(cause)}`);
+    const error = new PeerError('plugin_crashed', `${pluginName} crashed`, { detail: getErrorMessage(cause) });
     this.connection?.send(createErrorReply({ id: 0, sessionId: this.id }, error));
     this.close(error);
   }

@@ -122,7 +122,9 @@ export class SessionAudio {
         },
       });
     } catch (error) {
-      throw new PeerError('output_unavailable', `The host's sound output did not open: ${getErrorMessage(error)}`);
+      throw new PeerError('output_unavailable', "The host's sound output did not open", {
+        detail: getErrorMessage(error),
+      });
     }
   }
 

@@ -4,10 +4,12 @@ import type { ErrorBody, ErrorCode } from '@lib/api';
 export type PeerErrorCode =
   ErrorCode | 'timeout' | 'unreachable' | 'connection_closed' | 'incompatible_version' | 'invalid_address';
 
-type ErrorDetails = Omit<ErrorBody, 'code' | 'message'>;
+type OptionalFields = Omit<ErrorBody, 'code' | 'message'>;
 
 export class PeerError extends Error {
   override readonly name = 'PeerError';
+  /** The technical cause, which is not for the user. */
+  readonly detail?: string;
   /** Set with `wrong_code`. */
   readonly remainingAttemptCount?: number;
   /** Set with `rate_limited`. */
@@ -16,15 +18,16 @@ export class PeerError extends Error {
   constructor(
     readonly code: PeerErrorCode,
     message: string,
-    details: ErrorDetails = {},
+    fields: OptionalFields = {},
   ) {
     super(message);
-    this.remainingAttemptCount = details.remainingAttemptCount;
-    this.retryAfterSeconds = details.retryAfterSeconds;
+    this.detail = fields.detail;
+    this.remainingAttemptCount = fields.remainingAttemptCount;
+    this.retryAfterSeconds = fields.retryAfterSeconds;
   }
 
-  static fromBody({ code, message, ...details }: ErrorBody): PeerError {
-    return new PeerError(code, message, details);
+  static fromBody({ code, message, ...fields }: ErrorBody): PeerError {
+    return new PeerError(code, message, fields);
   }
 }
 

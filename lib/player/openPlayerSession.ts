@@ -16,8 +16,8 @@ export function openPlayerSession(options: PlayerSessionOptions): PlayerSession 
   audio.openStream().then(
     () => link.openSession(),
     (error: unknown) => {
-      const message = `This device cannot play sound right now (${getErrorMessage(error)})`;
-      link.endSession('failed', { code: 'output_unavailable', message });
+      const message = 'This device cannot play sound right now';
+      link.endSession('failed', { code: 'output_unavailable', message, detail: getErrorMessage(error) });
     },
   );
 

@@ -38,6 +38,8 @@ export interface SessionError {
   code: PeerErrorCode | Exclude<CloseReason, 'shutdown'> | 'connection_lost';
   /** May be technical. `describeError` returns the text for the user. */
   message: string;
+  /** The technical cause, which is not for the user. */
+  detail?: string;
 }
 
 export interface SessionStatus {

@@ -10,11 +10,6 @@ function keepMessage(message: string): string {
   return message;
 }
 
-/** Removes a signal's name, or the error of a loader or a sound driver, from the end of `message`. */
-function removeCause(message: string): string {
-  return message.replace(/( \([^:]*\)|( \([^)]*)?: .*)$/s, '');
-}
-
 /** For a code with both kinds of message. In Go and TypeScript alike, only one for the user starts in upper case. */
 function replaceTechnicalMessage(message: string, replacement: string): string {
   return /^[A-Z]/.test(message) ? message : replacement;
@@ -23,27 +18,26 @@ function replaceTechnicalMessage(message: string, replacement: string): string {
 /** Converts the message of an error with this code to text for the user. */
 const MESSAGE_CONVERTERS: Record<ErrorCode, (message: string) => string> = {
   connection_lost: keepMessage,
+  effect_failed: keepMessage,
   helper_required: keepMessage,
   hosting_unavailable: keepMessage,
   incompatible_version: keepMessage,
   invalid_address: keepMessage,
+  output_unavailable: keepMessage,
   pairing_expired: keepMessage,
+  plugin_crashed: keepMessage,
+  plugin_failed: keepMessage,
   plugin_not_found: keepMessage,
   rate_limited: keepMessage,
   requested: keepMessage,
+  state_missing: keepMessage,
   state_unavailable: keepMessage,
   stopped_by_owner: keepMessage,
+  storage_unavailable: keepMessage,
   timeout: keepMessage,
   unpaired: keepMessage,
   window_unavailable: keepMessage,
   wrong_code: keepMessage,
-
-  effect_failed: removeCause,
-  output_unavailable: removeCause,
-  plugin_crashed: removeCause,
-  plugin_failed: removeCause,
-  state_missing: removeCause,
-  storage_unavailable: removeCause,
 
   limit_exceeded: (message) => replaceTechnicalMessage(message, 'That is more than the other device can take at once'),
   unreachable: (message) => replaceTechnicalMessage(message, 'Host did not respond'),

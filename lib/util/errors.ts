@@ -10,3 +10,8 @@ export function getErrorMessage(error: unknown): string {
 
 /** The rejection handler of background work that is retried, or whose failure is reported in another way. */
 export function ignoreError(): void {}
+
+/** Returns `message` followed by its technical cause, for a terminal or a test report. */
+export function formatErrorWithDetail({ message, detail }: { message: string; detail?: string }): string {
+  return detail === undefined ? message : `${message}: ${detail}`;
+}

@@ -168,6 +168,10 @@ components:
       properties:
         code: { $ref: '#/components/schemas/ErrorCode' }
         message: { type: string }
+        detail:
+          description: The technical cause, such as a signal or a loader's error. It is for logs, not for the user.
+          type: string
+          x-go-type-skip-optional-pointer: true
         remainingAttemptCount: { type: integer, description: Set with wrong_code. }
         retryAfterSeconds: { type: integer, description: Set with rate_limited. }
 
@@ -434,6 +438,7 @@ components:
         instanceId: { $ref: '#/components/schemas/InstanceId' }
         kind: { $ref: '#/components/schemas/RestoreProblemKind' }
         message: { type: string }
+        detail: { type: string, description: As in ErrorBody., x-go-type-skip-optional-pointer: true }
     CloseReason:
       description: After `shutdown` the player reconnects, because the host may be restarting.
       type: string

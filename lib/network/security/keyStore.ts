@@ -26,7 +26,9 @@ export const HOST_KEY_RECORD: RecordType<KeyRecord> = {
 export const PLAYER_KEY_RECORD: RecordType<KeyRecord> = { ...HOST_KEY_RECORD, name: 'player-key' };
 
 function throwStorageError(cause: unknown): never {
-  throw new PeerError('storage_unavailable', `The pairing key storage is unavailable: ${getErrorMessage(cause)}`);
+  throw new PeerError('storage_unavailable', 'The pairing key storage is unavailable', {
+    detail: getErrorMessage(cause),
+  });
 }
 
 /** The pairing keys of one direction. The secrets are in secret storage, and what they belong to is in records. */

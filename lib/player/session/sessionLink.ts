@@ -235,5 +235,8 @@ export class SessionLink {
 }
 
 function convertToSessionError(error: unknown): SessionError {
-  return { code: error instanceof PeerError ? error.code : 'internal', message: getErrorMessage(error) };
+  const message = getErrorMessage(error);
+  return error instanceof PeerError
+    ? { code: error.code, message, detail: error.detail }
+    : { code: 'internal', message };
 }

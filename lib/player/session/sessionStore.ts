@@ -3,6 +3,7 @@ import { createNanoEvents } from 'nanoevents';
 import type { RestoreProblem } from '@lib/api/types.gen';
 import { DEFAULT_BEATS_PER_MINUTE } from '@lib/constants/protocol';
 import { describeError } from '@lib/text/errors';
+import { formatErrorWithDetail } from '@lib/util/errors';
 
 import { isSessionActive, type SessionEvents, type SessionNotice, type SessionStatus } from '../playerSession';
 
@@ -53,7 +54,7 @@ export class SessionStore {
           resolve();
         } else if (this.hasEnded) {
           unsubscribe();
-          reject(new Error(this.status.error?.message ?? 'The plugin was closed'));
+          reject(new Error(this.status.error ? formatErrorWithDetail(this.status.error) : 'The plugin was closed'));
         }
       };
       const unsubscribe = this.events.on('status', checkStatus);

@@ -101,7 +101,7 @@ func (c Client) LaunchWorker(ctx context.Context) (worker.Sockets, error) {
 
 	sockets, err := receiveSockets(connection)
 	if err != nil {
-		return worker.Sockets{}, api.Errorf(api.ErrorCodePluginFailed, "The desktop helper could not open this plugin: %v", err)
+		return worker.Sockets{}, api.WrapError(api.ErrorCodePluginFailed, "The desktop helper could not open this plugin", err)
 	}
 	return sockets, nil
 }

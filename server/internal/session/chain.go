@@ -40,7 +40,7 @@ func (s *session) loadChain(next task) (api.ChainUpdate, error) {
 	request.Effects = slices.DeleteFunc(request.Effects, func(slot api.EffectSlot) bool {
 		err := s.resolveEffect(slot)
 		if err != nil {
-			effectProblems = append(effectProblems, api.RestoreProblem{InstanceID: slot.InstanceID, Kind: api.RestoreProblemKindEffectFailed, Message: err.Error()})
+			effectProblems = append(effectProblems, api.NewEffectProblem(slot.InstanceID, err))
 		}
 		return err != nil
 	})

@@ -37,14 +37,15 @@ func (s *session) moveToHelper(request api.EffectsRequest, states workerprotocol
 		Sounds:     append(currentSounds, request.Sounds...),
 	}, states, sequence)
 	if err != nil && isCrash(err) {
-		return api.ChainUpdate{}, api.Errorf(api.ErrorCodePluginFailed, "%v", err)
+		crash := api.ToErrorBody(err)
+		return api.ChainUpdate{}, &api.ErrorBody{Code: api.ErrorCodePluginFailed, Message: crash.Message, Detail: crash.Detail}
 	} else if err != nil {
 		return api.ChainUpdate{}, err
 	}
 	for _, problem := range opened.chain.Problems {
 		if problem.Kind == api.RestoreProblemKindEffectFailed {
 			opened.stopWorker()
-			return api.ChainUpdate{}, api.Errorf(api.ErrorCodePluginFailed, "%s", problem.Message)
+			return api.ChainUpdate{}, &api.ErrorBody{Code: api.ErrorCodePluginFailed, Message: problem.Message, Detail: problem.Detail}
 		}
 	}
 
@@ -73,7 +74,7 @@ func (s *session) repeatSettings(client *worker.Client, sequence uint64) {
 	for _, settingType := range settingTypes {
 		if request, found := settings[settingType]; found {
 			if err := s.sendSetting(client, request, sequence); err != nil {
-				s.notifyPlayer(api.MessageTypeError, api.Errorf(api.ErrorCodePluginFailed, "The %s setting was lost: %v", settingType, err))
+				s.notifyPlayer(api.MessageTypeError, api.WrapError(api.ErrorCodePluginFailed, "The "+settingType+" setting was lost", err))
 			}
 		}
 	}

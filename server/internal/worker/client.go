@@ -166,7 +166,7 @@ func (c *Client) receiveMessages() error {
 		case errors.Is(err, os.ErrDeadlineExceeded), message.RenderDuration > c.timeouts.Render, operationDuration > c.timeouts.Operation:
 			return errHung
 		case err != nil:
-			return api.Errorf(api.ErrorCodePluginCrashed, "The plugin crashed (%s)", c.process.stop())
+			return &api.ErrorBody{Code: api.ErrorCodePluginCrashed, Message: "The plugin crashed", Detail: c.process.stop()}
 		case message.IsHeartbeat:
 			continue
 		}

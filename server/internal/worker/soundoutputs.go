@@ -23,7 +23,7 @@ func ListSoundOutputs(ctx context.Context) ([]string, error) {
 	defer cancel()
 	output, err := exec.CommandContext(ctx, executable.Path, workerprotocol.ModeListSoundOutputs).Output()
 	if err != nil {
-		return nil, api.Errorf(api.ErrorCodeOutputUnavailable, "This computer's sound system does not answer (%v)", err)
+		return nil, api.WrapError(api.ErrorCodeOutputUnavailable, "This computer's sound system does not answer", err)
 	}
 	var names []string
 	err = json.Unmarshal(output, &names)

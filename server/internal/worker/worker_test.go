@@ -153,7 +153,7 @@ func TestChildOfAPluginDoesNotHideACrash(t *testing.T) {
 	require.NoError(t, syscall.Kill(client.StartReport().ProcessID, syscall.SIGKILL))
 
 	<-client.Notifications()
-	assert.EqualError(t, client.Err(), "The plugin crashed (signal: killed)")
+	assert.Equal(t, &api.ErrorBody{Code: api.ErrorCodePluginCrashed, Message: "The plugin crashed", Detail: "signal: killed"}, client.Err())
 	assert.True(t, hasWorkerExited(client, childProcessID))
 }
 

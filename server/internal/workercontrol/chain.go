@@ -32,7 +32,7 @@ func (c *controller) openSession(request api.OpenRequest, command workerprotocol
 	for _, slot := range request.Effects {
 		effect, err := c.loadPlugin(slot.InstanceID, command.Plugins[slot.PluginID])
 		if err != nil {
-			problems = append(problems, api.RestoreProblem{InstanceID: slot.InstanceID, Kind: api.RestoreProblemKindEffectFailed, Message: err.Error()})
+			problems = append(problems, api.NewEffectProblem(slot.InstanceID, err))
 			continue
 		}
 		c.plugins[effect.id] = effect
@@ -166,13 +166,14 @@ func (c *controller) describeChain(plugins []*loadedPlugin, problems []api.Resto
 	return api.ChainUpdate{Effects: toJSONArray(c.effectSlots), Instances: instances, Problems: toJSONArray(problems)}
 }
 
-// toPluginError prefixes err with summary. An error without a code of its own becomes plugin_failed.
+// toPluginError returns plugin_failed with summary as its message and err as its detail. An error with
+// a code of its own keeps that code, and its message follows summary.
 func toPluginError(err error, summary string) error {
-	code := api.ToErrorBody(err).Code
-	if code == api.ErrorCodeInternal {
-		code = api.ErrorCodePluginFailed
+	body := api.ToErrorBody(err)
+	if body.Code == api.ErrorCodeInternal {
+		return api.WrapError(api.ErrorCodePluginFailed, summary, err)
 	}
-	return api.Errorf(code, "%s: %v", summary, err)
+	return &api.ErrorBody{Code: body.Code, Message: summary + ": " + body.Message, Detail: body.Detail}
 }
 
 // toJSONArray replaces a nil slice, which would marshal to null.

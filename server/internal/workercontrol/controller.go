@@ -187,7 +187,7 @@ func (c *controller) routeOutput(request api.OutputBody, command workerprotocol.
 	} else if c.soundCard == nil {
 		soundCard, err := c.audioLoop.OpenSoundCard(command.SoundOutputName)
 		if err != nil {
-			return nil, api.Errorf(api.ErrorCodeOutputUnavailable, "The host has no sound output (%v)", err)
+			return nil, api.WrapError(api.ErrorCodeOutputUnavailable, "The host has no sound output", err)
 		}
 		c.soundCard = soundCard
 	}

@@ -123,7 +123,8 @@ func TestValuesAreRestoredWhenThePluginRefusesItsState(t *testing.T) {
 	chain := decodeBody[api.ChainUpdate](t, startController(t, levelParameter).callWorker("open", request))
 	assert.Equal(t, 0.25, chain.Instances[0].Parameters[0].Value)
 	require.Len(t, chain.Problems, 1)
-	assert.Contains(t, chain.Problems[0].Message, "unknown version")
+	assert.NotContains(t, chain.Problems[0].Message, "unknown version")
+	assert.Contains(t, chain.Problems[0].Detail, "unknown version")
 }
 
 func TestRestartAnnouncesTheNewParametersAndKeepsUnrenderedValues(t *testing.T) {

@@ -86,8 +86,8 @@ func (c *controller) restoreSounds(plugins []*loadedPlugin, sounds []api.Sound, 
 		}
 		soundChanges, err := c.updateSuspended(loaded, loadState, sounds[soundIndex].Values)
 		if err != nil {
-			message := fmt.Sprintf("%s could not load its saved state, so only its parameters were restored: %v", loaded.descriptor.Name, err)
-			problems = append(problems, api.RestoreProblem{InstanceID: loaded.id, Kind: api.RestoreProblemKindStateMissing, Message: message})
+			message := fmt.Sprintf("%s could not load its saved state, so only its parameters were restored", loaded.descriptor.Name)
+			problems = append(problems, api.RestoreProblem{InstanceID: loaded.id, Kind: api.RestoreProblemKindStateMissing, Message: message, Detail: err.Error()})
 		}
 		changes = append(changes, soundChanges...)
 		loaded.presetIndex = sounds[soundIndex].PresetIndex
