@@ -12,6 +12,10 @@ import { expect, test as previewTest } from '../app/support/fixtures';
 
 const PLUGIN_NAME = 'Test Probe';
 const OTHER_USER_ID = 65534;
+/** For this long the header shows the Auto buffer's initial size, which is under 30 ms on any fast link. */
+const BUFFER_STARTUP_MS = 5000;
+/** A shared machine can stall for a minute or two, and the Auto buffer shrinks 25 s after the last stall. */
+const LATENCY_TIMEOUT_MS = 240_000;
 
 const test = previewTest.extend<{ network: NamespaceNetwork }>({
   relayInterfaces: PHONE_OPTIONS.interfaces,
@@ -47,13 +51,14 @@ function installGatedBundle(server: TestServer, bundleName: string): void {
 }
 
 test('Acceptance check 5: Cable latency', async ({ network, desktop, app, page }) => {
+  test.setTimeout(test.info().timeout + LATENCY_TIMEOUT_MS);
   const readCableLatencyMs = async () => Number(/Cable · (\d+) ms/.exec(await getHeader(page).innerText())?.[1]);
   await network.plugInCable();
 
   await app.pairAndOpen(PLUGIN_NAME, desktop);
+  await page.waitForTimeout(BUFFER_STARTUP_MS);
 
-  // After a stall of a busy machine, the buffer needs time to shrink.
-  await expect.poll(readCableLatencyMs, { timeout: 60_000 }).toBeLessThan(30);
+  await expect.poll(readCableLatencyMs, { timeout: LATENCY_TIMEOUT_MS }).toBeLessThan(30);
   await app.pressKey('A3');
   await app.waitForSound();
 });
