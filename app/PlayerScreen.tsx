@@ -1,7 +1,7 @@
 import '@lib/sheets/player/registerSheets';
 
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { Activity, type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { SessionAlert } from '@lib/components/player/header/SessionAlert';
 import { LandscapeLayout } from '@lib/components/player/layouts/LandscapeLayout';
 import { PortraitLayout } from '@lib/components/player/layouts/PortraitLayout';
+import { RetainedPane } from '@lib/components/player/layouts/RetainedPane';
 import { TabletLayout } from '@lib/components/player/layouts/TabletLayout';
 import { PlayerBackdrop } from '@lib/components/player/PlayerBackdrop';
 import { SessionProgress } from '@lib/components/player/SessionProgress';
@@ -34,13 +35,14 @@ export function PlayerScreen(): ReactNode {
     }
   }, [isFocused, session, navigation]);
 
-  // Behind another tab the Player has no effects, so it polls no meter and streams no window.
+  // Behind another tab the Player has no effects, so it polls no meter and streams no window. Neither it nor
+  // its layout mounts there, because an animated view that has never been visible reads its shared values in each render.
   return (
     session && (
       <ThemeProvider pluginId={session.plugin.id}>
-        <Activity mode={isFocused ? 'visible' : 'hidden'}>
-          <Player key={session.id} session={session} />
-        </Activity>
+        <RetainedPane key={session.id} isVisible={isFocused} style={styles.fill}>
+          <Player session={session} isVisible={isFocused} />
+        </RetainedPane>
       </ThemeProvider>
     )
   );
@@ -53,7 +55,7 @@ function hideSheetsIfEnded({ state }: SessionStatus): void {
   }
 }
 
-function Player({ session }: { session: PlayerSession }): ReactElement {
+function Player({ session, isVisible }: { session: PlayerSession; isVisible: boolean }): ReactElement {
   const { colors } = useTheme();
   const entranceStyle = useEntranceStyle();
   const Layout = LAYOUTS[useFormFactor()];
@@ -65,7 +67,13 @@ function Player({ session }: { session: PlayerSession }): ReactElement {
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
       <PlayerBackdrop pluginId={session.plugin.id} />
       <Animated.View style={[styles.fill, entranceStyle]}>
-        {isPlayable ? <Layout /> : <SessionProgress />}
+        {isPlayable ? (
+          <RetainedPane isVisible={isVisible} style={styles.fill}>
+            <Layout />
+          </RetainedPane>
+        ) : (
+          <SessionProgress />
+        )}
         {isPlayable && <SessionAlert />}
       </Animated.View>
     </SafeAreaView>

@@ -4,10 +4,13 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as textModule from '@lib/components/Text';
 import { NOTE_ON } from '@lib/midi/messages';
+import { navigationRef } from '@lib/navigation/routes';
+import { openPlugin } from '@lib/stores/session';
 
 import { measurePeak } from '../dev/testing/audioAnalysis';
 import { advanceTime, closeApp, pressControl } from '../dev/testing/renderApp';
 import { type RenderedPlayer, renderPlayer, setWindowSize } from '../dev/testing/renderPlayer';
+import { STUDIO_CATALOG } from '../dev/testPeer/catalogs';
 
 const mockOnCommit = jest.fn();
 jest.mock('./PlayerScreen', () => {
@@ -158,4 +161,21 @@ it('prefetches no audio at the start of a recording, where it would delay the fi
   beginTap('Stop recording');
   await pressControl('button', 'Stop recording');
   expect(prefetchAudio).toHaveBeenCalled();
+});
+
+it('reads no shared value during render after a plugin opened behind another tab', async () => {
+  const { peer, session } = await renderPlayer();
+  await pressControl('button', 'Hide player');
+  const warn = jest.spyOn(console, 'warn');
+
+  act(() => void openPlugin(peer, { ...STUDIO_CATALOG[1], deviceId: session.plugin.deviceId }));
+  await advanceTime();
+  await pressControl('tab', 'Recordings');
+  setWindowSize({ width: 1180, height: 820 });
+  act(() => navigationRef.navigate('Player'));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Keyboard')).toBeOnTheScreen();
+  expect(warn).not.toHaveBeenCalledWith(expect.stringContaining('Reading from `value`'));
+  warn.mockRestore();
 });
