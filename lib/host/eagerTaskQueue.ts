@@ -9,6 +9,10 @@ export class EagerTaskQueue {
   private readonly tasks: Task[] = [];
   private isRunning = false;
 
+  get waitingTaskCount(): number {
+    return this.tasks.length;
+  }
+
   addTask(task: Task): void {
     this.tasks.push(task);
     if (!this.isRunning) {

@@ -97,6 +97,22 @@ describe('a slow load', () => {
     expect(loopback.host.listSessions()).toEqual([]);
   });
 
+  it('of an effect refuses more than 1024 waiting messages by the name of the limit', async () => {
+    const session = await loopback.openSession();
+    const load = suspendNextLoad();
+    const effectsReply = session.sendRequest('effects', { effects: [DELAY_SLOT] });
+    const finishLoad = await load;
+    for (let index = 0; index < 1024; index++) {
+      session.sendNotification('tempo', { beatsPerMinute: 100 });
+    }
+    await expect(session.exportSounds()).rejects.toMatchObject({
+      code: 'limit_exceeded',
+      message: expect.stringContaining('1024 messages'),
+    });
+    finishLoad();
+    await effectsReply;
+  });
+
   it('of an effect delays later requests, but not notes', async () => {
     const session = await loopback.openSession();
     const load = suspendNextLoad();

@@ -5,11 +5,13 @@ import { MAX_SESSION_COUNT } from '@lib/constants/protocol';
 import type { MessageSocket } from '@lib/network/messageSocket';
 import { PeerError } from '@lib/network/peerError';
 import type { PlayerConnection, SessionHost, SessionMessage } from '@lib/network/playerConnection';
+import { Throttle } from '@lib/network/throttle/throttle';
 import type { AudioOutput } from '@lib/platform/audioOutput';
 
 import { BUILTIN_PROVIDER } from './builtinProvider';
 import { createErrorReply } from './errorReply';
 import type { PluginProvider } from './pluginProvider';
+import { THROTTLED_RENDER_RATE } from './renderLimits';
 import { Session } from './session';
 
 export interface HostOptions {
@@ -39,6 +41,7 @@ export type HostedSessions = Pick<Host, 'listSessions' | 'subscribe' | 'stopSess
 export class Host implements SessionHost {
   private readonly provider: PluginProvider;
   private readonly sessions = new Map<string, Session>();
+  private readonly renderThrottle = new Throttle(THROTTLED_RENDER_RATE);
   private readonly hostedSessions = createStore<readonly HostedSession[]>(() => []);
 
   constructor(private readonly options: HostOptions) {
@@ -137,6 +140,7 @@ export class Host implements SessionHost {
     const session = new Session(connection, message, {
       provider: this.provider,
       audioOutput: this.options.audioOutput,
+      renderThrottle: this.renderThrottle,
       onChange: () => this.publishSessions(),
       onClose: () => {
         this.sessions.delete(sessionId);

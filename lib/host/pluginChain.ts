@@ -24,7 +24,7 @@ import { convertToErrorBody } from './errorReply';
 import { PluginInstance } from './pluginInstance';
 import type { PluginProvider } from './pluginProvider';
 import type { Effect } from './render/effectsChain';
-import { Renderer } from './render/renderer';
+import { renderAllSlices, Renderer, type SliceRenderer } from './render/renderer';
 import { validateEffectSlots, validateKnobs, validateMidi } from './validation';
 
 /** The plugins of one session, addressed as the protocol does. A method that throws a PeerError has changed nothing. */
@@ -146,7 +146,11 @@ export class PluginChain {
     return this.describeChain(this.restoreSounds(sounds, newInstances).problems, newInstances);
   }
 
-  renderRequest({ startFrame, frameCount, transport, events, input }: RenderRequest): AudioBlock {
+  renderRequest(request: RenderRequest): AudioBlock {
+    return renderAllSlices(this.startRequest(request));
+  }
+
+  startRequest({ startFrame, frameCount, transport, events, input }: RenderRequest): SliceRenderer {
     if (transport && transport.beatsPerMinute > 0) {
       this.renderer.beatsPerMinute = transport.beatsPerMinute;
     }
@@ -154,7 +158,7 @@ export class PluginChain {
       frame: startFrame + event.frameOffset,
       apply: () => this.applyRenderEvent(event),
     }));
-    return this.renderer.renderAudio({ startFrame, frameCount, events: queuedEvents, input });
+    return this.renderer.startJob({ startFrame, frameCount, events: queuedEvents, input });
   }
 
   /** Ignores an unknown parameter, because a request that is in flight can name an effect that was just removed. */

@@ -1,6 +1,7 @@
 import type { CloseReason, DeviceIdentity, PlayerOpenMessage, RestoreProblem } from '@lib/api';
 import { PeerError } from '@lib/network/peerError';
 import type { PlayerConnection } from '@lib/network/playerConnection';
+import type { Throttle } from '@lib/network/throttle/throttle';
 import type { AudioOutput } from '@lib/platform/audioOutput';
 import { getErrorMessage } from '@lib/util/errors';
 
@@ -13,10 +14,12 @@ import { SessionAudio } from './sessionAudio';
 
 /** The player's 30 s of reconnecting, plus the time that it needs to detect the loss. */
 const DETACHED_TIMEOUT_MS = 40_000;
+const MAX_WAITING_MESSAGE_COUNT = 1024;
 
 interface SessionOptions {
   provider: PluginProvider;
   audioOutput: AudioOutput | undefined;
+  renderThrottle: Throttle;
   /** The session has loaded, or has gained or lost its connection. */
   onChange(): void;
   onClose(): void;
@@ -82,8 +85,10 @@ export class Session {
     if (message.type === 'midi' && this.loaded) {
       // A note does not wait for an effect to load.
       void this.answerMessage(connection, message);
-    } else {
+    } else if (this.tasks.waitingTaskCount < MAX_WAITING_MESSAGE_COUNT) {
       this.tasks.addTask(() => this.answerMessage(connection, message));
+    } else {
+      throw new PeerError('limit_exceeded', `at most ${MAX_WAITING_MESSAGE_COUNT} messages wait for a plugin to load`);
     }
   }
 
@@ -121,7 +126,7 @@ export class Session {
   private async loadPlugins({ body }: PlayerOpenMessage): Promise<RestoreProblem[]> {
     const { chain, problems } = await PluginChain.load(this.options.provider, body);
     this.checkNotClosed();
-    const audio = new SessionAudio(chain, this.options.audioOutput, {
+    const audio = new SessionAudio(chain, this.options.audioOutput, this.options.renderThrottle, {
       onOutputFailure: () =>
         this.connection?.send({ type: 'output', id: 0, sessionId: this.id, body: { route: 'here' } }),
       onPluginFailure: (error) => this.handleCrash(chain.mainInstance.entry.name, error),

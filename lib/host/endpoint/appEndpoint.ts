@@ -6,6 +6,7 @@ import { isLoopbackAddress } from '@lib/network/addresses';
 import type { LocalDevice } from '@lib/network/localDevice';
 import type { SessionHost } from '@lib/network/playerConnection';
 import { KeyStore, PLAYER_KEY_RECORD } from '@lib/network/security/keyStore';
+import { PeerThrottles, type Rate } from '@lib/network/throttle/throttle';
 import type { NetworkPlatform } from '@lib/platform/networkPlatform';
 import type { SocketAddress, TcpSocket } from '@lib/platform/tcp';
 import type { RecordStore } from '@lib/storage/recordStore';
@@ -19,6 +20,8 @@ import { routeRequest, type RouteServices } from './routes';
 
 /** Past this the oldest connection is dropped, so that idle connections cannot lock other players out. */
 const MAX_HTTP_CONNECTION_COUNT = 128;
+/** In requests of one address. A player sends one for each socket that it opens, and a ping every 2 s. */
+const HTTP_RATE: Rate = { costPerSecond: 100, burstCost: 20 };
 
 interface AppEndpointOptions {
   platform: NetworkPlatform;
@@ -35,6 +38,7 @@ interface AppEndpointOptions {
 export class AppEndpoint implements Endpoint {
   private readonly events = createNanoEvents<{ change(): void }>();
   private readonly httpConnections = new Set<HttpConnection>();
+  private readonly httpThrottles = new PeerThrottles(HTTP_RATE);
   private readonly services: RouteServices;
   private readonly listener: AnnouncedListener;
   private readonly subscriptions: Unsubscribe[];
@@ -124,6 +128,7 @@ export class AppEndpoint implements Endpoint {
   private serveSocket(socket: TcpSocket): void {
     const connection = new HttpConnection(
       socket,
+      this.httpThrottles.getThrottle(socket.remoteAddress),
       (request) => routeRequest(this.services, request),
       () => this.httpConnections.delete(connection),
     );

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { FakeTcpSocket } from '@/dev/testing/network/fakeTcpSocket';
+import { Throttle } from '@lib/network/throttle/throttle';
 import { decodeUtf8, encodeUtf8 } from '@lib/util/utf8';
 
 import { HttpConnection } from './httpConnection';
@@ -9,7 +10,8 @@ const REQUEST = 'POST /echo HTTP/1.1\r\nContent-Length: 2\r\n\r\nhi';
 
 async function serveChunks(chunks: string[]): Promise<{ socket: FakeTcpSocket; responses: string[] }> {
   const socket = new FakeTcpSocket();
-  new HttpConnection(socket, async ({ body }) => ({ json: decodeUtf8(body) }), jest.fn());
+  const throttle = new Throttle({ costPerSecond: 10, burstCost: 10 });
+  new HttpConnection(socket, throttle, async ({ body }) => ({ json: decodeUtf8(body) }), jest.fn());
   chunks.forEach((chunk) => socket.receiveData(encodeUtf8(chunk)));
   await jest.advanceTimersByTimeAsync(0);
   return { socket, responses: socket.writes.map(decodeUtf8) };
@@ -42,6 +44,13 @@ it.each([
   const { socket, responses } = await serveChunks([request]);
 
   expect(responses).toEqual([expect.stringContaining(`HTTP/1.1 ${status} `)]);
+  expect(socket.isClosed).toBe(true);
+});
+
+it('refuses too many pipelined requests by the name of the limit', async () => {
+  const { socket, responses } = await serveChunks([REQUEST.repeat(2000)]);
+
+  expect(responses).toEqual([expect.stringMatching(/^HTTP\/1.1 413 .*65536 bytes/s)]);
   expect(socket.isClosed).toBe(true);
 });
 

@@ -2,6 +2,7 @@ import type { ErrorCode } from '@lib/api';
 import { encodeHttpMessage, type HttpMessage, HttpMessageReader } from '@lib/network/http/httpMessage';
 import { PeerError } from '@lib/network/peerError';
 import { shutDownSocket } from '@lib/network/tcpShutdown';
+import type { Step, Throttle } from '@lib/network/throttle/throttle';
 import type { WebSocketConnection } from '@lib/network/websocket/webSocketConnection';
 import { acceptWebSocket } from '@lib/network/websocket/webSocketHandshake';
 import type { TcpSocket } from '@lib/platform/tcp';
@@ -11,7 +12,7 @@ import { convertToErrorBody } from '../errorReply';
 
 /** The time from one response to the end of the next. It keeps a connection alive between 2 s pings. */
 const REQUEST_TIMEOUT_MS = 10_000;
-/** Bounds what a client can send while its previous request is still being answered. */
+/** Bounds what a client can send while its previous request is delayed or being answered. */
 const MAX_PIPELINED_BYTES = 64 * 1024;
 const REQUEST_LINE_PATTERN = /^([A-Z]+) (\/[^ ?]*)(?:\?([^ ]*))? HTTP\/1\.([01])$/;
 const ERROR_STATUSES: Partial<Record<ErrorCode, string>> = {
@@ -58,6 +59,7 @@ export class HttpConnection {
 
   constructor(
     private readonly socket: TcpSocket,
+    private readonly throttle: Throttle,
     private readonly handleRequest: HttpHandler,
     private readonly onFinish: () => void,
   ) {
@@ -73,11 +75,18 @@ export class HttpConnection {
   private handleData(data: Uint8Array): void {
     this.reader.appendData(data);
     if (this.state === 'reading') {
-      void this.serveNextRequest();
-    } else if (this.reader.getRemainingData().length > MAX_PIPELINED_BYTES) {
-      this.destroy();
+      this.throttle.scheduleStep(this.readRequest);
+    }
+    if (this.reader.getRemainingData().length > MAX_PIPELINED_BYTES) {
+      this.sendError(new PeerError('limit_exceeded', `pipelined requests exceed ${MAX_PIPELINED_BYTES} bytes`));
     }
   }
+
+  private readonly readRequest: Step = () => {
+    void this.serveNextRequest();
+    const isIncomplete = this.state === 'reading';
+    return { cost: isIncomplete ? 0 : 1, isDone: true };
+  };
 
   private async serveNextRequest(): Promise<void> {
     try {
@@ -88,9 +97,13 @@ export class HttpConnection {
         this.sendResult(request, await this.handleRequest(request));
       }
     } catch (error) {
-      const body = convertToErrorBody(error);
-      this.sendJson(ERROR_STATUSES[body.code] ?? '500 Internal Server Error', body, false);
+      this.sendError(error);
     }
+  }
+
+  private sendError(error: unknown): void {
+    const body = convertToErrorBody(error);
+    this.sendJson(ERROR_STATUSES[body.code] ?? '500 Internal Server Error', body, false);
   }
 
   private sendResult(request: HttpRequest, result: HttpResult): void {
@@ -125,7 +138,7 @@ export class HttpConnection {
     if (this.state === 'responding') {
       this.state = 'reading';
       this.restartTimer();
-      void this.serveNextRequest();
+      this.throttle.scheduleStep(this.readRequest);
     }
   }
 
@@ -136,6 +149,7 @@ export class HttpConnection {
 
   private finishServing(): void {
     clearTimeout(this.timer);
+    this.throttle.cancelStep(this.readRequest);
     this.state = 'finished';
     this.onFinish();
   }

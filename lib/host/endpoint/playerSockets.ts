@@ -12,6 +12,7 @@ import {
   type SocketSettings,
 } from '@lib/network/security/secureHandshake';
 import type { SecureSocket } from '@lib/network/security/secureSocket';
+import { PeerThrottles, type Rate } from '@lib/network/throttle/throttle';
 import type { WebSocketConnection } from '@lib/network/websocket/webSocketConnection';
 import type { Crypto } from '@lib/platform/crypto';
 
@@ -21,6 +22,10 @@ import type { HttpResult } from './httpConnection';
 const CONTROL_IDLE_TIMEOUT_MS = 8000;
 /** Lets a full host's sessions reconnect at once. Key ids cross the link in the clear, so anyone can get this far. */
 const MAX_UNAUTHENTICATED_SOCKET_COUNT = 128;
+/** In small messages: the rate of a saturated MIDI cable, and a burst that passes the backlog of a Wi-Fi outage. */
+const CONTROL_RATE: Rate = { costPerSecond: 1000, burstCost: 500 };
+/** A message is parsed in one task. This host's plugins have no state besides their values, so a few KiB suffice. */
+const MAX_CONTROL_MESSAGE_BYTES = 128 * 1024;
 
 interface PlayerSocketsOptions {
   crypto: Crypto;
@@ -36,19 +41,22 @@ export class PlayerSockets {
   /** Each socket's key id, from the upgrade until its first transport message. */
   private readonly unauthenticatedSockets = new Map<WebSocketConnection, string>();
   private readonly controlSockets = new Map<ControlServer, SecureSocket>();
+  private readonly controlThrottles = new PeerThrottles(CONTROL_RATE);
 
   constructor(private readonly options: PlayerSocketsOptions) {}
 
   async prepareControlSocket(keyId: string, remoteAddress: string): Promise<HttpResult> {
     const { host, keyStore, getHostInfo, onHello } = this.options;
     const { player, credentials } = await this.readKey(keyId);
-    return this.prepareUpgrade(keyId, getControlSocketSettings(credentials), (socket, releaseSlot) => {
+    const settings = { ...getControlSocketSettings(credentials), maxMessageBytes: MAX_CONTROL_MESSAGE_BYTES };
+    return this.prepareUpgrade(keyId, settings, (socket, releaseSlot) => {
       const server = new ControlServer({
         socket,
         host,
         keyId,
         player,
         idleTimeoutMs: CONTROL_IDLE_TIMEOUT_MS,
+        throttle: this.controlThrottles.getThrottle(keyId),
         getHostInfo: () => getHostInfo(remoteAddress),
         onHello: (playerInfo) => {
           releaseSlot();

@@ -25,10 +25,21 @@ interface RenderJob {
   input?: StereoSamples;
 }
 
+/** Renders the next slice of a job, and returns the job's audio after the last one. Throws whatever a plugin throws. */
+export type SliceRenderer = () => AudioBlock | undefined;
+
+export function renderAllSlices(renderSlice: SliceRenderer): AudioBlock {
+  let output: AudioBlock | undefined;
+  while (!output) {
+    output = renderSlice();
+  }
+  return output;
+}
+
 /** The signal path of one session: the main plugin, the effects, the fault guard and the volume. */
 export class Renderer {
   beatsPerMinute = DEFAULT_BEATS_PER_MINUTE;
-  /** The frame after the last rendered one. */
+  /** The frame after the latest job. */
   nextFrame: number | undefined;
   readonly events = new EventQueue();
   readonly modulators: KnobModulators;
@@ -74,8 +85,9 @@ export class Renderer {
     });
   }
 
-  /** Throws whatever a plugin throws. */
-  renderAudio({ startFrame, frameCount, events = [], input }: RenderJob): AudioBlock {
+  /** If the previous job was abandoned, its remaining events apply at once, because they may be note-offs. */
+  startJob({ startFrame, frameCount, events = [], input }: RenderJob): SliceRenderer {
+    this.jobEvents.expediteEvents();
     if (this.nextFrame !== undefined && this.nextFrame !== startFrame) {
       this.events.expediteEvents();
     }
@@ -92,16 +104,20 @@ export class Renderer {
       peakRight: 0,
       modulatedValues: [],
     };
-    for (let offset = 0; offset < frameCount;) {
+    let offset = 0;
+    return () => {
       this.events.applyDueEvents(startFrame + offset);
       this.jobEvents.applyDueEvents(startFrame + offset);
       const nextEventOffset = Math.min(this.events.nextFrame, this.jobEvents.nextFrame) - startFrame;
       const endOffset = Math.min(offset + MAX_BLOCK_FRAME_COUNT, nextEventOffset, frameCount);
       this.renderBlock(output, offset, endOffset - offset, input && sliceSamples(input, offset, endOffset));
       offset = endOffset;
-    }
-    output.modulatedValues = this.modulators.applyValues();
-    return output;
+      if (offset < frameCount) {
+        return undefined;
+      }
+      output.modulatedValues = this.modulators.applyValues();
+      return output;
+    };
   }
 
   private renderBlock(output: AudioBlock, offset: number, frameCount: number, input?: StereoSamples): void {

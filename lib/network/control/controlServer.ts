@@ -3,8 +3,15 @@ import type { DeviceIdentity, DeviceInfo, HostMessage, PlayerHelloMessage, Playe
 import { classifyLink, type Link } from '../link';
 import { CloseStatus, type MessageSocket } from '../messageSocket';
 import type { PlayerConnection, PlayerConnectionListener, SessionHost } from '../playerConnection';
+import { SocketBacklog } from '../throttle/socketBacklog';
+import type { Throttle } from '../throttle/throttle';
 import { decodePlayerMessage, type MalformedMessage, sendControlMessage } from './controlMessages';
 import { SocketGroup } from './socketGroup';
+
+/** A message costs 1 for each started multiple of this. */
+const BYTES_PER_COST_UNIT = 1024;
+/** The additional cost of a message that can load plugins. */
+const PLUGIN_LOAD_COST = 25;
 
 interface ControlServerOptions {
   socket: MessageSocket;
@@ -15,6 +22,8 @@ interface ControlServerOptions {
   getHostInfo(): DeviceInfo;
   /** Closes the socket after this long without a message. */
   idleTimeoutMs?: number;
+  /** Delays the messages that exceed its rate. */
+  throttle?: Throttle;
   onHello?(player: DeviceInfo): void;
   onClose?(): void;
 }
@@ -25,6 +34,7 @@ export class ControlServer implements PlayerConnection {
   player: DeviceIdentity;
   link: Link = 'wifi';
   private readonly audioSockets = new SocketGroup();
+  private readonly backlog: SocketBacklog | undefined;
   private listener: PlayerConnectionListener | undefined;
   private hasHello = false;
   private lastMessageTime = performance.now();
@@ -33,12 +43,13 @@ export class ControlServer implements PlayerConnection {
   constructor(private readonly options: ControlServerOptions) {
     this.keyId = options.keyId;
     this.player = options.player;
+    this.backlog = options.throttle && new SocketBacklog(options.socket, options.throttle);
   }
 
   start(): void {
     this.checkIdleTime();
     this.options.socket.setListener({
-      onMessage: (bytes) => this.handleMessage(decodePlayerMessage(bytes)),
+      onMessage: (bytes) => this.receiveMessage(bytes),
       onClose: () => this.handleClose(),
     });
   }
@@ -71,6 +82,19 @@ export class ControlServer implements PlayerConnection {
 
   close(): void {
     this.options.socket.close();
+  }
+
+  private receiveMessage(bytes: Uint8Array): void {
+    if (!this.backlog) {
+      this.handleMessage(decodePlayerMessage(bytes));
+      return;
+    }
+    this.backlog.addMessage(bytes.length, () => {
+      const message = decodePlayerMessage(bytes);
+      this.handleMessage(message);
+      const loadCost = message.type === 'open' || message.type === 'effects' ? PLUGIN_LOAD_COST : 0;
+      return { cost: Math.max(1, Math.ceil(bytes.length / BYTES_PER_COST_UNIT)) + loadCost, isDone: true };
+    });
   }
 
   private handleMessage(message: PlayerMessage | MalformedMessage): void {
@@ -122,6 +146,7 @@ export class ControlServer implements PlayerConnection {
 
   private handleClose(): void {
     clearTimeout(this.idleTimer);
+    this.backlog?.discardMessages();
     this.listener?.onClose();
     this.audioSockets.closeSockets();
     this.options.onClose?.();

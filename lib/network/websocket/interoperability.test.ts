@@ -7,6 +7,7 @@ import { createNodeTcp } from '@/dev/standins/node/tcp';
 import { createPatternBytes } from '@/dev/testing/network/patternBytes';
 import { SocketRecorder } from '@/dev/testing/network/socketRecorder';
 import { HttpConnection } from '@lib/host/endpoint/httpConnection';
+import { Throttle } from '@lib/network/throttle/throttle';
 
 import type { WebSocketConnection } from './webSocketConnection';
 import { connectWebSocket } from './webSocketHandshake';
@@ -28,7 +29,11 @@ async function connectToReferenceServer(): Promise<Ends> {
 
 async function acceptReferenceClient(): Promise<Ends> {
   const onUpgrade = jest.fn();
-  const server = await tcp.listen(0, (socket) => new HttpConnection(socket, async () => ({ onUpgrade }), jest.fn()));
+  const throttle = new Throttle({ costPerSecond: 10, burstCost: 10 });
+  const server = await tcp.listen(
+    0,
+    (socket) => new HttpConnection(socket, throttle, async () => ({ onUpgrade }), jest.fn()),
+  );
   const reference = new WebSocket(`ws://127.0.0.1:${server.port}`);
   await once(reference, 'open');
   server.close();

@@ -68,6 +68,8 @@ it.each([
   ['a new message inside a fragmented one', '02008200', 1002],
   ['a truncated close status', '880103', 1002],
   ['a text message', '8100', 1003],
+  ['a flood of pings', '890100'.repeat(10_000), 1008],
+  ['a flood of empty fragments', `0200${'0000'.repeat(10_000)}`, 1008],
   ['the header of an oversized frame', '827f0000000000010000', 1009],
   ['oversized fragments', `027effff${'00'.repeat(MAX_PAYLOAD_BYTES)}800100`, 1009],
 ])('closes on %s', (_, input, status) => {

@@ -5,6 +5,7 @@ import { decodeUtf8, encodeUtf8 } from '@lib/util/utf8';
 import { CloseStatus, type MessageSocketListener, type SocketClosure } from '../messageSocket';
 import { SocketEvents } from '../socketEvents';
 import { shutDownSocket } from '../tcpShutdown';
+import { TokenBucket } from '../throttle/tokenBucket';
 import {
   encodeFrame,
   type Frame,
@@ -17,12 +18,15 @@ import {
 
 /** Bounds the memory that a peer which stopped reading can take. It is 20 s of audio. */
 const MAX_UNWRITTEN_BYTES = 8 * 1024 * 1024;
+/** Pings, pongs and empty frames, which need no authentication and which no other limit counts. */
+const MAX_DATALESS_FRAMES_PER_SECOND = 100;
 const STATUS_BYTES = 2;
 
 /** One end of a WebSocket that carries binary messages, after the opening handshake. */
 export class WebSocketConnection {
   private readonly events = new SocketEvents();
   private readonly reader: FrameReader;
+  private readonly datalessFrames = new TokenBucket(MAX_DATALESS_FRAMES_PER_SECOND, MAX_DATALESS_FRAMES_PER_SECOND);
   private fragments: Uint8Array[] | undefined;
   private fragmentByteCount = 0;
   private unwrittenByteCount = 0;
@@ -94,6 +98,11 @@ export class WebSocketConnection {
   }
 
   private handleFrame(frame: Frame): void {
+    const isDataless = frame.opcode === Opcode.ping || frame.opcode === Opcode.pong || frame.payload.length === 0;
+    if (isDataless && !this.datalessFrames.tryTakeTokens(1)) {
+      const reason = `pings, pongs and empty frames exceed ${MAX_DATALESS_FRAMES_PER_SECOND} a second`;
+      throw new FrameError(CloseStatus.policyViolation, reason);
+    }
     switch (frame.opcode) {
       case Opcode.binary:
       case Opcode.continuation:
