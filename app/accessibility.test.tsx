@@ -1,10 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+
+import { formatNoteName } from '@lib/midi/notes';
 
 import { advanceTime, closeApp, pressControl, renderApp, typeText } from '../dev/testing/renderApp';
 import { performAccessibilityAction, renderPlayer } from '../dev/testing/renderPlayer';
 import { HELPER_ENTRY } from '../dev/testPeer/catalogs';
 import { TestPeer, type TestPeerOptions } from '../dev/testPeer/testPeer';
+
+const C3_NOTE = 48;
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
@@ -74,6 +78,18 @@ describe('screen reader announcements', () => {
 
     expect(announce).toHaveBeenLastCalledWith('Saved snapshot 1');
   });
+});
+
+it('lists the piano keys by pitch', async () => {
+  await renderPlayer();
+  const keyboard = screen.getByLabelText('Keyboard');
+
+  fireEvent(keyboard, 'layout', { nativeEvent: { layout: { width: 350, height: 160 } } });
+
+  const labels = within(keyboard)
+    .getAllByRole('button')
+    .map((key) => key.props['aria-label']);
+  expect(labels).toEqual(Array.from({ length: 13 }, (_, index) => formatNoteName(C3_NOTE + index)));
 });
 
 describe('a sheet that cannot be dragged', () => {

@@ -1,4 +1,4 @@
-import type { DOMAttributes, PointerEvent, WheelEvent as ReactWheelEvent } from 'react';
+import type { DOMAttributes, PointerEvent, RefAttributes, WheelEvent as ReactWheelEvent } from 'react';
 
 import { clampValue } from '@lib/parameters/range';
 import type { AdjustableInput, ButtonInput, ComputerInput, SurfaceInput } from '@lib/platform/computerInput';
@@ -77,7 +77,13 @@ export function createComputerInput(page: Window): ComputerInput {
     getAdjustableProps,
     getButtonProps,
     getSurfaceProps,
+    getDialogContentProps,
   };
+}
+
+/** react-native-actions-sheet passes no accessibility props to its Modal, which is the dialog element. */
+function getDialogContentProps(label: string): RefAttributes<HTMLElement> {
+  return { ref: (element) => element?.closest('[aria-modal]')?.setAttribute('aria-label', label) };
 }
 
 function getButtonProps({ onSecondaryPress }: ButtonInput): ElementProps {

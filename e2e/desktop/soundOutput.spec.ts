@@ -31,7 +31,10 @@ test('There plays on the output that Settings names', async ({ laptop, page }) =
   const app = await WindowDriver.open(page, laptop);
   await app.openTab('Settings');
   await app.getButton(/^Sound output/).click();
-  await page.getByRole('radio', { name: 'Interface' }).click();
+  await page
+    .getByRole('dialog', { name: 'Sound output for “There”' })
+    .getByRole('radio', { name: 'Interface' })
+    .click();
   await expect(app.getButton(/^Sound output.*Interface$/)).toBeVisible();
   await app.openInstrument('MDA ePiano');
   await page.getByText('There', { exact: true }).click();

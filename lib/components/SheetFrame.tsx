@@ -5,6 +5,7 @@ import ActionSheet, { ScrollView, useSheetRef } from 'react-native-actions-sheet
 
 import { useFormFactor } from '@lib/hooks/useFormFactor';
 import { useTheme } from '@lib/hooks/useTheme';
+import { getComputerInput } from '@lib/stores/computerInput';
 import { prefetchAudio } from '@lib/stores/prefetch';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADII } from '@lib/theme/theme';
 
@@ -20,7 +21,10 @@ const TALL_HEIGHT_FRACTION = 0.85;
 const HANDLE_MARGIN = 10;
 
 interface SheetFrameProps extends PropsWithChildren {
-  title?: string;
+  /** Also the dialog's accessible name. */
+  title: string;
+  /** Pass false if the children have a heading of their own. */
+  hasHeader?: boolean;
   message?: string;
   /** Shown before the title, such as artwork. */
   leading?: ReactNode;
@@ -37,6 +41,7 @@ interface SheetFrameProps extends PropsWithChildren {
 /** The root of every sheet. Close it with `useSheetRef().current.hide(result)`. */
 export function SheetFrame({
   title,
+  hasHeader = true,
   message,
   leading,
   isTall,
@@ -52,7 +57,7 @@ export function SheetFrame({
   // The library positions a sheet only when the sheet's own size changes, so rotating a tablet would leave it off
   // screen. Each layout of the overlay therefore changes the sheet's height by one point.
   const [extraMargin, toggleExtraMargin] = useReducer((margin: number) => 1 - margin, 1);
-  const header = title !== undefined && (
+  const header = hasHeader && (
     <View style={styles.header}>
       {leading}
       <View style={styles.labels}>
@@ -92,7 +97,11 @@ export function SheetFrame({
       indicatorStyle={{ ...styles.handle, marginTop: HANDLE_MARGIN + extraMargin, backgroundColor: colors.fillStrong }}
       ExtraOverlayComponent={
         <>
-          <View style={[StyleSheet.absoluteFill, styles.overlay]} onLayout={toggleExtraMargin} />
+          <View
+            style={[StyleSheet.absoluteFill, styles.overlay]}
+            onLayout={toggleExtraMargin}
+            {...getComputerInput()?.getDialogContentProps(title)}
+          />
           <PairingCodeBanner />
           <ToastHost />
         </>

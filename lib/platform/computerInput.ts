@@ -30,4 +30,6 @@ export interface ComputerInput {
   getAdjustableProps(control: AdjustableInput): object;
   getButtonProps(button: ButtonInput): object;
   getSurfaceProps(surface: SurfaceInput): object;
+  /** Makes `label` the accessible name of the dialog that contains the view. */
+  getDialogContentProps(label: string): object;
 }

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
   key: { position: 'absolute', top: 0, overflow: 'hidden', alignItems: 'center', justifyContent: 'flex-end' },
   whiteKey: { height: '100%', borderRadius: 3, borderBottomLeftRadius: 9, borderBottomRightRadius: 9 },
   blackKey: {
+    zIndex: 1,
     height: `${BLACK_KEY_LENGTH * 100}%`,
     borderWidth: KEY_GAP,
     borderTopWidth: 0,

@@ -30,6 +30,8 @@ export const PianoKeyboard = memo(function PianoKeyboard({
   const [size, handleLayout] = useLayoutSize();
   const whiteKeyCount = countWhiteKeys(size.width);
   const keys = useMemo(() => buildKeyLayout(firstNote, whiteKeyCount), [firstNote, whiteKeyCount]);
+  // A screen reader follows the order of the children.
+  const keysByPitch = [...keys].sort((first, second) => first.note - second.note);
   const gesture = useKeyboardGesture(keys, size, { onNoteOn, onNoteOff });
 
   function playShortNote(note: number): void {
@@ -40,7 +42,7 @@ export const PianoKeyboard = memo(function PianoKeyboard({
   return (
     <GestureDetector gesture={gesture}>
       <View role="group" aria-label="Keyboard" style={styles.keyboard} onLayout={handleLayout}>
-        {keys.map((shape) => (
+        {keysByPitch.map((shape) => (
           <PianoKey
             key={shape.note - firstNote}
             shape={shape}

@@ -30,7 +30,7 @@ export function KnobEditorSheet(): ReactElement {
   const { slot } = useSheetPayload('knobEditor');
   const sheet = useSheetRef('knobEditor');
   return (
-    <SheetFrame hasColumns isDraggable={false}>
+    <SheetFrame title={`Knob ${slot + 1}`} hasHeader={false} hasColumns isDraggable={false}>
       <KnobSettings slot={slot}>
         <MidiLearnSection slot={slot} />
         <Button label="Clear knob" variant="danger" onPress={() => sheet.current.hide('clear')} />
