@@ -1,6 +1,7 @@
 import type { DeviceIdentity } from '@lib/api';
 import type { Host } from '@lib/host/host';
 import { LoopbackPeer } from '@lib/network/loopback/loopbackPeer';
+import { PeerError } from '@lib/network/peerError';
 import type { AudioOutput } from '@lib/platform/audioOutput';
 import { openPlayerSession } from '@lib/player/openPlayerSession';
 import type { PlayerSession } from '@lib/player/playerSession';
@@ -24,6 +25,7 @@ export class SimulatedNetwork implements NetworkAdapter {
   /** The name under which the app is announced. */
   deviceName = '';
   private host: Host | undefined;
+  private remotePeer: LoopbackPeer | undefined;
 
   async loadDeviceId(): Promise<string> {
     return LOCAL_DEVICE_ID;
@@ -49,6 +51,7 @@ export class SimulatedNetwork implements NetworkAdapter {
     }
     this.endpoint.addPairedPlayer(REMOTE_PLAYER);
     const peer = new LoopbackPeer({ host: this.host, identity: REMOTE_PLAYER, roundTripDelayMs: 0 });
+    this.remotePeer = peer;
     const session = openPlayerSession({
       id: REMOTE_PLAYER.id,
       peer,
@@ -57,5 +60,14 @@ export class SimulatedNetwork implements NetworkAdapter {
     });
     await session.waitUntilOpen();
     return session;
+  }
+
+  /** Disconnects REMOTE_PLAYER permanently. The app keeps its session for the grace period. */
+  dropRemoteLink(): void {
+    if (!this.remotePeer) {
+      throw new Error('dropRemoteLink() was called before openRemoteSession()');
+    }
+    this.remotePeer.connect = () => Promise.reject(new PeerError('unreachable', 'the simulated link is down'));
+    this.remotePeer.close();
   }
 }

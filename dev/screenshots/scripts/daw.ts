@@ -3,6 +3,7 @@ import { startDaw, type DawBackend } from '../backends/desktop';
 import type { ScreenshotDriver } from '../screenshotDriver';
 import type { ScreenshotScript } from '../script';
 
+const EDITOR_SOCKET_PATTERN = /\/daw\/v1\/instances\/[^/]+\/editor/;
 const INVALID_STATE = Buffer.from('not a state');
 
 /** Applies `change` to each instance that the window receives, for states that the test DAW cannot cause or hold. */
@@ -83,6 +84,12 @@ export const DAW_SCRIPTS: ScreenshotScript<DawBackend>[] = [
         await host.stop();
         await overrideInstances(app, () => ({ state: 'open' }));
         await app.waitForText('Editing was interrupted');
+      },
+      'daw-editor-connecting': async (app) => {
+        await app.page.routeWebSocket(EDITOR_SOCKET_PATTERN, () => undefined);
+        await app.page.reload();
+        await showInstance(app, /^Plughop Remote/);
+        await app.waitForText('Getting its settings…');
       },
       'daw-host-missing': async (app) => {
         await app.page.unrouteAll({ behavior: 'wait' });

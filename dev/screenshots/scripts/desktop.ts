@@ -22,6 +22,13 @@ async function overrideScanReport({ page }: ScreenshotDriver, changes: Partial<S
   await page.reload();
 }
 
+/** Opens the list of sound outputs with `outputNames` in place of this computer's own. */
+async function showSoundOutputs(app: ScreenshotDriver, outputNames: string[]): Promise<void> {
+  await app.page.route('**/local/v1/sound-outputs', (route) => route.fulfill({ json: outputNames }));
+  await app.pressControl(/^Sound output/);
+  await app.getControl(/^Sound output/, 'dialog').waitFor();
+}
+
 export const DESKTOP_SCRIPTS: ScreenshotScript<DesktopBackend>[] = [
   {
     startBackend: startDesktop,
@@ -37,7 +44,11 @@ export const DESKTOP_SCRIPTS: ScreenshotScript<DesktopBackend>[] = [
         await app.waitForText('4 scan problems');
       },
       'desktop-settings': (app) => app.openTab('Settings'),
-      'desktop-sound-output': (app) => app.pressControl(/^Sound output/),
+      'desktop-sound-output': (app) => showSoundOutputs(app, ['Built-in Audio Analog Stereo', 'USB Audio Interface']),
+      'desktop-sound-output-none': async (app) => {
+        await app.closeSheet();
+        await showSoundOutputs(app, []);
+      },
       'desktop-scan-problems': async (app) => {
         await app.closeSheet();
         await app.pressControl(/^Show all/);

@@ -56,9 +56,14 @@ export const DEVICE_SCRIPTS: ScreenshotScript[] = [
         }, REMOTE_PLAYER);
       },
       'devices-stop-player': (app) => app.pressControl(`Stop ${REMOTE_PLAYER.name}`),
-      'devices-last-host-lost': async (app) => {
+      'devices-player-reconnecting': async (app) => {
         await app.closeSheet();
         await app.pressControl(/pair with/);
+        await app.page.evaluate(() => scenario.network.dropRemoteLink());
+        await app.waitForText(/^Reconnecting…/);
+        await app.scrollToText('Playing this device');
+      },
+      'devices-last-host-lost': async (app) => {
         await app.changePeer('Studio PC', (peer) => peer.dropLink());
         await app.pressControl(/^Play last/);
         await app.waitForText('isn’t nearby');

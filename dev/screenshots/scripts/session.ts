@@ -77,6 +77,21 @@ export const SESSION_SCRIPTS: ScreenshotScript[] = [
     },
   },
   {
+    startBackend: selectScenario('studio'),
+    states: {
+      'session-recording-saving': async (app) => {
+        await app.openPlugin('Aurora Poly');
+        await app.pressControl('Record');
+        await app.waitForText(/^0:0[1-9]$/);
+        await app.page.evaluate(() => {
+          scenario.platform.storage.setItem = () => new Promise(() => undefined);
+        });
+        await app.pressControl('Stop recording');
+        await app.page.getByRole('button', { name: 'Record', exact: true, disabled: true }).waitFor();
+      },
+    },
+  },
+  {
     startBackend: selectScenario('problems'),
     states: {
       'session-loading': async (app) => {
