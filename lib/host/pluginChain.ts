@@ -19,8 +19,8 @@ import type { MidiMessage } from '@lib/midi/messages';
 import { PeerError } from '@lib/network/peerError';
 import { clampValue } from '@lib/parameters/range';
 import type { ParameterValues } from '@lib/synth/plugin';
+import { getErrorMessage } from '@lib/util/errors';
 
-import { convertToErrorBody } from './errorReply';
 import { PluginInstance } from './pluginInstance';
 import type { PluginProvider } from './pluginProvider';
 import type { Effect } from './render/effectsChain';
@@ -45,8 +45,8 @@ export class PluginChain {
       try {
         chain.effects.push(await chain.loadEffect(slot));
       } catch (error) {
-        const { message, detail } = convertToErrorBody(error);
-        problems.push({ instanceId: slot.instanceId, kind: 'effect_failed', message, detail });
+        const detail = error instanceof PeerError ? error.detail : undefined;
+        problems.push({ instanceId: slot.instanceId, kind: 'effect_failed', message: getErrorMessage(error), detail });
       }
     }
     chain.renderer.setEffects(chain.effects);
