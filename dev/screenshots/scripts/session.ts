@@ -87,7 +87,7 @@ export const SESSION_SCRIPTS: ScreenshotScript[] = [
           scenario.platform.storage.setItem = () => new Promise(() => undefined);
         });
         await app.pressControl('Stop recording');
-        await app.page.getByRole('button', { name: 'Record', exact: true, disabled: true }).waitFor();
+        await app.page.getByRole('button', { name: 'Saving' }).waitFor();
       },
     },
   },

@@ -12,6 +12,8 @@ import { toggleRecording, useRecorderStore } from '@lib/stores/recorder';
 import { formatDuration } from '@lib/text/time';
 import { MIN_TOUCH_SIZE } from '@lib/theme/theme';
 
+const LABELS = { idle: 'Record', recording: 'Stop recording', saving: 'Saving' };
+
 export function RecordButton(): ReactElement {
   const { colors } = useTheme();
   const state = useRecorderStore((store) => store.state);
@@ -20,8 +22,9 @@ export function RecordButton(): ReactElement {
 
   return (
     <TapTarget
-      label={isRecording ? 'Stop recording' : 'Record'}
-      disabled={state === 'saving' || (state === 'idle' && !isOpen)}
+      label={LABELS[state]}
+      aria-busy={state === 'saving'}
+      disabled={state === 'idle' && !isOpen}
       // At the start, a prefetch would delay the take's first note and omit the prefetched audio.
       prefetchesAudio={isRecording}
       style={[styles.button, { backgroundColor: isRecording ? colors.recording : colors.fill }]}
