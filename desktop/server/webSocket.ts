@@ -1,5 +1,5 @@
 import { CloseStatus, type MessageSocket } from '@lib/network/messageSocket';
-import { PeerError } from '@lib/network/peerError';
+import { createUnreachableError } from '@lib/network/peerError';
 import { SocketEvents } from '@lib/network/socketEvents';
 
 import type { RequestData, ServerClient } from './client';
@@ -28,7 +28,7 @@ export function openServerSocket<Data extends RequestData>(client: ServerClient,
   return new Promise((resolve, reject) => {
     webSocket.onopen = () => resolve(socket);
     webSocket.onclose = ({ code, reason }) => {
-      reject(new PeerError('unreachable', 'Host did not respond'));
+      reject(createUnreachableError());
       events.emitClose({ status: code, reason });
     };
   });

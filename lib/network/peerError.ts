@@ -6,6 +6,8 @@ export type PeerErrorCode =
 
 type OptionalFields = Omit<ErrorBody, 'code' | 'message'>;
 
+export const NO_RESPONSE_MESSAGE = 'Host did not respond';
+
 export class PeerError extends Error {
   override readonly name = 'PeerError';
   /** The technical cause, which is not for the user. */
@@ -29,6 +31,10 @@ export class PeerError extends Error {
   static fromBody({ code, message, ...fields }: ErrorBody): PeerError {
     return new PeerError(code, message, fields);
   }
+}
+
+export function createUnreachableError(detail?: string): PeerError {
+  return new PeerError('unreachable', NO_RESPONSE_MESSAGE, { detail });
 }
 
 export function isPeerError(error: unknown, code: PeerErrorCode): error is PeerError {

@@ -1,4 +1,4 @@
-import { PeerError } from '@lib/network/peerError';
+import { createUnreachableError, PeerError } from '@lib/network/peerError';
 import { UserFacingError } from '@lib/util/errors';
 
 import { describeError, describeErrorWithAdvice } from './errors';
@@ -10,8 +10,8 @@ describe('describeError', () => {
     expect(describeError(new PeerError('helper_required', message))).toBe(message);
   });
 
-  it('replaces the message of a socket error', () => {
-    const error = new PeerError('unreachable', '127.0.0.1:1 did not answer: ECONNREFUSED');
+  it('omits the detail of a socket error', () => {
+    const error = createUnreachableError('127.0.0.1:1 did not answer: ECONNREFUSED');
 
     expect(describeError(error)).toBe('Host did not respond');
   });
@@ -23,10 +23,10 @@ describe('describeError', () => {
     expect(describeError(new PeerError(code, message))).toBe(message);
   });
 
-  it('replaces the message of a protocol limit', () => {
+  it('names the limit that was exceeded', () => {
     const error = new PeerError('limit_exceeded', 'message exceeds the limit of 100000 JSON values');
 
-    expect(describeError(error)).toBe('That is more than the other device can take at once');
+    expect(describeError(error)).toBe('Message exceeds the limit of 100000 JSON values');
   });
 
   it('keeps the message of a UserFacingError', () => {

@@ -10,9 +10,8 @@ function keepMessage(message: string): string {
   return message;
 }
 
-/** For a code with both kinds of message. In Go and TypeScript alike, only one for the user starts in upper case. */
-function replaceTechnicalMessage(message: string, replacement: string): string {
-  return /^[A-Z]/.test(message) ? message : replacement;
+function capitalizeMessage(message: string): string {
+  return message.charAt(0).toUpperCase() + message.slice(1);
 }
 
 /** Converts the message of an error with this code to text for the user. */
@@ -23,6 +22,7 @@ const MESSAGE_CONVERTERS: Record<ErrorCode, (message: string) => string> = {
   hosting_unavailable: keepMessage,
   incompatible_version: keepMessage,
   invalid_address: keepMessage,
+  limit_exceeded: capitalizeMessage,
   output_unavailable: keepMessage,
   pairing_expired: keepMessage,
   plugin_crashed: keepMessage,
@@ -36,11 +36,9 @@ const MESSAGE_CONVERTERS: Record<ErrorCode, (message: string) => string> = {
   storage_unavailable: keepMessage,
   timeout: keepMessage,
   unpaired: keepMessage,
+  unreachable: keepMessage,
   window_unavailable: keepMessage,
   wrong_code: keepMessage,
-
-  limit_exceeded: (message) => replaceTechnicalMessage(message, 'That is more than the other device can take at once'),
-  unreachable: (message) => replaceTechnicalMessage(message, 'Host did not respond'),
 
   // The messages of these codes name sockets, ids and protocol fields.
   connection_closed: () => 'The link to the other device dropped',

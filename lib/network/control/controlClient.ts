@@ -12,7 +12,7 @@ import type {
   RequestOptions,
   RequestType,
 } from '../peerConnection';
-import { PeerError } from '../peerError';
+import { NO_RESPONSE_MESSAGE, PeerError } from '../peerError';
 import { decodeHostMessage, type MalformedMessage, sendControlMessage } from './controlMessages';
 import { SocketGroup } from './socketGroup';
 
@@ -66,7 +66,7 @@ export class ControlClient implements PeerConnection {
     const reply = new Promise<HostMessage['body']>((resolve, reject) => {
       const timer = setTimeout(() => {
         this.pendingRequests.delete(id);
-        reject(new PeerError('timeout', 'Host did not respond'));
+        reject(new PeerError('timeout', NO_RESPONSE_MESSAGE));
       }, timeoutMs);
       this.pendingRequests.set(id, { type: message.type, onLoading, timer, resolve, reject });
     });

@@ -1,4 +1,4 @@
-import { PeerError } from '../peerError';
+import { createUnreachableError, PeerError } from '../peerError';
 import type { Route } from './route';
 
 /** Failures of the link, or of something other than the host that took over its address. */
@@ -14,6 +14,6 @@ export async function raceRoutes<Result>(
   } catch (aggregateError) {
     const errors: unknown[] = (aggregateError as AggregateError).errors;
     const refusal = errors.find((error) => !(error instanceof PeerError && LINK_FAILURE_CODES.includes(error.code)));
-    throw refusal ?? new PeerError('unreachable', 'Host did not respond');
+    throw refusal ?? createUnreachableError();
   }
 }

@@ -9,7 +9,7 @@ import { ignoreError } from '@lib/util/errors';
 import { getIdentity } from '../localDevice';
 import type { Device, Pairing, Peer, PeerEvents } from '../peer';
 import type { PeerConnection } from '../peerConnection';
-import { PeerError } from '../peerError';
+import { createUnreachableError } from '../peerError';
 import { checkProtocolVersion } from '../protocolVersion';
 import { CatalogCache } from './catalogCache';
 import { ConnectionManager } from './connectionManager';
@@ -190,7 +190,7 @@ export class RemotePeer implements Peer {
 
   private async connectThrough(route: Route): Promise<PeerConnection> {
     if (this.isClosed) {
-      throw new PeerError('unreachable', `device ${this.device.id} is no longer in the directory`);
+      throw createUnreachableError(`device ${this.device.id} is no longer in the directory`);
     }
     checkProtocolVersion(this.device);
     return this.connections.connectThrough(route).finally(() => this.updateDevice());

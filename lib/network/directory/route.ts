@@ -5,7 +5,7 @@ import { RollingMedian } from '@lib/util/rollingMedian';
 import { HostApi } from '../http/hostApi';
 import { classifyLink, type Link, rankLink } from '../link';
 import { findInterfaceKind } from '../localLink';
-import { PeerError } from '../peerError';
+import { createUnreachableError } from '../peerError';
 import type { PeerContext } from './peerContext';
 
 /** Ten seconds of pings: two outliers do not move the median. */
@@ -79,7 +79,7 @@ export class Route {
     try {
       const result = await probeHost(this.api, timeoutMs);
       if (result.info.id !== deviceId) {
-        throw new PeerError('unreachable', `device ${result.info.id} answered instead of ${deviceId}`);
+        throw createUnreachableError(`device ${result.info.id} answered instead of ${deviceId}`);
       }
       return result;
     } catch (error) {

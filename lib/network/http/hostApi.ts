@@ -22,7 +22,7 @@ import { getErrorMessage } from '@lib/util/errors';
 import { sleep } from '@lib/util/sleep';
 
 import { formatSocketAddress } from '../addresses';
-import { PeerError } from '../peerError';
+import { createUnreachableError, PeerError } from '../peerError';
 
 /** Long enough for a phone to compute a CPace share, or for a large catalog to cross a busy link. */
 const DEFAULT_TIMEOUT_MS = 10_000;
@@ -68,7 +68,7 @@ export class HostApi {
       return (await response).data;
     } catch (error) {
       if (isAxiosError(error) && !error.response) {
-        throw createUnreachableError(this.target, error);
+        throw createNoResponseError(this.target, error);
       }
       throw createResponseError(this.target, isAxiosError(error) ? error.response?.data : undefined);
     }
@@ -85,8 +85,8 @@ async function validatePluginList(body: unknown): Promise<void> {
   }
 }
 
-export function createUnreachableError(target: SocketAddress, cause: unknown): PeerError {
-  return new PeerError('unreachable', `${formatSocketAddress(target)} did not answer: ${getErrorMessage(cause)}`);
+export function createNoResponseError(target: SocketAddress, cause: unknown): PeerError {
+  return createUnreachableError(`${formatSocketAddress(target)} did not answer: ${getErrorMessage(cause)}`);
 }
 
 /** Converts the body of a response that is not the expected one. */

@@ -4,7 +4,7 @@ import { PROTOCOL_VERSION } from '@lib/constants/protocol';
 import type { Crypto } from '@lib/platform/crypto';
 
 import { CloseStatus } from '../messageSocket';
-import { PeerError } from '../peerError';
+import { createUnreachableError, PeerError } from '../peerError';
 import type { WebSocketConnection } from '../websocket/webSocketConnection';
 import { HANDSHAKE_TIMEOUT_MS } from '../websocket/webSocketHandshake';
 import { NoiseHandshake, type Role } from './noise';
@@ -54,7 +54,7 @@ export function secureWebSocket(
     const handshake = new NoiseHandshake(crypto, role, pairingKey, prologue);
     const timer = setTimeout(() => {
       const reason = `no handshake message within ${HANDSHAKE_TIMEOUT_MS} ms`;
-      reject(new PeerError('unreachable', reason));
+      reject(createUnreachableError(reason));
       webSocket.close(CloseStatus.policyViolation, reason);
     }, HANDSHAKE_TIMEOUT_MS);
 
@@ -81,8 +81,9 @@ export function secureWebSocket(
       },
       onClose({ status, reason }) {
         clearTimeout(timer);
-        const code = status === CloseStatus.policyViolation ? 'not_paired' : 'unreachable';
-        reject(new PeerError(code, `the socket closed with status ${status} during the handshake: ${reason}`));
+        const detail = `the socket closed with status ${status} during the handshake: ${reason}`;
+        const isRefused = status === CloseStatus.policyViolation;
+        reject(isRefused ? new PeerError('not_paired', detail) : createUnreachableError(detail));
       },
     });
   });

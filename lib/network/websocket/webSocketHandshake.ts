@@ -8,7 +8,7 @@ import { EMPTY_BYTES } from '@lib/util/bytes';
 import { decodeUtf8, encodeUtf8 } from '@lib/util/utf8';
 
 import { formatSocketAddress } from '../addresses';
-import { createResponseError, createUnreachableError } from '../http/hostApi';
+import { createResponseError, createNoResponseError } from '../http/hostApi';
 import { encodeHttpMessage, type HttpMessage, HttpMessageReader } from '../http/httpMessage';
 import { PeerError } from '../peerError';
 import { MASK_BYTES } from './frames';
@@ -62,7 +62,7 @@ export async function connectWebSocket(
   path: string,
 ): Promise<WebSocketConnection> {
   const socket = await tcp.connect(target, HANDSHAKE_TIMEOUT_MS).catch((error: unknown) => {
-    throw createUnreachableError(target, error);
+    throw createNoResponseError(target, error);
   });
   const key = base64.encode(crypto.getRandomBytes(KEY_BYTES));
   const reader = new HttpMessageReader();
@@ -73,7 +73,7 @@ export async function connectWebSocket(
       socket.destroy();
       reject(error);
     };
-    const timer = setTimeout(() => abortHandshake(createUnreachableError(target, 'timeout')), HANDSHAKE_TIMEOUT_MS);
+    const timer = setTimeout(() => abortHandshake(createNoResponseError(target, 'timeout')), HANDSHAKE_TIMEOUT_MS);
     socket.setListener({
       onData(data) {
         try {
@@ -88,7 +88,7 @@ export async function connectWebSocket(
           abortHandshake(error instanceof PeerError ? error : createResponseError(target, undefined));
         }
       },
-      onClose: (error) => abortHandshake(createUnreachableError(target, error ?? 'the socket closed')),
+      onClose: (error) => abortHandshake(createNoResponseError(target, error ?? 'the socket closed')),
     });
     socket.write(
       encodeHttpMessage(`GET ${path} HTTP/1.1`, {

@@ -2,7 +2,7 @@ import type { ChainUpdate, CloseReason, HostMessage, OpenRequest } from '@lib/ap
 import type { MessageSocket } from '@lib/network/messageSocket';
 import type { Peer } from '@lib/network/peer';
 import type { PeerConnection } from '@lib/network/peerConnection';
-import { PeerError } from '@lib/network/peerError';
+import { NO_RESPONSE_MESSAGE, PeerError } from '@lib/network/peerError';
 import { getErrorMessage, ignoreError } from '@lib/util/errors';
 
 import type { SessionError } from '../playerSession';
@@ -45,7 +45,7 @@ export class SessionLink {
   private unsubscribeFromMessages: (() => void) | undefined;
 
   constructor(private readonly options: SessionLinkOptions) {
-    const error: SessionError = { code: 'timeout', message: 'Host did not respond' };
+    const error: SessionError = { code: 'timeout', message: NO_RESPONSE_MESSAGE };
     this.deadlineTimer = setTimeout(() => this.endSession('failed', error), OPEN_TIMEOUT_MS);
   }
 
