@@ -5,6 +5,7 @@ import type { PlayerConnection, SessionMessage } from '@lib/network/playerConnec
 import type { AudioOutput } from '@lib/platform/audioOutput';
 import type { Plugin } from '@lib/synth/plugin';
 
+import { addBlockListener } from './blockListener';
 import { createCannedPlugin } from './cannedPlugins';
 
 /**
@@ -53,20 +54,10 @@ function createProvider(script: HostScript): PluginProvider {
 }
 
 function addCrashFault(plugin: Plugin, script: HostScript): Plugin {
-  return {
-    ...plugin,
-    createProcessor(values, sampleRate) {
-      const processor = plugin.createProcessor(values, sampleRate);
-      return {
-        handleMidi: (message) => processor.handleMidi?.(message),
-        processBlock(block, frameCount, beatsPerMinute) {
-          if (script.fault === 'crashes' || script.fault === 'crashes_once') {
-            script.fault = script.fault === 'crashes' ? 'crashes' : undefined;
-            throw new Error('scripted fault');
-          }
-          processor.processBlock(block, frameCount, beatsPerMinute);
-        },
-      };
-    },
-  };
+  return addBlockListener(plugin, () => {
+    if (script.fault === 'crashes' || script.fault === 'crashes_once') {
+      script.fault = script.fault === 'crashes' ? 'crashes' : undefined;
+      throw new Error('scripted fault');
+    }
+  });
 }

@@ -8,6 +8,7 @@ import { measureRms } from '@/dev/testing/audioAnalysis';
 import { LoopbackHost } from '@/dev/testing/host/loopbackHost';
 import { SAMPLE_RATE, type SessionDriver } from '@/dev/testing/host/sessionDriver';
 import { runUntilSettled } from '@/dev/testing/network/simulation';
+import { addBlockListener } from '@/dev/testPeer/blockListener';
 
 import { BUILTIN_PROVIDER } from './builtinProvider';
 import { PluginChain } from './pluginChain';
@@ -27,19 +28,7 @@ const TIMED_PROVIDER: PluginProvider = {
   ...BUILTIN_PROVIDER,
   async loadPlugin(entry) {
     const plugin = await BUILTIN_PROVIDER.loadPlugin(entry);
-    return {
-      ...plugin,
-      createProcessor(values, sampleRate) {
-        const processor = plugin.createProcessor(values, sampleRate);
-        return {
-          handleMidi: (message) => processor.handleMidi?.(message),
-          processBlock(block, frameCount, beatsPerMinute) {
-            renderMs += frameCount * RENDER_MS_PER_FRAME;
-            processor.processBlock(block, frameCount, beatsPerMinute);
-          },
-        };
-      },
-    };
+    return addBlockListener(plugin, (frameCount) => (renderMs += frameCount * RENDER_MS_PER_FRAME));
   },
 };
 
