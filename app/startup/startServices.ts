@@ -10,7 +10,6 @@ import { setServices, type Services } from '@lib/stores/services';
 import { loadSettings, useSettingsStore } from '@lib/stores/settings';
 
 import type { AppAdapters, AppNetworking } from './adapters';
-import { APP_PLUGIN_PROVIDER } from './appPluginProvider';
 import { showStorageProblem } from './notifications';
 
 /** Creates the services and publishes them to the stores. Resolves to the function that closes them. */
@@ -18,7 +17,7 @@ export async function startServices({ platform, network }: AppAdapters): Promise
   const recordStore = new RecordStore(platform.storage, showStorageProblem);
   const { deviceName, preferredLink, tryOutLatencyMs } = await loadSettings(recordStore, platform.device);
   const identity = { id: await network.loadDeviceId(recordStore), name: deviceName, kind: platform.device.kind };
-  const host = new Host({ deviceId: identity.id, provider: APP_PLUGIN_PROVIDER, audioOutput: platform.audioOutput });
+  const host = new Host({ deviceId: identity.id, audioOutput: platform.audioOutput });
   const networking = await network.startNetworking({ recordStore, identity, host, preferredLink });
   const recordingLibrary = new RecordingLibrary(platform.recordingFiles, recordStore);
   const services: Services = {

@@ -1,4 +1,5 @@
 import type { DeviceIdentity, DeviceInfo } from '@lib/api';
+import { MAX_CONTROL_SOCKET_COUNT } from '@lib/constants/protocol';
 import { ControlServer } from '@lib/network/control/controlServer';
 import { CloseStatus } from '@lib/network/messageSocket';
 import { PeerError } from '@lib/network/peerError';
@@ -34,6 +35,7 @@ interface PlayerSocketsOptions {
   hostId: string;
   getHostInfo(remoteAddress: string): DeviceInfo;
   onHello(player: DeviceInfo, remoteAddress: string): void;
+  onControlSocketCountChange(socketCount: number): void;
 }
 
 /** Authenticates players' control and audio sockets, and hands them to the host. */
@@ -46,8 +48,11 @@ export class PlayerSockets {
   constructor(private readonly options: PlayerSocketsOptions) {}
 
   async prepareControlSocket(keyId: string, remoteAddress: string): Promise<HttpResult> {
-    const { host, keyStore, getHostInfo, onHello } = this.options;
+    const { host, keyStore, getHostInfo, onHello, onControlSocketCountChange } = this.options;
     const { player, credentials } = await this.readKey(keyId);
+    if ([...this.controlSockets.keys()].filter((server) => server.keyId === keyId).length >= MAX_CONTROL_SOCKET_COUNT) {
+      throw new PeerError('limit_exceeded', `a player has at most ${MAX_CONTROL_SOCKET_COUNT} control sockets`);
+    }
     const settings = { ...getControlSocketSettings(credentials), maxMessageBytes: MAX_CONTROL_MESSAGE_BYTES };
     return this.prepareUpgrade(keyId, settings, (socket, releaseSlot) => {
       const server = new ControlServer({
@@ -61,12 +66,14 @@ export class PlayerSockets {
         onHello: (playerInfo) => {
           releaseSlot();
           this.controlSockets.set(server, socket);
+          onControlSocketCountChange(this.controlSockets.size);
           keyStore.updateIdentity(keyId, playerInfo);
           onHello(playerInfo, remoteAddress);
         },
         onClose: () => {
           releaseSlot();
           this.controlSockets.delete(server);
+          onControlSocketCountChange(this.controlSockets.size);
         },
       });
       server.start();

@@ -18,7 +18,7 @@ export async function activateAudioSession(): Promise<void> {
   if (Platform.OS === 'android') {
     // Its foreground service keeps the app running in the background. The sound works without it.
     await PlaybackNotificationManager.show({ title: 'Plughop is playing', state: 'playing' }).catch(ignoreError);
-    await enableBackgroundTimers();
+    await enableBackgroundTimers('audio');
   }
 }
 
@@ -26,7 +26,7 @@ export async function activateAudioSession(): Promise<void> {
 export async function deactivateAudioSession(): Promise<void> {
   AudioManager.observeAudioInterruptions(false);
   if (Platform.OS === 'android') {
-    disableBackgroundTimers();
+    disableBackgroundTimers('audio');
     await PlaybackNotificationManager.hide();
   }
   await AudioManager.setAudioSessionActivity(false);

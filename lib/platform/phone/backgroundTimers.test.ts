@@ -20,23 +20,33 @@ async function countActiveTasks() {
   return mockActiveTaskCount;
 }
 
-afterEach(disableBackgroundTimers);
+afterEach(() => {
+  disableBackgroundTimers('audio');
+  disableBackgroundTimers('host');
+});
 
 it('runs one task however often the timers are enabled', async () => {
-  await enableBackgroundTimers();
-  await enableBackgroundTimers();
+  await enableBackgroundTimers('audio');
+  await enableBackgroundTimers('audio');
   expect(await countActiveTasks()).toBe(1);
 });
 
 it('finishes the task when the timers are disabled', async () => {
-  await enableBackgroundTimers();
-  disableBackgroundTimers();
+  await enableBackgroundTimers('audio');
+  disableBackgroundTimers('audio');
   expect(await countActiveTasks()).toBe(0);
 });
 
+it('keeps the task while another user needs the timers', async () => {
+  await enableBackgroundTimers('audio');
+  await enableBackgroundTimers('host');
+  disableBackgroundTimers('audio');
+  expect(await countActiveTasks()).toBe(1);
+});
+
 it('starts a new task when the timers are enabled again', async () => {
-  await enableBackgroundTimers();
-  disableBackgroundTimers();
-  await enableBackgroundTimers();
+  await enableBackgroundTimers('audio');
+  disableBackgroundTimers('audio');
+  await enableBackgroundTimers('audio');
   expect(await countActiveTasks()).toBe(1);
 });
