@@ -8,7 +8,7 @@ import { Section } from '@lib/components/Section';
 import { joinDetails } from '@lib/text/details';
 
 import { showDawScreen, useDawInstances } from './dawStore';
-import { describeStatus, getInstanceTitle, KIND_NAMES, STATE_BADGES } from './dawText';
+import { getInstanceTitle, KIND_NAMES, STATE_BADGES } from './dawText';
 import { InstanceTile } from './InstanceTile';
 
 /** "Open Plughop" in the DAW opens the window with this query parameter. */
@@ -41,7 +41,7 @@ export function DawInstancesSection(): ReactElement | null {
           <ListRow
             key={instance.id}
             title={getInstanceTitle(instance)}
-            detail={joinDetails(instance.trackName !== '' && KIND_NAMES[instance.kind], describeStatus(instance))}
+            detail={joinDetails(instance.trackName !== '' && KIND_NAMES[instance.kind], instance.status)}
             detailLineCount={2}
             leading={<InstanceTile instance={instance} />}
             trailing={

@@ -20,7 +20,7 @@ import { formatCount } from '@lib/text/count';
 import type { ChosenPlugin, DawInstance } from '../api/daw';
 import { chooseLinkLatency, openPluginOnDevice } from './dawFlows';
 import { showDawScreen } from './dawStore';
-import { describeStatus, formatInstanceLatency } from './dawText';
+import { formatInstanceLatency } from './dawText';
 import { InstanceEditor } from './InstanceEditor';
 import { InstanceTile } from './InstanceTile';
 
@@ -127,7 +127,7 @@ function InterruptionMessage({ instance, plugin }: InstanceProps & { plugin: Cho
     <PaneMessage
       icon={isWaiting ? IconDevicesOff : IconAlertTriangle}
       tone="warning"
-      title={describeStatus(instance)}
+      title={instance.status}
       message={
         isWaiting
           ? `Your sound is safe in the project. It comes back when Plughop is open on ${plugin.deviceName}.`

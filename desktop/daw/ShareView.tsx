@@ -21,11 +21,10 @@ import { RADII, SECTION_GAP } from '@lib/theme/theme';
 
 import type { DawInstance } from '../api/daw';
 import { chooseShareLink, chooseShareRole, renameShare } from './dawFlows';
-import { describeStatus, getShareName, KIND_NAMES, ROLE_TEXTS } from './dawText';
+import { getShareName, KIND_NAMES, ROLE_TEXTS } from './dawText';
 
 export function ShareView({ instance }: { instance: DawInstance }): ReactElement {
-  const { id, share, state } = instance;
-  const status = describeStatus(instance);
+  const { id, share, state, status } = instance;
   const isWide = usePageLayout().columnCount > 1;
   if (!share) {
     return (

@@ -25,11 +25,6 @@ export function getInstanceTitle({ trackName, kind }: DawInstance): string {
   return trackName || KIND_NAMES[kind];
 }
 
-/** The DAW shows the same status, so it can end with the advice to open this window. */
-export function describeStatus({ status }: DawInstance): string {
-  return status.replace(/\. Open Plughop to .*$/, '');
-}
-
 export function getShareName({ share, trackName }: DawInstance): string {
   return share?.name || trackName || 'DAW channel';
 }

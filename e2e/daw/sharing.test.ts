@@ -125,7 +125,7 @@ describe.each(['address', 'thread'] as const)('Plughop Share, with the %s saniti
 
     await copy.loadState(await before.saveState());
 
-    await copy.waitForStatus('This is a copy');
+    await copy.waitForStatus('This is a copy of another Plughop Share. Open Plughop to link it.');
     expect((await fixture.studio.waitForInstances(3)).map(({ state }) => state)).toEqual([
       'open',
       'open',

@@ -125,7 +125,7 @@ components:
         dawName: { type: string, description: Empty if the DAW does not tell. }
         trackName: { type: string, description: Empty if the DAW does not tell. }
         state: { $ref: '#/components/schemas/DawInstanceState' }
-        status: { type: string, description: The text that the DAW shows too. }
+        status: { type: string, description: 'The text that the DAW shows, without its advice to open this window.' }
         sampleRate: { type: integer }
         latencyFrames: { type: integer, description: What the instance reports to the DAW. }
         lateBlockCount: { type: integer, description: The blocks that arrived after they were due. }

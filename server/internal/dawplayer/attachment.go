@@ -48,7 +48,7 @@ func (s *session) serveAttachment(peer *remote.Peer, connection *remote.Connecti
 	s.updatePlayer(func() {
 		// A refusal stays visible during its retries.
 		if p.state != dawapi.DawInstanceStateFailed {
-			p.state, p.status = dawapi.DawInstanceStateLoading, s.formatLoadingStatus()
+			p.state, p.status = dawapi.DawInstanceStateLoading, s.getLoadingStatus()
 		}
 	})
 	defer connection.Subscribe(s.id, a.handleNotification)()
@@ -58,7 +58,7 @@ func (s *session) serveAttachment(peer *remote.Peer, connection *remote.Connecti
 		p.attachment = nil
 		p.stream.Store(nil)
 		if p.state == dawapi.DawInstanceStateOpen {
-			p.state, p.status = dawapi.DawInstanceStateWaiting, "Reconnecting…"
+			p.state, p.status = dawapi.DawInstanceStateWaiting, dawprotocol.Status{Text: "Reconnecting…"}
 		}
 	})
 	return context.Cause(a.ctx)

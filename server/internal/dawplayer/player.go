@@ -51,7 +51,7 @@ type Player struct {
 	latency            dawprotocol.Latency
 	slots              [dawprotocol.SlotCount]slotState
 	state              dawapi.DawInstanceState
-	status             string
+	status             dawprotocol.Status
 	stopSession        context.CancelFunc
 	// attachment is nil unless the session is open.
 	attachment *attachment
@@ -66,13 +66,13 @@ func Start(ctx context.Context, config Config, saved dawprotocol.State) *Player 
 		exportRequests: make(chan struct{}, 1),
 		latency:        saved.Latency,
 		state:          dawapi.DawInstanceStateIncomplete,
-		status:         "No plugin chosen. Open Plughop to choose one.",
+		status:         dawprotocol.Status{Text: "No plugin chosen", WindowAction: "choose one"},
 		stopSession:    func() {},
 	}
 	document, err := dawstate.ParseDocument(saved.Document)
 	if err != nil {
 		config.Logger.Warn("cannot read the project's state", "error", err)
-		p.state, p.status = dawapi.DawInstanceStateFailed, dawstate.UnreadableStatus
+		p.state, p.status = dawapi.DawInstanceStateFailed, dawprotocol.Status{Text: dawstate.UnreadableStatus}
 	}
 
 	p.mutex.Lock()
@@ -92,7 +92,7 @@ func Start(ctx context.Context, config Config, saved dawprotocol.State) *Player 
 func (p *Player) Describe(instance *dawapi.DawInstance) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	instance.State, instance.Status = p.state, p.formatStatusLocked()
+	instance.State, instance.Status = p.state, p.getStatusLocked().Text
 	instance.Player = &dawapi.DawPlayer{LinkLatencyMs: int(p.latency.LinkMs), OpenCount: p.openCount, HasWarning: p.findWarningLocked() != ""}
 	if state := p.pluginState; state != nil {
 		instance.Player.Plugin = &dawapi.ChosenPlugin{
@@ -121,11 +121,11 @@ func (p *Player) reportChange() {
 	p.changes.Set(struct{}{})
 }
 
-func (p *Player) formatStatusLocked() string {
+func (p *Player) getStatusLocked() dawprotocol.Status {
 	if p.state != dawapi.DawInstanceStateOpen {
 		return p.status
 	}
-	return cmp.Or(p.findWarningLocked(), p.pluginState.PluginName+" on "+p.pluginState.HostDeviceName)
+	return dawprotocol.Status{Text: cmp.Or(p.findWarningLocked(), p.pluginState.PluginName+" on "+p.pluginState.HostDeviceName)}
 }
 
 // findWarningLocked returns the problem of an open session, or "".

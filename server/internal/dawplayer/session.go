@@ -9,6 +9,7 @@ import (
 	"plughop/server/api"
 	"plughop/server/api/dawapi"
 	"plughop/server/internal/control"
+	"plughop/server/internal/dawprotocol"
 	"plughop/server/internal/remote"
 )
 
@@ -52,7 +53,7 @@ func (p *Player) startSessionLocked(sessionID api.UUID) {
 	s := &session{player: p, id: sessionID, deviceID: state.HostDeviceID, pluginID: state.PluginID, pluginName: state.PluginName}
 	s.ctx, p.stopSession = context.WithCancel(p.ctx)
 	p.stream.Store(nil)
-	p.attachment, p.state, p.status = nil, dawapi.DawInstanceStateLoading, s.formatLoadingStatus()
+	p.attachment, p.state, p.status = nil, dawapi.DawInstanceStateLoading, s.getLoadingStatus()
 	go s.run()
 }
 
@@ -84,19 +85,19 @@ func (s *session) findConnection() (peer *remote.Peer, connection *remote.Connec
 	return peer, connection, changed
 }
 
-func describeMissingHost(peer *remote.Peer) string {
+func describeMissingHost(peer *remote.Peer) dawprotocol.Status {
 	if peer == nil {
-		return hostMissingStatus
+		return dawprotocol.Status{Text: hostMissingStatus}
 	}
 	switch device := peer.GetDevice(); {
 	case device.Status == remote.StatusLost:
-		return hostMissingStatus
+		return dawprotocol.Status{Text: hostMissingStatus}
 	case device.ProtocolVersion != api.ProtocolVersion:
-		return device.Name + " has another version of Plughop. Update both."
+		return dawprotocol.Status{Text: device.Name + " has another version of Plughop. Update both."}
 	case !device.IsPaired:
-		return "Not paired with " + device.Name + ". Open Plughop to pair."
+		return dawprotocol.Status{Text: "Not paired with " + device.Name, WindowAction: "pair"}
 	default:
-		return hostMissingStatus
+		return dawprotocol.Status{Text: hostMissingStatus}
 	}
 }
 
@@ -107,19 +108,19 @@ func (s *session) waitAfterFailure(peer *remote.Peer, err error) (isRetrying boo
 	case errors.Is(err, errConnectionReplaced):
 		return true
 	case errors.Is(err, errStoppedByOwner):
-		s.setStatus(dawapi.DawInstanceStateFailed, "Stopped on "+peer.GetDevice().Name)
+		s.reportFailure("Stopped on " + peer.GetDevice().Name)
 		return false
 	case !isRefusal || errors.Is(err, remote.ErrConnectionClosed) || refusal.Code == api.ErrorCodeSessionNotFound:
 		return sleepUnlessDone(s.ctx, reconnectDelay)
 	case refusal.Code != api.ErrorCodePluginCrashed:
-		s.setStatus(dawapi.DawInstanceStateFailed, refusal.Message)
+		s.reportFailure(refusal.Message)
 		return sleepUnlessDone(s.ctx, refusalRetryDelay)
 	}
 
 	s.player.config.Logger.Warn("a DAW instance's plugin crashed", "pluginId", s.pluginID, "error", err)
 	s.crashTimes = slices.DeleteFunc(append(s.crashTimes, time.Now()), func(crashTime time.Time) bool { return time.Since(crashTime) > crashWindow })
 	if len(s.crashTimes) > maxRestartCount {
-		s.setStatus(dawapi.DawInstanceStateFailed, s.pluginName+" keeps crashing. Your sound is kept.")
+		s.reportFailure(s.pluginName + " keeps crashing. Your sound is kept.")
 		return false
 	}
 	return true
@@ -135,12 +136,16 @@ func (s *session) updatePlayer(update func()) {
 	}
 }
 
-func (s *session) setStatus(state dawapi.DawInstanceState, status string) {
+func (s *session) setStatus(state dawapi.DawInstanceState, status dawprotocol.Status) {
 	s.updatePlayer(func() { s.player.state, s.player.status = state, status })
 }
 
-func (s *session) formatLoadingStatus() string {
-	return "Loading " + s.pluginName + "…"
+func (s *session) reportFailure(text string) {
+	s.setStatus(dawapi.DawInstanceStateFailed, dawprotocol.Status{Text: text})
+}
+
+func (s *session) getLoadingStatus() dawprotocol.Status {
+	return dawprotocol.Status{Text: "Loading " + s.pluginName + "…"}
 }
 
 // createOpenMessage includes the saved sound if it belongs to pluginID. A resume keeps the host's notes,

@@ -46,5 +46,5 @@ func (p *Player) takeUpdate() (update dawprotocol.Update, pluginState *dawstate.
 	if p.isDocumentStale {
 		p.isDocumentStale, pluginState = false, p.pluginState.Clone()
 	}
-	return dawprotocol.Update{Latency: p.latency, Status: p.formatStatusLocked(), Slots: p.takeSlotUpdatesLocked()}, pluginState
+	return dawprotocol.Update{Latency: p.latency, Status: p.getStatusLocked(), Slots: p.takeSlotUpdatesLocked()}, pluginState
 }

@@ -72,7 +72,7 @@ func (c *Connection) WriteUpdate(update Update) error {
 		HasPlayers:        update.HasPlayers,
 		SlotUpdateCount:   uint32(len(update.Slots)),
 		DocumentByteCount: uint32(len(update.Document)),
-		Status:            EncodeText(update.Status),
+		Status:            EncodeText(update.Status.formatText()),
 	})
 	encoded, slotsError := binary.Append(encoded, byteOrder, update.Slots)
 	if err := errors.Join(headerError, slotsError); err != nil {

@@ -127,11 +127,26 @@ type SlotUpdate struct {
 	Description SlotDescription
 }
 
+// Status describes an instance in the producer's words.
+type Status struct {
+	Text string
+	// WindowAction, unless empty, is what the producer must do in the desktop window, such as "pair".
+	WindowAction string
+}
+
+// formatText returns what the DAW shows. The desktop window shows only Text.
+func (s Status) formatText() string {
+	if s.WindowAction == "" {
+		return s.Text
+	}
+	return s.Text + ". Open Plughop to " + s.WindowAction + "."
+}
+
 // Update is the server's only control message. A project is never saved with a part of one.
 type Update struct {
 	Latency    Latency
 	HasPlayers bool
-	Status     string
+	Status     Status
 	Slots      []SlotUpdate
 	// Document is nil to keep the current one.
 	Document []byte

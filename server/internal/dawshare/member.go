@@ -69,7 +69,8 @@ func (m *Member) SetTrackName(trackName string) {
 func (m *Member) Describe(instance *dawapi.DawInstance) {
 	m.registry.mutex.Lock()
 	defer m.registry.mutex.Unlock()
-	instance.State, instance.Status = m.getStatusLocked()
+	state, status := m.getStatusLocked()
+	instance.State, instance.Status = state, status.Text
 	if m.share != nil {
 		instance.Share = &dawapi.ShareSettings{ChannelID: m.share.ChannelID, Name: m.share.Name, Role: dawapi.ShareRoleNotes}
 		if m.share.IsAfterSynth {
@@ -90,9 +91,9 @@ func (m *Member) findChannelLocked() *channel {
 	return m.registry.channels[m.share.ChannelID]
 }
 
-func (m *Member) getStatusLocked() (dawapi.DawInstanceState, string) {
+func (m *Member) getStatusLocked() (dawapi.DawInstanceState, dawprotocol.Status) {
 	if m.share == nil {
-		return dawapi.DawInstanceStateFailed, dawstate.UnreadableStatus
+		return dawapi.DawInstanceStateFailed, dawprotocol.Status{Text: dawstate.UnreadableStatus}
 	}
 	side, otherSide := "Before", "after"
 	if m.share.IsAfterSynth {
@@ -100,11 +101,12 @@ func (m *Member) getStatusLocked() (dawapi.DawInstanceState, string) {
 	}
 	switch linked := m.findChannelLocked(); {
 	case !m.registry.isActiveMemberLocked(m):
-		return dawapi.DawInstanceStateIncomplete, "This is a copy of another Plughop Share. Open Plughop to link it."
+		return dawapi.DawInstanceStateIncomplete, dawprotocol.Status{Text: "This is a copy of another Plughop Share", WindowAction: "link it"}
 	case linked == nil:
-		return dawapi.DawInstanceStateIncomplete, fmt.Sprintf("Add a second Plughop Share %s the synth", otherSide)
+		return dawapi.DawInstanceStateIncomplete, dawprotocol.Status{Text: fmt.Sprintf("Add a second Plughop Share %s the synth", otherSide)}
 	default:
-		return dawapi.DawInstanceStateOpen, fmt.Sprintf("%s the synth, shared as “%s”", side, linked.notesMember.getChannelNameLocked())
+		text := fmt.Sprintf("%s the synth, shared as “%s”", side, linked.notesMember.getChannelNameLocked())
+		return dawapi.DawInstanceStateOpen, dawprotocol.Status{Text: text}
 	}
 }
 
