@@ -3,7 +3,7 @@ import { program } from 'commander';
 import { QUANTUM_FRAME_COUNT } from '@lib/audio/stereoSamples';
 
 import { printJsonLine } from '../bench/report/format';
-import { measureWorkload } from '../hermes/measureWorkload';
+import { measureWorkload, selectEngine } from '../hermes/measureWorkload';
 import { SAMPLE_RATE } from '../hermes/workload';
 
 const BLOCK_SECONDS = QUANTUM_FRAME_COUNT / SAMPLE_RATE;
@@ -11,9 +11,11 @@ const BLOCK_SECONDS = QUANTUM_FRAME_COUNT / SAMPLE_RATE;
 const AUDIO_SECONDS = 1;
 const RUN_COUNT = 12;
 
+const engine = selectEngine();
+
 /** Prints the workload's cost, and returns it as a percentage of real time. */
 function reportWorkload(title: string, moduleName: string, exportName: string): number {
-  const cost = measureWorkload({ moduleName, exportName }, AUDIO_SECONDS / BLOCK_SECONDS, RUN_COUNT);
+  const cost = measureWorkload(engine, { moduleName, exportName }, AUDIO_SECONDS / BLOCK_SECONDS, RUN_COUNT);
   const percent = (100 * cost.secondsPerBlock) / BLOCK_SECONDS;
   const microseconds = (cost.secondsPerBlock * 1e6).toFixed(0).padStart(4);
   const setUpMs = (cost.setUpSeconds * 1000).toFixed(0);
@@ -24,9 +26,13 @@ function reportWorkload(title: string, moduleName: string, exportName: string): 
 }
 
 program
-  .description("Measures the CPU time of the phone's audio code on Hermes, without the native libraries that it calls.")
+  .description(
+    "Measures the CPU time of the phone's audio code on Hermes, without the native libraries that it calls. " +
+      'HERMES_V1_PATH names a build of the engine that React Native ships; without it, Hermes 0.12 runs.',
+  )
   .parse();
 
+console.log(engine.title);
 reportWorkload('8 voices', 'synth', 'createSynthWorkload');
 const synthPercent = reportWorkload('8 voices, delay and reverb', 'synth', 'createSynthWithEffectsWorkload');
 const receivePercent = reportWorkload('Receive', 'receive', 'createReceiveWorkload');
