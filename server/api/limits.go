@@ -19,4 +19,6 @@ const (
 	MaxFrameCount       = 8192
 	MaxEventCount       = 4096
 	MaxRequestBodyBytes = 4 << 10
+	// MaxControlSocketCount is per pairing key. It leaves room for the sockets of lost links, which close after 8 s.
+	MaxControlSocketCount = 32
 )

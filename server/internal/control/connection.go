@@ -92,16 +92,14 @@ func (c *Connection) writeMessage(data []byte) {
 
 // ReadMessages calls handle for each message until the socket fails, and returns that failure. No
 // call of handle outlasts it.
-func (c *Connection) ReadMessages(handle Handler) error {
+func (c *Connection) ReadMessages(throttle Throttle, handle Handler) error {
 	// backlog holds a large message and the ordered messages that arrive while it is decoded.
 	backlog := newMessageQueue(maxQueuedBytes)
-	// With one throttle, large messages would delay notes.
-	inlineThrottle, backlogThrottle := newThrottle(c.decoder.valuesPerSecond), newThrottle(c.decoder.valuesPerSecond)
 	ctx, cancel := context.WithCancel(context.Background())
 	var backlogConsumer sync.WaitGroup
 	backlogConsumer.Go(func() {
 		backlog.consume(func(data []byte) {
-			backlogThrottle.delayMessage(ctx, data)
+			delayMessage(ctx, throttle.backlog, data)
 			handle(c.decoder.DecodeMessage(data))
 		})
 	})
@@ -115,7 +113,7 @@ func (c *Connection) ReadMessages(handle Handler) error {
 			return err
 		}
 		if len(data) <= maxInlineBytes {
-			inlineThrottle.delayMessage(ctx, data)
+			delayMessage(ctx, throttle.inline, data)
 			if envelope, err := c.decoder.DecodeMessage(data); isUrgent(envelope.Type) || backlog.isIdle() {
 				handle(envelope, err)
 				continue

@@ -70,7 +70,7 @@ func TestOnlyPingOvertakesLargeMessageThatIsBeingHandled(t *testing.T) {
 	pingHandled := make(chan struct{})
 
 	go func() {
-		_ = host.ReadMessages(func(envelope Envelope, _ error) {
+		_ = host.ReadMessages(Throttle{}, func(envelope Envelope, _ error) {
 			switch envelope.ID {
 			case 1:
 				player.Send(newPaddedMessage(api.MessageTypePing, 3, 0))
@@ -102,5 +102,5 @@ func TestPeerThatNeverReadsIsDisconnected(t *testing.T) {
 		host.Send(newPaddedMessage(api.MessageTypePing, 1, maxQueuedUrgentBytes/2))
 	}
 
-	assert.Error(t, host.ReadMessages(func(Envelope, error) {}))
+	assert.Error(t, host.ReadMessages(Throttle{}, func(Envelope, error) {}))
 }

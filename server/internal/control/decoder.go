@@ -8,7 +8,6 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	json "github.com/go-json-experiment/json/v1"
-	"golang.org/x/time/rate"
 
 	"plughop/server/api"
 	"plughop/server/internal/schema"
@@ -26,26 +25,24 @@ type Decoder struct {
 	schemasByType   map[string]*openapi3.Schema
 	sessionIDSchema *openapi3.Schema
 	maxValueCount   int
-	valuesPerSecond rate.Limit
 }
 
 // NewPlayerMessageDecoder returns the Decoder that a host uses. document is api.Document.
 func NewPlayerMessageDecoder(document *openapi3.T) *Decoder {
-	return newDecoder(document, "PlayerMessage", maxPlayerValueCount, playerValuesPerSecond)
+	return newDecoder(document, "PlayerMessage", maxPlayerValueCount)
 }
 
 // NewHostMessageDecoder returns the Decoder that a player uses. document is api.Document.
 func NewHostMessageDecoder(document *openapi3.T) *Decoder {
-	return newDecoder(document, "HostMessage", math.MaxInt, rate.Inf)
+	return newDecoder(document, "HostMessage", math.MaxInt)
 }
 
-func newDecoder(document *openapi3.T, unionName string, maxValueCount int, valuesPerSecond rate.Limit) *Decoder {
+func newDecoder(document *openapi3.T, unionName string, maxValueCount int) *Decoder {
 	schemas := document.Components.Schemas
 	decoder := &Decoder{
 		schemasByType:   map[string]*openapi3.Schema{},
 		sessionIDSchema: schemas["Uuid"].Value,
 		maxValueCount:   maxValueCount,
-		valuesPerSecond: valuesPerSecond,
 	}
 	for _, variant := range schemas[unionName].Value.OneOf {
 		messageType := variant.Value.Properties["type"].Value.Enum[0].(string)

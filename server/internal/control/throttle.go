@@ -13,17 +13,25 @@ const (
 	minMessageValueCount = 50
 )
 
-// throttle delays the messages of a peer that floods, so that they leave the CPU to other peers' audio.
-type throttle struct {
-	limiter *rate.Limiter
+// Throttle delays the messages of a player that floods, so that they leave the CPU to other players' audio.
+// All of that player's sockets share one. The zero value delays nothing.
+type Throttle struct {
+	// With one limiter, large messages would delay notes.
+	inline, backlog *rate.Limiter
 }
 
-func newThrottle(valuesPerSecond rate.Limit) throttle {
-	return throttle{rate.NewLimiter(valuesPerSecond, maxPlayerValueCount)}
+// NewThrottle returns the Throttle of one player.
+func NewThrottle() Throttle {
+	return Throttle{
+		inline:  rate.NewLimiter(playerValuesPerSecond, maxPlayerValueCount),
+		backlog: rate.NewLimiter(playerValuesPerSecond, maxPlayerValueCount),
+	}
 }
 
 // delayMessage returns when data may be decoded, or when ctx ends.
-func (t throttle) delayMessage(ctx context.Context, data []byte) {
-	// The only other failure is a count above the burst, and the Decoder rejects that message.
-	_ = t.limiter.WaitN(ctx, max(countValues(data), minMessageValueCount))
+func delayMessage(ctx context.Context, limiter *rate.Limiter, data []byte) {
+	if limiter != nil {
+		// The only other failure is a count above the burst, and the Decoder rejects that message.
+		_ = limiter.WaitN(ctx, max(countValues(data), minMessageValueCount))
+	}
 }

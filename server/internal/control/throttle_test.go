@@ -13,9 +13,9 @@ import (
 // measureDelay returns the virtual time that a player's messages with valueCounts take to pass one throttle.
 func measureDelay(ctx context.Context, t *testing.T, valueCounts ...int) (delay time.Duration) {
 	synctest.Test(t, func(*testing.T) {
-		playerThrottle, startTime := newThrottle(playerValuesPerSecond), time.Now()
+		playerThrottle, startTime := NewThrottle(), time.Now()
 		for _, valueCount := range valueCounts {
-			playerThrottle.delayMessage(ctx, bytes.Repeat([]byte("0,"), valueCount))
+			delayMessage(ctx, playerThrottle.inline, bytes.Repeat([]byte("0,"), valueCount))
 		}
 		delay = time.Since(startTime)
 	})

@@ -12,7 +12,6 @@ import (
 	"time"
 
 	"github.com/coder/websocket"
-	"golang.org/x/time/rate"
 
 	"plughop/server/api"
 	"plughop/server/internal/catalog"
@@ -31,9 +30,6 @@ const (
 	// keepAliveTimeout keeps the connection of an unpaired player that pings every 2 s.
 	keepAliveTimeout = 30 * time.Second
 	maxHeaderBytes   = 8 << 10
-
-	// The plugin list is the one costly response that needs no pairing, so a flood of requests is slowed.
-	pluginListsPerSecond = 50
 )
 
 // Config holds the dependencies of an Endpoint.
@@ -54,14 +50,16 @@ type Config struct {
 
 // Endpoint is what players connect to. It is safe for concurrent use.
 type Endpoint struct {
-	config            Config
-	decoder           *control.Decoder
-	pluginListLimiter *rate.Limiter
-	server            *http.Server
-	listeners         *listenerSet
+	config    Config
+	decoder   *control.Decoder
+	sources   *sourceTable
+	server    *http.Server
+	listeners *listenerSet
 
-	// mutex guards players, which is nil after Close.
-	mutex   sync.Mutex
+	// mutex guards the fields below it.
+	mutex         sync.Mutex
+	limitsByKeyID map[api.UUID]playerLimits
+	// players is nil after Close.
 	players map[*playerConnection]struct{}
 }
 
@@ -69,22 +67,22 @@ type Endpoint struct {
 func Listen(config Config) (*Endpoint, error) {
 	document := schema.MustLoadDocument(api.Document)
 	endpoint := &Endpoint{
-		config:            config,
-		decoder:           control.NewPlayerMessageDecoder(document),
-		pluginListLimiter: rate.NewLimiter(pluginListsPerSecond, pluginListsPerSecond),
-		players:           map[*playerConnection]struct{}{},
+		config:        config,
+		decoder:       control.NewPlayerMessageDecoder(document),
+		sources:       newSourceTable(),
+		limitsByKeyID: map[api.UUID]playerLimits{},
+		players:       map[*playerConnection]struct{}{},
 	}
 	handler := api.HandlerWithOptions(routes{endpoint}, api.StdHTTPServerOptions{ErrorHandlerFunc: httpjson.RejectParameter})
-	counter := newConnectionCounter()
 	endpoint.server = &http.Server{
-		Handler:        counter.throttleRequests(guardRequests(config.Interfaces, httpjson.ValidateRequests(document, handler))),
+		Handler:        endpoint.sources.throttleRequests(guardRequests(config.Interfaces, httpjson.ValidateRequests(document, handler))),
 		ReadTimeout:    requestReadTimeout,
 		WriteTimeout:   responseWriteTimeout,
 		IdleTimeout:    keepAliveTimeout,
 		MaxHeaderBytes: maxHeaderBytes,
 		ErrorLog:       slog.NewLogLogger(config.Logger.Handler(), slog.LevelWarn),
 	}
-	endpoint.listeners = newListenerSet(endpoint.server, counter, config.Logger)
+	endpoint.listeners = newListenerSet(endpoint.server, endpoint.sources, config.Logger)
 	list, _ := config.Interfaces.Watch()
 	return endpoint, endpoint.listeners.start(list, config.Port)
 }
@@ -136,6 +134,17 @@ func (e *Endpoint) findPlayers(keyID string) []*playerConnection {
 		}
 	}
 	return found
+}
+
+func (e *Endpoint) getPlayerLimits(keyID string) playerLimits {
+	e.mutex.Lock()
+	defer e.mutex.Unlock()
+	limits, exists := e.limitsByKeyID[keyID]
+	if !exists {
+		limits = playerLimits{messages: control.NewThrottle(), lists: newListThrottle()}
+		e.limitsByKeyID[keyID] = limits
+	}
+	return limits
 }
 
 // addPlayer returns false if the endpoint was closed, or the key unpaired, during the handshake.

@@ -3,6 +3,7 @@ package endpoint
 import (
 	"encoding/json"
 	"fmt"
+	"maps"
 	"net"
 	"net/http"
 	"net/netip"
@@ -20,64 +21,77 @@ const (
 	maxConnectionCount          = 4 * maxConnectionCountPerSource
 	// requestsPerSecondPerSource is far above a recovering player's probes, and costs a few percent of a core.
 	requestsPerSecondPerSource = 200
+	// maxBurstRequestCount opens the audio socket of every session without a delay.
+	maxBurstRequestCount = api.MaxSessionCount
 )
 
-// connectionCounter counts the open TCP connections of all listeners. It is safe for concurrent use.
-type connectionCounter struct {
-	mutex      sync.Mutex
-	totalCount int
-	sources    map[netip.Addr]*sourceState
+// sourceTable holds the limits of each source address, across all listeners. It is safe for concurrent use.
+type sourceTable struct {
+	mutex           sync.Mutex
+	connectionCount int
+	states          map[netip.Addr]*sourceState
 }
 
-// sourceState exists while its address has a connection.
 type sourceState struct {
 	connectionCount int
-	requestLimiter  *rate.Limiter
+	requests        *rate.Limiter
+	lists           listThrottle
 }
 
-func newConnectionCounter() *connectionCounter {
-	return &connectionCounter{sources: map[netip.Addr]*sourceState{}}
+// isIdle reports that a new state would be equal. Until then the state is kept, or reconnecting would reset the rates.
+func (s *sourceState) isIdle() bool {
+	isFull := func(limiter *rate.Limiter) bool { return limiter.Tokens() >= float64(limiter.Burst()) }
+	return s.connectionCount == 0 && isFull(s.requests) && isFull(s.lists.limiter)
 }
 
-func (c *connectionCounter) addConnection(source netip.Addr) *api.ErrorBody {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	state := c.sources[source]
-	if state == nil {
-		state = &sourceState{requestLimiter: rate.NewLimiter(requestsPerSecondPerSource, maxConnectionCountPerSource)}
+func newSourceTable() *sourceTable {
+	return &sourceTable{states: map[netip.Addr]*sourceState{}}
+}
+
+func (t *sourceTable) getStateLocked(source netip.Addr) *sourceState {
+	if t.states[source] == nil {
+		maps.DeleteFunc(t.states, func(_ netip.Addr, state *sourceState) bool { return state.isIdle() })
+		t.states[source] = &sourceState{
+			requests: rate.NewLimiter(requestsPerSecondPerSource, maxBurstRequestCount),
+			lists:    newListThrottle(),
+		}
 	}
+	return t.states[source]
+}
+
+func (t *sourceTable) getState(request *http.Request) *sourceState {
+	t.mutex.Lock()
+	defer t.mutex.Unlock()
+	return t.getStateLocked(getSourceAddress(request))
+}
+
+func (t *sourceTable) addConnection(source netip.Addr) *api.ErrorBody {
+	t.mutex.Lock()
+	defer t.mutex.Unlock()
+	if t.connectionCount == maxConnectionCount {
+		return api.Errorf(api.ErrorCodeLimitExceeded, "the host is at its limit of %d connections", maxConnectionCount)
+	}
+	state := t.getStateLocked(source)
 	if state.connectionCount == maxConnectionCountPerSource {
 		return api.Errorf(api.ErrorCodeLimitExceeded, "%s is at its limit of %d connections", source, maxConnectionCountPerSource)
 	}
-	if c.totalCount == maxConnectionCount {
-		return api.Errorf(api.ErrorCodeLimitExceeded, "the host is at its limit of %d connections", maxConnectionCount)
-	}
-	c.totalCount++
+	t.connectionCount++
 	state.connectionCount++
-	c.sources[source] = state
 	return nil
 }
 
-func (c *connectionCounter) removeConnection(source netip.Addr) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	c.totalCount--
-	state := c.sources[source]
-	if state.connectionCount--; state.connectionCount == 0 {
-		delete(c.sources, source)
-	}
+func (t *sourceTable) removeConnection(source netip.Addr) {
+	t.mutex.Lock()
+	defer t.mutex.Unlock()
+	t.connectionCount--
+	t.states[source].connectionCount--
 }
 
 // throttleRequests delays the requests of a source that floods, so that they take no CPU from sessions.
-func (c *connectionCounter) throttleRequests(next http.Handler) http.Handler {
+func (t *sourceTable) throttleRequests(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		c.mutex.Lock()
-		state := c.sources[getSourceAddress(request)]
-		c.mutex.Unlock()
-		// The state is gone if the connection has closed. The connection limit bounds the delay.
-		if state != nil {
-			time.Sleep(state.requestLimiter.Reserve().Delay())
-		}
+		// The connection limit bounds the delay.
+		time.Sleep(t.getState(request).requests.Reserve().Delay())
 		next.ServeHTTP(writer, request)
 	})
 }
@@ -85,7 +99,7 @@ func (c *connectionCounter) throttleRequests(next http.Handler) http.Handler {
 // limitedListener refuses a connection past the limits before it costs a goroutine.
 type limitedListener struct {
 	*net.TCPListener
-	counter *connectionCounter
+	sources *sourceTable
 }
 
 func (l limitedListener) Accept() (net.Conn, error) {
@@ -95,9 +109,9 @@ func (l limitedListener) Accept() (net.Conn, error) {
 			return nil, err
 		}
 		source := parseAddress(connection.RemoteAddr().String())
-		refusal := l.counter.addConnection(source)
+		refusal := l.sources.addConnection(source)
 		if refusal == nil {
-			release := sync.OnceFunc(func() { l.counter.removeConnection(source) })
+			release := sync.OnceFunc(func() { l.sources.removeConnection(source) })
 			return &countedConnection{TCPConn: connection, release: release}, nil
 		}
 		// The response fits in the new connection's empty send buffer, so this does not block.

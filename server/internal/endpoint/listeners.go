@@ -28,7 +28,7 @@ const (
 type listenerSet struct {
 	server  *http.Server
 	logger  *slog.Logger
-	counter *connectionCounter
+	sources *sourceTable
 	// port is fixed before the first listener serves.
 	port               uint16
 	listenersByAddress map[netip.Addr]net.Listener
@@ -41,11 +41,11 @@ type localAddress struct {
 	owner   interfaces.Interface
 }
 
-func newListenerSet(server *http.Server, counter *connectionCounter, logger *slog.Logger) *listenerSet {
+func newListenerSet(server *http.Server, sources *sourceTable, logger *slog.Logger) *listenerSet {
 	return &listenerSet{
 		server:             server,
 		logger:             logger,
-		counter:            counter,
+		sources:            sources,
 		listenersByAddress: map[netip.Addr]net.Listener{},
 	}
 }
@@ -115,7 +115,7 @@ func (s *listenerSet) updateListeners(list interfaces.List) {
 func (s *listenerSet) serveListener(address netip.Addr, listener *net.TCPListener) {
 	s.listenersByAddress[address] = listener
 	go func() {
-		err := s.server.Serve(limitedListener{TCPListener: listener, counter: s.counter})
+		err := s.server.Serve(limitedListener{TCPListener: listener, sources: s.sources})
 		if !errors.Is(err, net.ErrClosed) && !errors.Is(err, http.ErrServerClosed) {
 			s.logger.Error("listener failed", "address", address, "error", err)
 		}

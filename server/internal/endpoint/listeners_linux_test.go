@@ -28,7 +28,7 @@ func newInterface(kind api.InterfaceKind, prefix string) interfaces.Interface {
 func startListeners(t *testing.T, list ...interfaces.Interface) *listenerSet {
 	server := &http.Server{Handler: http.NotFoundHandler()}
 	t.Cleanup(func() { server.Close() })
-	listeners := newListenerSet(server, newConnectionCounter(), slog.New(slog.DiscardHandler))
+	listeners := newListenerSet(server, newSourceTable(), slog.New(slog.DiscardHandler))
 	require.NoError(t, listeners.start(list, 0))
 	return listeners
 }

@@ -19,8 +19,17 @@ import (
 	"plughop/server/internal/session"
 )
 
-// controlIdleTimeout is four of the player's 2 s ping intervals.
-const controlIdleTimeout = 8 * time.Second
+const (
+	// controlIdleTimeout is four of the player's 2 s ping intervals.
+	controlIdleTimeout  = 8 * time.Second
+	maxWaitingListCount = 16
+)
+
+// playerLimits belongs to a pairing key, so that a player gains nothing from more sockets.
+type playerLimits struct {
+	messages control.Throttle
+	lists    listThrottle
+}
 
 // playerConnection is one authenticated control socket. It implements session.Connection.
 type playerConnection struct {
@@ -30,6 +39,8 @@ type playerConnection struct {
 	handshakeHash []byte
 	localAddress  netip.Addr
 	sourceAddress netip.Addr
+	limits        playerLimits
+	listRequests  chan control.Envelope
 
 	// name comes from the player's latest `hello`.
 	name atomic.Pointer[string]
@@ -69,7 +80,8 @@ func (p *playerConnection) serveMessages(firstMessage []byte) {
 	ctx, cancel := context.WithCancel(context.Background())
 	defer cancel()
 	p.tasks.Go(func() { p.sendDeviceChanges(ctx, initialInfo) })
-	err := p.connection.ReadMessages(p.handleMessage)
+	p.tasks.Go(func() { p.answerListRequests(ctx) })
+	err := p.connection.ReadMessages(p.limits.messages, p.handleMessage)
 
 	config.Sessions.DetachConnection(p)
 	config.Logger.Info("player disconnected", "playerName", p.Player().Name)
@@ -109,11 +121,35 @@ func (p *playerConnection) dispatchMessage(envelope control.Envelope) error {
 	case api.MessageTypePing:
 		p.connection.Send(envelope.NewReply(api.EmptyBody{}))
 	case api.MessageTypeList:
-		p.connection.Send(envelope.NewReply(p.endpoint.config.Catalog.GetView().List))
+		return p.queueListRequest(envelope)
 	default:
 		p.endpoint.config.Sessions.HandleRequest(p, envelope)
 	}
 	return nil
+}
+
+func (p *playerConnection) queueListRequest(envelope control.Envelope) error {
+	select {
+	case p.listRequests <- envelope:
+		return nil
+	default:
+		return api.Errorf(api.ErrorCodeLimitExceeded, "waiting list requests exceed the limit of %d", maxWaitingListCount)
+	}
+}
+
+// answerListRequests has its own goroutine, so that no note waits while a list is delayed or encoded.
+func (p *playerConnection) answerListRequests(ctx context.Context) {
+	catalog := p.endpoint.config.Catalog
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case envelope := <-p.listRequests:
+			if p.limits.lists.delayList(ctx, catalog.GetView().List) == nil {
+				p.connection.Send(envelope.NewReply(catalog.GetView().List))
+			}
+		}
+	}
 }
 
 func (p *playerConnection) handleHello(envelope control.Envelope) error {

@@ -25,7 +25,7 @@ func (r routes) GetDeviceInfo(writer http.ResponseWriter, request *http.Request)
 }
 
 func (r routes) ListPlugins(writer http.ResponseWriter, request *http.Request) {
-	err := r.pluginListLimiter.Wait(request.Context())
+	err := r.sources.getState(request).lists.delayList(request.Context(), r.config.Catalog.GetView().List)
 	httpjson.WriteResult(writer, r.config.Catalog.GetView().List, err)
 }
 
@@ -53,6 +53,10 @@ func (r routes) OpenControlSocket(writer http.ResponseWriter, request *http.Requ
 		httpjson.WriteError(writer, err)
 		return
 	}
+	if len(r.findPlayers(parameters.KeyID)) >= api.MaxControlSocketCount {
+		httpjson.WriteError(writer, api.Errorf(api.ErrorCodeLimitExceeded, "a player has at most %d control sockets", api.MaxControlSocketCount))
+		return
+	}
 	socket, firstMessage, err := securesocket.Accept(writer, request, securesocket.NewControlConfig(r.getCredentials(pairing)))
 	if err != nil {
 		r.config.Logger.Debug("control socket refused", "source", request.RemoteAddr, "error", err)
@@ -63,6 +67,8 @@ func (r routes) OpenControlSocket(writer http.ResponseWriter, request *http.Requ
 		endpoint:      r.Endpoint,
 		connection:    control.NewConnection(socket, r.decoder),
 		pairing:       pairing,
+		limits:        r.getPlayerLimits(parameters.KeyID),
+		listRequests:  make(chan control.Envelope, maxWaitingListCount),
 		handshakeHash: socket.HandshakeHash(),
 		localAddress:  getLocalAddress(request),
 		sourceAddress: getSourceAddress(request),

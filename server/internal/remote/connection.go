@@ -143,7 +143,7 @@ func (c *Connection) OpenControlSocket(ctx context.Context) (*ControlSocket, err
 
 // readMessages returns when the socket is closed and every pending request has failed.
 func (c *Connection) readMessages() error {
-	err := c.messages.ReadMessages(c.handleMessage)
+	err := c.messages.ReadMessages(control.Throttle{}, c.handleMessage)
 	c.cancel()
 	c.mutex.Lock()
 	pending := slices.Collect(maps.Values(c.pendingByID))

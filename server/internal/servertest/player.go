@@ -74,7 +74,7 @@ func (d Device) Describe() api.DeviceInfo {
 
 func (p *Player) readMessages() {
 	defer close(p.messages)
-	p.closeError = p.connection.ReadMessages(func(envelope control.Envelope, err error) {
+	p.closeError = p.connection.ReadMessages(control.Throttle{}, func(envelope control.Envelope, err error) {
 		if assert.NoError(p.t, err) && envelope.Type != api.MessageTypePing {
 			p.messages <- envelope
 		}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_CONTROL_SOCKET_COUNT } from '@lib/constants/protocol';
 import { decodeHostMessage, sendControlMessage } from '@lib/network/control/controlMessages';
 import { CloseStatus } from '@lib/network/messageSocket';
 import { NoiseHandshake } from '@lib/network/security/noise';
@@ -69,6 +70,19 @@ export function defineSocketTests(fixture: Fixture): void {
   it('refuses an unknown key id', async () => {
     const socket = fixture.player.openWebSocket(randomUUID());
     await expect(socket).rejects.toMatchObject(matchError('not_paired'));
+  });
+
+  it('refuses a control socket past the limit of one key, and keeps the others open', async () => {
+    const player = await fixture.createOtherPlayer();
+    await player.pairWithHost();
+    const connections = [];
+    while (connections.length < MAX_CONTROL_SOCKET_COUNT) {
+      connections.push(await player.openConnection());
+    }
+
+    await expect(player.openWebSocket()).rejects.toMatchObject(matchError('limit_exceeded', /32 control sockets/));
+
+    expect(await connections[0].request({ type: 'ping', body: {} })).toEqual({});
   });
 
   it('closes a handshake with the wrong key with status 1008', async () => {
