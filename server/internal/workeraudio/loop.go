@@ -10,6 +10,7 @@ import (
 	"runtime"
 	"sync"
 	"time"
+	"unsafe"
 
 	"golang.org/x/sys/unix"
 
@@ -123,7 +124,7 @@ func (l *Loop) releaseNotesAfterTimeout() {
 
 func (l *Loop) receiveEvents() error {
 	for range maxPacketsPerCycle {
-		encoded, err := readPacket(l.eventsDescriptor, l.eventBuffer[:])
+		encoded, err := receivePacket(l.eventsDescriptor, l.eventBuffer[:], 0)
 		if errors.Is(err, unix.EAGAIN) {
 			break
 		}
@@ -151,21 +152,27 @@ func (l *Loop) applyPacket(packet workerprotocol.EventPacket) {
 	}
 }
 
+// serveAudioSocket removes a request from the socket only after its answer. The removal makes the server's end
+// writable, which wakes Go's poller there. In this order, that wake-up coincides with the one for the answer.
 func (l *Loop) serveAudioSocket() error {
 	if l.unsentPacket == nil {
-		message, err := readPacket(l.audioDescriptor, l.requestBuffer[:])
+		message, err := receivePacket(l.audioDescriptor, l.requestBuffer[:], unix.MSG_PEEK)
 		if err != nil {
 			return err
 		}
-		if l.unsentPacket, err = l.answerMessage(message); l.unsentPacket == nil {
+		if l.unsentPacket, err = l.answerMessage(message); err != nil {
 			return err
 		}
 	}
-	if _, err := unix.Write(l.audioDescriptor, l.unsentPacket); err != nil {
-		return err
+	if l.unsentPacket != nil {
+		if _, err := unix.Write(l.audioDescriptor, l.unsentPacket); err != nil {
+			return err
+		}
+		l.unsentPacket = nil
 	}
-	l.unsentPacket = nil
-	return nil
+	// A short buffer discards the rest of the packet. The call cannot block, so no signal interrupts it.
+	_, err := receivePacket(l.audioDescriptor, l.requestBuffer[:1], 0)
+	return err
 }
 
 // answerMessage returns nil for a render request while the sound card is the clock. Such a request only
@@ -206,10 +213,11 @@ func (l *Loop) render(request audiomessage.Request) (audiomessage.BlockHeader, p
 	return l.engine.Render(request)
 }
 
-func readPacket(descriptor int, buffer []byte) ([]byte, error) {
-	byteCount, err := unix.Read(descriptor, buffer)
-	if err != nil {
-		return nil, err
+// receivePacket avoids unix.Recvfrom, which allocates the sender's address.
+func receivePacket(descriptor int, buffer []byte, flags uintptr) ([]byte, error) {
+	byteCount, _, errno := unix.Syscall6(unix.SYS_RECVFROM, uintptr(descriptor), uintptr(unsafe.Pointer(&buffer[0])), uintptr(len(buffer)), flags, 0, 0)
+	if errno != 0 {
+		return nil, errno
 	}
 	if byteCount == 0 {
 		return nil, io.EOF

@@ -55,7 +55,7 @@ func startLoop(t *testing.T, value float64) (renderPeak func() float32) {
 	return func() float32 {
 		_, eventErr := unix.Write(events[0], packet)
 		_, requestErr := unix.Write(audio[0], request)
-		block, readErr := readPacket(audio[0], buffer)
+		block, readErr := receivePacket(audio[0], buffer, 0)
 		header, _, decodeErr := audiomessage.DecodeBlock(block)
 		if eventErr != nil || requestErr != nil || decodeErr != nil {
 			t.Fatal(eventErr, requestErr, readErr, decodeErr)
