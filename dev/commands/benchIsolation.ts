@@ -1,12 +1,14 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { Command, Option } from 'commander';
 
 import { type BenchLink, startBenchLink } from '../bench/benchLink';
-import { getHostCorePrefix, leaveHostCores } from '../bench/cores';
+import { confineProcess, getHostCorePrefix } from '../bench/cores';
+import { createBundles, INPUT_SIZES } from '../bench/features/inputs';
 import { ISOLATION_LOADS, type IsolationLoadName } from '../bench/isolationLoads';
 import { runLatencyTrial, type TrialResult } from '../bench/latencyTrial';
 import { LINK_PROFILES, type LinkProfileName } from '../bench/linkModel';
@@ -15,9 +17,11 @@ import { printJsonLine } from '../bench/report/format';
 import { buildServer, buildTestPlugins } from '../harness/build';
 import { type AddCleanup, createIntegerParser, runWithCleanup } from '../harness/commandLine';
 import type { TestServer } from '../harness/testServer';
-import { PROBE_BUNDLE } from '../testing/requirements';
 
 const MAX_SECONDS = 600;
+/** The host, the measured player with its link, and the load stand for three devices, so they share no core. */
+const HOST_CORE_COUNT = Math.floor(availableParallelism() / 2);
+const LOAD_CORE_INDEX = availableParallelism() - 1;
 
 interface BenchOptions {
   linkProfile: LinkProfileName;
@@ -44,7 +48,7 @@ function waitUntilRunning(child: ChildProcess, server: TestServer): Promise<void
 
 async function measureUnderLoad(link: BenchLink, loadName: string, options: BenchOptions): Promise<LoadFigures> {
   const modulePath = join(__dirname, '../bench/isolationLoadProcess.ts');
-  const child = fork(modulePath, [loadName, String(link.server.port)]);
+  const child = fork(modulePath, [loadName, String(link.server.port), String(LOAD_CORE_INDEX)]);
   await waitUntilRunning(child, link.server);
   const result = await runLatencyTrial(link, { ...options, playerModel: PLAYER_MODELS.node, sessionCount: 1 });
   if (!child.kill()) {
@@ -59,10 +63,15 @@ async function measureUnderLoad(link: BenchLink, loadName: string, options: Benc
 async function runBenchmark({ loadNames, ...settings }: BenchOptions, addCleanup: AddCleanup): Promise<void> {
   buildServer();
   buildTestPlugins('lv2');
-  // The players and the link stand for other devices, which share no core with the host.
-  const hostCoreCount = Math.floor(availableParallelism() / 2);
-  leaveHostCores(hostCoreCount);
-  const serverOptions = { bundlePaths: [PROBE_BUNDLE.path], commandPrefix: getHostCorePrefix(hostCoreCount) };
+  if (LOAD_CORE_INDEX <= HOST_CORE_COUNT) {
+    throw new Error(`the machine has ${availableParallelism()} cores, expected at least 3`);
+  }
+  confineProcess(HOST_CORE_COUNT, LOAD_CORE_INDEX - 1);
+  // A large catalog makes the plugin list costly.
+  const bundleDirectory = mkdtempSync(join(tmpdir(), 'plughop-isolation-'));
+  addCleanup(() => rmSync(bundleDirectory, { recursive: true }));
+  const bundlePaths = createBundles(bundleDirectory, INPUT_SIZES.large);
+  const serverOptions = { bundlePaths, commandPrefix: getHostCorePrefix(HOST_CORE_COUNT) };
   const link = await startBenchLink(LINK_PROFILES[settings.linkProfile], settings.seed, serverOptions, addCleanup);
 
   const loads: Record<string, LoadFigures> = {};
