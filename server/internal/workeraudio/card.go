@@ -35,7 +35,7 @@ type cardOutput struct {
 
 	// loop.mutex guards the remaining fields.
 	gain        engine.Ramp
-	hasStarted  bool
+	priority    threadPriority
 	blockBuffer [audiomessage.MaxBlockBytes]byte
 	// releaseFrame is where held notes end unless another acknowledgement arrives. It is 0 before the first.
 	releaseFrame int64
@@ -83,10 +83,8 @@ func (c *cardOutput) renderPeriod(frameCount int) plugin.StereoBuffer {
 	if loop.card != c {
 		return plugin.StereoBuffer{}
 	}
-	if !c.hasStarted {
-		c.hasStarted = true
-		setRealTimePriority(true)
-	}
+	c.priority.raise()
+	defer c.priority.restore()
 	// miniaudio restores the floating-point mode after each callback.
 	denormals.Disable()
 

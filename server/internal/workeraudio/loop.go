@@ -48,8 +48,8 @@ type Loop struct {
 	unsentPacket []byte
 	// releaseDeadline is zero unless real-time requests are being answered.
 	releaseDeadline time.Time
-	priority        priorityPolicy
-	isRealTime      bool
+	priorityPolicy  priorityPolicy
+	priority        threadPriority
 }
 
 // NewLoop takes two packet sockets, which the caller keeps open.
@@ -96,6 +96,8 @@ func (l *Loop) serveCycle() error {
 	}
 	isAudioReady, hasEvents := descriptors[0].Revents != 0, descriptors[1].Revents != 0
 
+	// The priority lasts until the answer has been sent.
+	defer l.priority.restore()
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 	if !isAudioReady {
@@ -191,9 +193,8 @@ func (l *Loop) answerMessage(message []byte) ([]byte, error) {
 	}
 
 	audioDuration := time.Duration(request.FrameCount) * time.Second / time.Duration(l.engine.SampleRate())
-	if isRealTime := l.priority.recordRequest(time.Now(), audioDuration) && !request.IsOffline; isRealTime != l.isRealTime {
-		l.isRealTime = isRealTime
-		setRealTimePriority(isRealTime)
+	if l.priorityPolicy.recordRequest(time.Now(), audioDuration) && !request.IsOffline {
+		l.priority.raise()
 	}
 	header, samples := l.render(request)
 	l.releaseDeadline = time.Time{}

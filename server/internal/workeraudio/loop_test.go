@@ -5,6 +5,8 @@ package workeraudio
 import (
 	"io"
 	"math"
+	"runtime"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -27,13 +29,32 @@ type squaringProcessor struct{ value float32 }
 func (p *squaringProcessor) SetParameter(_ int, value float64) { p.value = float32(value) }
 func (p *squaringProcessor) ProcessBlock(block *plugin.Block)  { block.Output[0][0] = p.value * p.value }
 
+// schedulingProbe records the thread that renders, and the scheduling policy that it has meanwhile.
+type schedulingProbe struct {
+	squaringProcessor
+	threadID, policy atomic.Int64
+}
+
+func (p *schedulingProbe) ProcessBlock(*plugin.Block) {
+	p.threadID.Store(int64(unix.Gettid()))
+	p.policy.Store(readSchedulingPolicy(0))
+}
+
+func readSchedulingPolicy(threadID int64) int64 {
+	attributes, err := unix.SchedGetAttr(int(threadID), 0)
+	if err != nil {
+		return -1
+	}
+	return int64(attributes.Policy)
+}
+
 // startLoop returns a function that sets the parameter, renders one block and returns its peak.
-func startLoop(t *testing.T, value float64) (renderPeak func() float32) {
+func startLoop(t *testing.T, processor plugin.Processor, value float64) (renderPeak func() float32) {
 	audio, err := unix.Socketpair(unix.AF_UNIX, unix.SOCK_SEQPACKET, 0)
 	require.NoError(t, err)
 	events, err := unix.Socketpair(unix.AF_UNIX, unix.SOCK_SEQPACKET, 0)
 	require.NoError(t, err)
-	instance := engine.NewInstance(0, &squaringProcessor{}, sampleRate, []api.Parameter{{Kind: api.ParameterKindContinuous, Max: 1}}, 1)
+	instance := engine.NewInstance(0, processor, sampleRate, []api.Parameter{{Kind: api.ParameterKindContinuous, Max: 1}}, 1)
 	loop, err := NewLoop(engine.New(sampleRate, instance), audio[1], events[1])
 	require.NoError(t, err)
 	result := make(chan error)
@@ -65,14 +86,29 @@ func startLoop(t *testing.T, value float64) (renderPeak func() float32) {
 }
 
 func TestServingEventsAndRequestsDoesNotAllocate(t *testing.T) {
-	renderPeak := startLoop(t, 0.5)
+	renderPeak := startLoop(t, &squaringProcessor{}, 0.5)
 	assert.Equal(t, float32(0.25), renderPeak())
 	assert.Zero(t, testing.AllocsPerRun(100, func() { renderPeak() }))
 }
 
 func TestDenormalsAreFlushedToZero(t *testing.T) {
 	const denormal = 1000 * math.SmallestNonzeroFloat32
-	assert.Zero(t, startLoop(t, math.Sqrt(denormal))())
+	assert.Zero(t, startLoop(t, &squaringProcessor{}, math.Sqrt(denormal))())
+}
+
+func TestThreadRendersWithRealTimePriorityAndWaitsWithoutIt(t *testing.T) {
+	// The thread ends with the test.
+	runtime.LockOSThread()
+	if err := setSchedulingPolicy(unix.SCHED_FIFO, realTimePriority); err != nil {
+		t.Skipf("real-time priority is not permitted: %v", err)
+	}
+	require.NoError(t, setSchedulingPolicy(unix.SCHED_NORMAL, 0))
+	probe := &schedulingProbe{}
+
+	startLoop(t, probe, 0)()
+
+	assert.EqualValues(t, unix.SCHED_FIFO, probe.policy.Load())
+	assert.Eventually(t, func() bool { return readSchedulingPolicy(probe.threadID.Load()) == unix.SCHED_NORMAL }, 10*time.Second, time.Millisecond)
 }
 
 func TestRealTimePriorityIsWithdrawnDuringAFlood(t *testing.T) {

@@ -4,6 +4,7 @@ package workeraudio
 
 import (
 	"time"
+	"unsafe"
 
 	"golang.org/x/sys/unix"
 )
@@ -19,14 +20,38 @@ const (
 	minRequestCost = 500 * time.Microsecond
 )
 
-// setRealTimePriority changes the scheduling policy of the calling thread.
-func setRealTimePriority(isRealTime bool) {
-	attributes := unix.SchedAttr{Policy: unix.SCHED_NORMAL, Flags: unix.SCHED_FLAG_RESET_ON_FORK}
-	if isRealTime {
-		attributes.Policy, attributes.Priority = unix.SCHED_FIFO, realTimePriority
+// threadPriority gives the calling thread real-time priority for one render at a time.
+//
+// The thread must not wait with that priority. While a goroutine is in a system call or in C, the Go runtime's
+// monitor thread locks it for a moment. A real-time thread that wakes in that moment can preempt the monitor,
+// and then spins on the lock until the kernel moves the monitor to another core, which takes tens of milliseconds.
+type threadPriority struct {
+	isRaised bool
+	// isDenied is the usual case, because most users lack RLIMIT_RTPRIO. Rendering works without it.
+	isDenied bool
+}
+
+func (p *threadPriority) raise() {
+	if !p.isDenied {
+		p.isRaised = setSchedulingPolicy(unix.SCHED_FIFO, realTimePriority) == nil
+		p.isDenied = !p.isRaised
 	}
-	// Most users lack RLIMIT_RTPRIO, and rendering works without it.
-	_ = unix.SchedSetAttr(0, &attributes, 0)
+}
+
+func (p *threadPriority) restore() {
+	if p.isRaised {
+		p.isRaised = false
+		// A thread may always lower its priority.
+		_ = setSchedulingPolicy(unix.SCHED_NORMAL, 0)
+	}
+}
+
+// setSchedulingPolicy keeps the thread's nice value, which sched_setattr would replace.
+func setSchedulingPolicy(policy uintptr, priority int32) error {
+	if _, _, errno := unix.RawSyscall(unix.SYS_SCHED_SETSCHEDULER, 0, policy|unix.SCHED_RESET_ON_FORK, uintptr(unsafe.Pointer(&priority))); errno != 0 {
+		return errno
+	}
+	return nil
 }
 
 // priorityPolicy grants real-time priority only while requests follow real time, so that an offline
