@@ -1,16 +1,15 @@
 import { type ChildProcess, fork } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { Command, Option } from 'commander';
 
-import { type BenchLink, startBenchLink } from '../bench/benchLink';
+import { startBenchLink } from '../bench/benchLink';
 import { confineProcess, getHostCorePrefix } from '../bench/cores';
 import { createBundles, INPUT_SIZES } from '../bench/features/inputs';
 import { ISOLATION_LOADS, type IsolationLoadName } from '../bench/isolationLoads';
-import { runLatencyTrial, type TrialResult } from '../bench/latencyTrial';
+import { runLatencyTrial } from '../bench/latencyTrial';
 import { LINK_PROFILES, type LinkProfileName } from '../bench/linkModel';
 import { PLAYER_MODELS } from '../bench/playerModel';
 import { printJsonLine } from '../bench/report/format';
@@ -25,13 +24,11 @@ const LOAD_CORE_INDEX = availableParallelism() - 1;
 
 interface BenchOptions {
   linkProfile: LinkProfileName;
-  loadNames: IsolationLoadName[];
+  loadName: IsolationLoadName;
   seed: number;
   durationSeconds: number;
   warmUpSeconds: number;
 }
-
-type LoadFigures = Pick<TrialResult, 'roundTripMs' | 'dropoutBlockPercent' | 'machineStallCount'>;
 
 function waitUntilRunning(child: ChildProcess, server: TestServer): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -46,21 +43,7 @@ function waitUntilRunning(child: ChildProcess, server: TestServer): Promise<void
   });
 }
 
-async function measureUnderLoad(link: BenchLink, loadName: string, options: BenchOptions): Promise<LoadFigures> {
-  const modulePath = join(__dirname, '../bench/isolationLoadProcess.ts');
-  const child = fork(modulePath, [loadName, String(link.server.port), String(LOAD_CORE_INDEX)]);
-  await waitUntilRunning(child, link.server);
-  const result = await runLatencyTrial(link, { ...options, playerModel: PLAYER_MODELS.node, sessionCount: 1 });
-  if (!child.kill()) {
-    throw new Error(`load ${loadName} ended during its measurement`);
-  }
-  await once(child, 'exit');
-  link.player.closeSessions();
-  const { roundTripMs, dropoutBlockPercent, machineStallCount } = result;
-  return { roundTripMs, dropoutBlockPercent, machineStallCount };
-}
-
-async function runBenchmark({ loadNames, ...settings }: BenchOptions, addCleanup: AddCleanup): Promise<void> {
+async function runBenchmark(options: BenchOptions, addCleanup: AddCleanup): Promise<void> {
   buildServer();
   buildTestPlugins('lv2');
   if (LOAD_CORE_INDEX <= HOST_CORE_COUNT) {
@@ -72,24 +55,27 @@ async function runBenchmark({ loadNames, ...settings }: BenchOptions, addCleanup
   addCleanup(() => rmSync(bundleDirectory, { recursive: true }));
   const bundlePaths = createBundles(bundleDirectory, INPUT_SIZES.large);
   const serverOptions = { bundlePaths, commandPrefix: getHostCorePrefix(HOST_CORE_COUNT) };
-  const link = await startBenchLink(LINK_PROFILES[settings.linkProfile], settings.seed, serverOptions, addCleanup);
+  const link = await startBenchLink(LINK_PROFILES[options.linkProfile], options.seed, serverOptions, addCleanup);
 
-  const loads: Record<string, LoadFigures> = {};
-  for (const loadName of loadNames) {
-    console.error(`Measuring beside the load ${loadName}.`);
-    loads[loadName] = await measureUnderLoad(link, loadName, { loadNames, ...settings });
+  const modulePath = join(__dirname, '../bench/isolationLoadProcess.ts');
+  const child = fork(modulePath, [options.loadName, String(link.server.port), String(LOAD_CORE_INDEX)]);
+  addCleanup(() => child.kill());
+  await waitUntilRunning(child, link.server);
+  const result = await runLatencyTrial(link, { ...options, playerModel: PLAYER_MODELS.node, sessionCount: 1 });
+  if (!child.connected) {
+    throw new Error(`load ${options.loadName} ended during its measurement`);
   }
-  printJsonLine({ ...settings, loads });
+  printJsonLine({ ...options, ...result });
 }
-
-const allLoadNames = Object.keys(ISOLATION_LOADS);
 
 new Command('bench:isolation')
   .description("Measures one player's audio while another is slow or floods the same server, and prints one JSON line.")
   .addOption(new Option('--link-profile <name>', 'the link').choices(Object.keys(LINK_PROFILES)).default('cable'))
-  .addOption(new Option('--load-names <names...>', 'what the other does').choices(allLoadNames).default(allLoadNames))
+  .addOption(
+    new Option('--load-name <name>', 'what the other does').choices(Object.keys(ISOLATION_LOADS)).makeOptionMandatory(),
+  )
   .option('--seed <number>', "seeds the link's delays and the notes' times", createIntegerParser(0, 2 ** 31 - 1), 1)
-  .option('--duration-seconds <seconds>', 'the measured time per load', createIntegerParser(1, MAX_SECONDS), 20)
+  .option('--duration-seconds <seconds>', 'the measured time', createIntegerParser(1, MAX_SECONDS), 20)
   .option('--warm-up-seconds <seconds>', 'the time before it', createIntegerParser(0, MAX_SECONDS), 10)
   .action((options: BenchOptions) => runWithCleanup((addCleanup) => runBenchmark(options, addCleanup)))
   .parse();

@@ -27,6 +27,7 @@ const START_FRAME_OFFSET = 8;
 /** A block follows a 4-byte WebSocket header. */
 const BLOCK_OFFSET = 4;
 const WHOLE_MESSAGE_MARKER = Uint8Array.of(0);
+const AUTHENTICATION_TAG = new Uint8Array(16);
 
 /** Requests and receives audio as on a cable, from the socket library's base64 text to the audio library's queue. */
 export const createReceiveWorkload: WorkloadFactory = async () => {
@@ -94,13 +95,18 @@ function encodeAnswer(frameCount: number): string {
   const sine = generateSine(440, SAMPLE_RATE, frameCount, PEAK);
   const header = { isPushed: false, startFrame: 0, peakLeft: PEAK, peakRight: PEAK, modulatedValues: [] };
   const plaintext = joinChunks([encodeAudioBlock({ ...header, left: sine, right: sine }), WHOLE_MESSAGE_MARKER]);
-  return Buffer.from(encodeFrame(Opcode.binary, plaintext)).toString('base64');
+  return Buffer.from(encodeFrame(Opcode.binary, joinChunks([plaintext, AUTHENTICATION_TAG]))).toString('base64');
 }
 
 /** The cipher is native code on a phone, so here it passes its input through. */
 function createSecureSocket(socket: TcpSocket): MessageSocket {
-  const passThrough = (_key: Uint8Array, _nonce: Uint8Array, bytes: Uint8Array): Uint8Array => bytes;
-  const cipher = new CipherState({ encrypt: passThrough, decrypt: passThrough }, EMPTY_BYTES);
+  const cipher = new CipherState(
+    {
+      encrypt: (_key, _nonce, bytes) => bytes,
+      decrypt: (_key, _nonce, bytes) => bytes.subarray(0, -AUTHENTICATION_TAG.length),
+    },
+    EMPTY_BYTES,
+  );
   const webSocket = new WebSocketConnection(socket, EMPTY_BYTES, () => new Uint8Array(4));
   const transport = { sendCipher: cipher, receiveCipher: cipher, handshakeHash: EMPTY_BYTES };
   return new SecureSocket(webSocket, transport, FRAGMENT_BYTES);
