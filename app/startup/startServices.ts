@@ -17,7 +17,11 @@ export async function startServices({ platform, network }: AppAdapters): Promise
   const recordStore = new RecordStore(platform.storage, showStorageProblem);
   const { deviceName, preferredLink, tryOutLatencyMs } = await loadSettings(recordStore, platform.device);
   const identity = { id: await network.loadDeviceId(recordStore), name: deviceName, kind: platform.device.kind };
-  const host = new Host({ deviceId: identity.id, audioOutput: platform.audioOutput });
+  const host = new Host({
+    deviceId: identity.id,
+    audioOutput: platform.audioOutput,
+    onSessionCountChange: (sessionCount) => platform.device.setBackgroundTimers?.(sessionCount > 0),
+  });
   const networking = await network.startNetworking({ recordStore, identity, host, preferredLink });
   const recordingLibrary = new RecordingLibrary(platform.recordingFiles, recordStore);
   const services: Services = {

@@ -12,12 +12,13 @@ import { BUILTIN_PROVIDER } from './builtinProvider';
 
 const DELAY_SLOT = { instanceId: 1, pluginId: DELAY_PLUGIN_ID, bypass: false };
 const loadPlugin = jest.fn(BUILTIN_PROVIDER.loadPlugin);
+const onSessionCountChange = jest.fn();
 let loopback: LoopbackHost;
 
 beforeEach(() => {
   // The loopback connection delivers through timers, so the fake clock also advances by itself.
   jest.useFakeTimers({ advanceTimers: 1 });
-  loopback = new LoopbackHost({ provider: { ...BUILTIN_PROVIDER, loadPlugin } });
+  loopback = new LoopbackHost({ provider: { ...BUILTIN_PROVIDER, loadPlugin }, onSessionCountChange });
 });
 afterEach(() => {
   loopback.close();
@@ -182,4 +183,16 @@ it("passes the player's tempo to a synced delay", async () => {
   const input = new Float32Array(4096).fill(1);
   const block = await session.renderBlock({ frameCount: input.length, input: { left: input, right: input } });
   expect(findOnsetIndex(block.left)).toBe(session.sampleRate / 20);
+});
+
+it('counts a session from before its plugin loads until it closes', async () => {
+  const loadStart = suspendNextLoad();
+  const opening = loopback.openSession();
+  const finishLoad = await loadStart;
+  expect(onSessionCountChange).toHaveBeenLastCalledWith(1);
+  finishLoad();
+
+  await (await opening).sendRequest('close', {});
+
+  expect(onSessionCountChange).toHaveBeenLastCalledWith(0);
 });

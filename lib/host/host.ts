@@ -20,6 +20,8 @@ export interface HostOptions {
   provider?: PluginProvider;
   /** Without it, the route `there` is refused. */
   audioOutput?: AudioOutput;
+  /** Unlike `listSessions`, the count includes the sessions that are still loading. */
+  onSessionCountChange?(sessionCount: number): void;
 }
 
 /** What the device's owner sees of a session. */
@@ -144,10 +146,12 @@ export class Host implements SessionHost {
       onChange: () => this.publishSessions(),
       onClose: () => {
         this.sessions.delete(sessionId);
+        this.options.onSessionCountChange?.(this.sessions.size);
         this.publishSessions();
       },
     });
     this.sessions.set(sessionId, session);
+    this.options.onSessionCountChange?.(this.sessions.size);
     return session;
   }
 

@@ -10,6 +10,8 @@ export interface PlatformDevice {
   readonly appVersion: string;
   /** Keeps the screen from locking, which would suspend the app and drop its connections. */
   setKeepAwake(isEnabled: boolean): void;
+  /** Present where timers stop in the background. They are enabled while this device hosts a session. */
+  setBackgroundTimers?(isEnabled: boolean): void;
   /** Opens this app's page in the system settings. */
   openSystemSettings(): void;
 }

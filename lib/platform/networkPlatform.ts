@@ -13,6 +13,4 @@ export interface NetworkPlatform {
   crypto: Crypto;
   secretStorage: SecretStorage;
   networkStatus: NetworkStatus;
-  /** Present where timers stop in the background. The endpoint enables them while a player is connected. */
-  setBackgroundTimers?(isEnabled: boolean): void;
 }

@@ -59,7 +59,6 @@ export class AppEndpoint implements Endpoint {
       host,
       getHostInfo,
       onHello: (player, remoteAddress) => this.handleHello(player, remoteAddress),
-      onControlSocketCountChange: (socketCount) => platform.setBackgroundTimers?.(socketCount > 0),
     });
     this.services = { localDevice, host, pairings, sockets, getHostInfo };
     this.listener = new AnnouncedListener({

@@ -2,8 +2,12 @@ import Constants from 'expo-constants';
 import * as Device from 'expo-device';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import { ignoreError } from '@lib/util/errors';
 
 import type { PlatformDevice } from '../device';
+import { disableBackgroundTimers, enableBackgroundTimers } from './backgroundTimers';
 
 const KEEP_AWAKE_TAG = 'plughop-session';
 
@@ -16,6 +20,16 @@ export function createPhoneDevice(): PlatformDevice {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     setKeepAwake: (isEnabled) =>
       void (isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG)),
+    setBackgroundTimers: Platform.OS === 'android' ? setBackgroundTimers : undefined,
     openSystemSettings: () => void openSettings(),
   };
+}
+
+function setBackgroundTimers(isEnabled: boolean): void {
+  if (isEnabled) {
+    // It fails only while the app is shutting down.
+    enableBackgroundTimers('host').catch(ignoreError);
+  } else {
+    disableBackgroundTimers('host');
+  }
 }

@@ -1,9 +1,4 @@
-import { Platform } from 'react-native';
-
-import { ignoreError } from '@lib/util/errors';
-
 import type { NetworkPlatform } from '../networkPlatform';
-import { disableBackgroundTimers, enableBackgroundTimers } from './backgroundTimers';
 import { phoneCrypto } from './crypto';
 import { createPhoneDiscovery } from './discovery';
 import { phoneHttpTransport } from './httpTransport';
@@ -19,15 +14,5 @@ export function createPhoneNetworkPlatform(): NetworkPlatform {
     crypto: phoneCrypto,
     secretStorage: phoneSecretStorage,
     networkStatus: createPhoneNetworkStatus(),
-    setBackgroundTimers: Platform.OS === 'android' ? setBackgroundTimers : undefined,
   };
-}
-
-function setBackgroundTimers(isEnabled: boolean): void {
-  if (isEnabled) {
-    // It fails only while the app is shutting down.
-    enableBackgroundTimers('host').catch(ignoreError);
-  } else {
-    disableBackgroundTimers('host');
-  }
 }
