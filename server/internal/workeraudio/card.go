@@ -32,10 +32,11 @@ type cardOutput struct {
 	idleStopwatch workerprotocol.Stopwatch
 	isClosing     atomic.Bool
 	fadedOut      chan struct{}
+	// priority belongs to the callback's thread.
+	priority threadPriority
 
 	// loop.mutex guards the remaining fields.
 	gain        engine.Ramp
-	priority    threadPriority
 	blockBuffer [audiomessage.MaxBlockBytes]byte
 	// releaseFrame is where held notes end unless another acknowledgement arrives. It is 0 before the first.
 	releaseFrame int64
@@ -76,6 +77,8 @@ func (c *cardOutput) Close() {
 }
 
 func (c *cardOutput) renderPeriod(frameCount int) plugin.StereoBuffer {
+	c.priority.raise()
+	defer c.priority.restore()
 	c.idleStopwatch.Start()
 	loop := c.loop
 	loop.mutex.Lock()
@@ -83,8 +86,6 @@ func (c *cardOutput) renderPeriod(frameCount int) plugin.StereoBuffer {
 	if loop.card != c {
 		return plugin.StereoBuffer{}
 	}
-	c.priority.raise()
-	defer c.priority.restore()
 	// miniaudio restores the floating-point mode after each callback.
 	denormals.Disable()
 

@@ -111,6 +111,18 @@ func TestThreadRendersWithRealTimePriorityAndWaitsWithoutIt(t *testing.T) {
 	assert.Eventually(t, func() bool { return readSchedulingPolicy(probe.threadID.Load()) == unix.SCHED_NORMAL }, 10*time.Second, time.Millisecond)
 }
 
+func TestThreadWithAnotherPolicyKeepsIt(t *testing.T) {
+	// The thread ends with the test.
+	runtime.LockOSThread()
+	require.NoError(t, setSchedulingPolicy(unix.SCHED_BATCH, 0))
+	var priority threadPriority
+
+	priority.raise()
+	priority.restore()
+
+	assert.EqualValues(t, unix.SCHED_BATCH, readSchedulingPolicy(0))
+}
+
 func TestRealTimePriorityIsWithdrawnDuringAFlood(t *testing.T) {
 	const blockDuration = 10 * time.Millisecond
 	var policy priorityPolicy

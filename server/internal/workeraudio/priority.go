@@ -26,15 +26,21 @@ const (
 // monitor thread locks it for a moment. A real-time thread that wakes in that moment can preempt the monitor,
 // and then spins on the lock until the kernel moves the monitor to another core, which takes tens of milliseconds.
 type threadPriority struct {
+	hasCheckedPolicy bool
+	// isFixed is set if the thread already had another policy, as JACK's has, or if real-time priority was refused.
+	// Most users lack RLIMIT_RTPRIO, and rendering works without it.
+	isFixed  bool
 	isRaised bool
-	// isDenied is the usual case, because most users lack RLIMIT_RTPRIO. Rendering works without it.
-	isDenied bool
 }
 
 func (p *threadPriority) raise() {
-	if !p.isDenied {
+	if !p.hasCheckedPolicy {
+		attributes, err := unix.SchedGetAttr(0, 0)
+		p.hasCheckedPolicy, p.isFixed = true, err != nil || attributes.Policy != unix.SCHED_NORMAL
+	}
+	if !p.isFixed {
 		p.isRaised = setSchedulingPolicy(unix.SCHED_FIFO, realTimePriority) == nil
-		p.isDenied = !p.isRaised
+		p.isFixed = !p.isRaised
 	}
 }
 
