@@ -27,6 +27,7 @@ const MAX_UNAUTHENTICATED_SOCKET_COUNT = 128;
 const CONTROL_RATE: Rate = { costPerSecond: 1000, burstCost: 500 };
 /** A message is parsed in one task. This host's plugins have no state besides their values, so a few KiB suffice. */
 const MAX_CONTROL_MESSAGE_BYTES = 128 * 1024;
+const SOCKET_LIMIT_MESSAGE = `a player has at most ${MAX_CONTROL_SOCKET_COUNT} control sockets`;
 
 interface PlayerSocketsOptions {
   crypto: Crypto;
@@ -35,7 +36,6 @@ interface PlayerSocketsOptions {
   hostId: string;
   getHostInfo(remoteAddress: string): DeviceInfo;
   onHello(player: DeviceInfo, remoteAddress: string): void;
-  onControlSocketCountChange(socketCount: number): void;
 }
 
 /** Authenticates players' control and audio sockets, and hands them to the host. */
@@ -48,10 +48,10 @@ export class PlayerSockets {
   constructor(private readonly options: PlayerSocketsOptions) {}
 
   async prepareControlSocket(keyId: string, remoteAddress: string): Promise<HttpResult> {
-    const { host, keyStore, getHostInfo, onHello, onControlSocketCountChange } = this.options;
+    const { host, keyStore, getHostInfo, onHello } = this.options;
     const { player, credentials } = await this.readKey(keyId);
-    if ([...this.controlSockets.keys()].filter((server) => server.keyId === keyId).length >= MAX_CONTROL_SOCKET_COUNT) {
-      throw new PeerError('limit_exceeded', `a player has at most ${MAX_CONTROL_SOCKET_COUNT} control sockets`);
+    if (this.countControlSockets(keyId) >= MAX_CONTROL_SOCKET_COUNT) {
+      throw new PeerError('limit_exceeded', SOCKET_LIMIT_MESSAGE);
     }
     const settings = { ...getControlSocketSettings(credentials), maxMessageBytes: MAX_CONTROL_MESSAGE_BYTES };
     return this.prepareUpgrade(keyId, settings, (socket, releaseSlot) => {
@@ -66,14 +66,16 @@ export class PlayerSockets {
         onHello: (playerInfo) => {
           releaseSlot();
           this.controlSockets.set(server, socket);
-          onControlSocketCountChange(this.controlSockets.size);
           keyStore.updateIdentity(keyId, playerInfo);
           onHello(playerInfo, remoteAddress);
+          // Concurrent handshakes all pass the check above.
+          if (this.countControlSockets(keyId) > MAX_CONTROL_SOCKET_COUNT) {
+            socket.close(CloseStatus.goingAway, SOCKET_LIMIT_MESSAGE);
+          }
         },
         onClose: () => {
           releaseSlot();
           this.controlSockets.delete(server);
-          onControlSocketCountChange(this.controlSockets.size);
         },
       });
       server.start();
@@ -118,6 +120,10 @@ export class PlayerSockets {
         socket.close(CloseStatus.goingAway, reason);
       }
     }
+  }
+
+  private countControlSockets(keyId: string): number {
+    return [...this.controlSockets.keys()].filter((server) => server.keyId === keyId).length;
   }
 
   private async readKey(keyId: string): Promise<{ player: DeviceIdentity; credentials: Credentials }> {

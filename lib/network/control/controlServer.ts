@@ -37,6 +37,7 @@ export class ControlServer implements PlayerConnection {
   private readonly backlog: SocketBacklog | undefined;
   private listener: PlayerConnectionListener | undefined;
   private hasHello = false;
+  private isClosed = false;
   private lastMessageTime = performance.now();
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -124,6 +125,10 @@ export class ControlServer implements PlayerConnection {
     this.player = { id: body.id, name: body.name, kind: body.kind };
     this.link = classifyLink(hostInfo.interfaceKind, body.interfaceKind);
     this.send({ type: 'hello', id, body: hostInfo });
+    // Sending closes the socket of a player that does not read.
+    if (this.isClosed) {
+      return;
+    }
     if (!this.hasHello) {
       this.hasHello = true;
       this.options.host.acceptConnection(this);
@@ -145,6 +150,7 @@ export class ControlServer implements PlayerConnection {
   }
 
   private handleClose(): void {
+    this.isClosed = true;
     clearTimeout(this.idleTimer);
     this.backlog?.discardMessages();
     this.listener?.onClose();

@@ -34,6 +34,7 @@ func TestFaultGetsClearErrorWhileAnotherSessionKeepsPlaying(t *testing.T) {
 		"malformed render request":   sendMalformedRenderRequest,
 		"hello of another device":    sendHelloOfAnotherDevice,
 		"message before hello":       sendMessageBeforeHello,
+		"oversized first message":    sendOversizedFirstMessage,
 		"audio of another handshake": openAudioFromAnotherControlSocket,
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -135,6 +136,17 @@ func sendMessageBeforeHello(t *testing.T, server *servertest.Server) {
 
 	_, err = socket.ReadMessage()
 	assertClosed(t, err, websocket.StatusPolicyViolation, "must be a valid hello")
+}
+
+func sendOversizedFirstMessage(t *testing.T, server *servertest.Server) {
+	socket, err := server.DialControlSocket(server.PairDevice())
+	require.NoError(t, err)
+	defer socket.Abort()
+
+	require.NoError(t, socket.WriteMessage(make([]byte, 10_000)))
+
+	_, err = socket.ReadMessage()
+	assertClosed(t, err, websocket.StatusPolicyViolation, "limit of 8192 bytes")
 }
 
 func openAudioFromAnotherControlSocket(t *testing.T, server *servertest.Server) {

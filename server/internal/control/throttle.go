@@ -31,7 +31,7 @@ func NewThrottle() Throttle {
 // delayMessage returns when data may be decoded, or when ctx ends.
 func delayMessage(ctx context.Context, limiter *rate.Limiter, data []byte) {
 	if limiter != nil {
-		// The only other failure is a count above the burst, and the Decoder rejects that message.
-		_ = limiter.WaitN(ctx, max(countValues(data), minMessageValueCount))
+		// It fails only if ctx ends.
+		_ = limiter.WaitN(ctx, min(max(countValues(data), minMessageValueCount), limiter.Burst()))
 	}
 }

@@ -30,6 +30,10 @@ func TestMessagesAfterTheBurstAreHeldToTheRate(t *testing.T) {
 	assert.Equal(t, 2*time.Second, measureDelay(context.Background(), t, maxPlayerValueCount, playerValuesPerSecond, playerValuesPerSecond))
 }
 
+func TestMessageAboveTheValueLimitCountsAsTheLargestValidOne(t *testing.T) {
+	assert.Equal(t, time.Second, measureDelay(context.Background(), t, 2*maxPlayerValueCount, playerValuesPerSecond))
+}
+
 func TestEmptyMessageCountsTowardsTheRate(t *testing.T) {
 	assert.Positive(t, measureDelay(context.Background(), t, maxPlayerValueCount, 0))
 }

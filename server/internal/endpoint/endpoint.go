@@ -3,6 +3,7 @@ package endpoint
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"maps"
 	"net/http"
@@ -32,6 +33,8 @@ const (
 	maxHeaderBytes   = 8 << 10
 )
 
+var errTooManyControlSockets = api.Errorf(api.ErrorCodeLimitExceeded, "a player has at most %d control sockets", api.MaxControlSocketCount)
+
 // Config holds the dependencies of an Endpoint.
 type Config struct {
 	// WatchIdentity returns the identity and a channel that closes when its name may have changed.
@@ -50,11 +53,12 @@ type Config struct {
 
 // Endpoint is what players connect to. It is safe for concurrent use.
 type Endpoint struct {
-	config    Config
-	decoder   *control.Decoder
-	sources   *sourceTable
-	server    *http.Server
-	listeners *listenerSet
+	config        Config
+	decoder       *control.Decoder
+	sources       *sourceTable
+	unpairedLists listThrottle
+	server        *http.Server
+	listeners     *listenerSet
 
 	// mutex guards the fields below it.
 	mutex         sync.Mutex
@@ -70,6 +74,7 @@ func Listen(config Config) (*Endpoint, error) {
 		config:        config,
 		decoder:       control.NewPlayerMessageDecoder(document),
 		sources:       newSourceTable(),
+		unpairedLists: newListThrottle(unpairedPluginsPerSecond),
 		limitsByKeyID: map[api.UUID]playerLimits{},
 		players:       map[*playerConnection]struct{}{},
 	}
@@ -127,6 +132,10 @@ func (e *Endpoint) DisconnectUnpaired(keyID string) {
 func (e *Endpoint) findPlayers(keyID string) []*playerConnection {
 	e.mutex.Lock()
 	defer e.mutex.Unlock()
+	return e.findPlayersLocked(keyID)
+}
+
+func (e *Endpoint) findPlayersLocked(keyID string) []*playerConnection {
 	var found []*playerConnection
 	for player := range e.players {
 		if player.pairing.Key.ID == keyID {
@@ -141,21 +150,24 @@ func (e *Endpoint) getPlayerLimits(keyID string) playerLimits {
 	defer e.mutex.Unlock()
 	limits, exists := e.limitsByKeyID[keyID]
 	if !exists {
-		limits = playerLimits{messages: control.NewThrottle(), lists: newListThrottle()}
+		limits = playerLimits{messages: control.NewThrottle(), lists: newListThrottle(peerPluginsPerSecond)}
 		e.limitsByKeyID[keyID] = limits
 	}
 	return limits
 }
 
-// addPlayer returns false if the endpoint was closed, or the key unpaired, during the handshake.
-func (e *Endpoint) addPlayer(player *playerConnection) bool {
+// addPlayer repeats the checks whose result can have changed during the handshake.
+func (e *Endpoint) addPlayer(player *playerConnection) error {
 	e.mutex.Lock()
 	defer e.mutex.Unlock()
 	if e.players == nil || !player.isPaired() {
-		return false
+		return errors.New("the host is shutting down, or the device was unpaired")
+	}
+	if len(e.findPlayersLocked(player.pairing.Key.ID)) >= api.MaxControlSocketCount {
+		return errTooManyControlSockets
 	}
 	e.players[player] = struct{}{}
-	return true
+	return nil
 }
 
 func (e *Endpoint) removePlayer(player *playerConnection) {

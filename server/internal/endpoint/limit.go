@@ -53,7 +53,7 @@ func (t *sourceTable) getStateLocked(source netip.Addr) *sourceState {
 		maps.DeleteFunc(t.states, func(_ netip.Addr, state *sourceState) bool { return state.isIdle() })
 		t.states[source] = &sourceState{
 			requests: rate.NewLimiter(requestsPerSecondPerSource, maxBurstRequestCount),
-			lists:    newListThrottle(),
+			lists:    newListThrottle(peerPluginsPerSecond),
 		}
 	}
 	return t.states[source]

@@ -54,11 +54,32 @@ func TestIdleSourceIsForgotten(t *testing.T) {
 	})
 }
 
+func TestSourceWithAConnectionIsNotForgotten(t *testing.T) {
+	sources := newSourceTable()
+	require.Nil(t, sources.addConnection(parseAddress("127.0.0.1:1")))
+
+	measureRequests(t, sources, "127.0.0.2:1", 1)
+
+	assert.Contains(t, sources.states, parseAddress("127.0.0.1:1"))
+}
+
+func TestSourceThatJustListedPluginsIsNotForgotten(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		sources := newSourceTable()
+		state := sources.getState(&http.Request{RemoteAddr: "127.0.0.1:1"})
+		require.NoError(t, state.lists.delayList(t.Context(), api.PluginList{Plugins: make([]api.PluginEntry, 1)}))
+
+		measureRequests(t, sources, "127.0.0.2:1", 1)
+
+		assert.Contains(t, sources.states, parseAddress("127.0.0.1:1"))
+	})
+}
+
 func TestPluginListsAreDelayedByTheirLength(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		throttle, startTime := newListThrottle(), time.Now()
+		throttle, startTime := newListThrottle(peerPluginsPerSecond), time.Now()
 
-		for _, pluginCount := range []int{api.MaxPluginCount, listedPluginsPerSecond} {
+		for _, pluginCount := range []int{api.MaxPluginCount, peerPluginsPerSecond} {
 			require.NoError(t, throttle.delayList(t.Context(), api.PluginList{Plugins: make([]api.PluginEntry, pluginCount)}))
 		}
 

@@ -8,16 +8,20 @@ import (
 	"plughop/server/api"
 )
 
-// listedPluginsPerSecond takes about 2% of a core to encode.
-const listedPluginsPerSecond = 10_000
+const (
+	// peerPluginsPerSecond takes a few percent of a core to encode.
+	peerPluginsPerSecond = 10_000
+	// unpairedPluginsPerSecond is for all HTTP requests together, because one device can have many addresses.
+	unpairedPluginsPerSecond = 5 * peerPluginsPerSecond
+)
 
-// listThrottle delays one peer's plugin lists, whose cost the size of the request does not show.
+// listThrottle delays plugin lists, whose cost the size of the request does not show.
 type listThrottle struct {
 	limiter *rate.Limiter
 }
 
-func newListThrottle() listThrottle {
-	return listThrottle{rate.NewLimiter(listedPluginsPerSecond, api.MaxPluginCount)}
+func newListThrottle(pluginsPerSecond rate.Limit) listThrottle {
+	return listThrottle{rate.NewLimiter(pluginsPerSecond, api.MaxPluginCount)}
 }
 
 // delayList returns when list may be encoded. It fails if ctx ends.

@@ -23,6 +23,8 @@ const (
 	// controlIdleTimeout is four of the player's 2 s ping intervals.
 	controlIdleTimeout  = 8 * time.Second
 	maxWaitingListCount = 16
+	// maxFirstMessageBytes holds any `hello`. That message is decoded before the throttle applies.
+	maxFirstMessageBytes = 8 << 10
 )
 
 // playerLimits belongs to a pairing key, so that a player gains nothing from more sockets.
@@ -65,8 +67,8 @@ func (p *playerConnection) isPaired() bool {
 // serveMessages returns when the socket is closed.
 func (p *playerConnection) serveMessages(firstMessage []byte) {
 	config := p.endpoint.config
-	if !p.endpoint.addPlayer(p) {
-		p.connection.Close(websocket.StatusGoingAway, "the host is shutting down, or the device was unpaired")
+	if err := p.endpoint.addPlayer(p); err != nil {
+		p.connection.Close(websocket.StatusGoingAway, err.Error())
 		return
 	}
 	defer p.tasks.Wait()
@@ -95,6 +97,9 @@ func (p *playerConnection) serveMessages(firstMessage []byte) {
 }
 
 func (p *playerConnection) handleFirstMessage(message []byte) error {
+	if len(message) > maxFirstMessageBytes {
+		return fmt.Errorf("it exceeds the limit of %d bytes", maxFirstMessageBytes)
+	}
 	envelope, err := p.endpoint.decoder.DecodeMessage(message)
 	if err != nil {
 		return err

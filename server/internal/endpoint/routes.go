@@ -25,7 +25,11 @@ func (r routes) GetDeviceInfo(writer http.ResponseWriter, request *http.Request)
 }
 
 func (r routes) ListPlugins(writer http.ResponseWriter, request *http.Request) {
-	err := r.sources.getState(request).lists.delayList(request.Context(), r.config.Catalog.GetView().List)
+	ctx, list := request.Context(), r.config.Catalog.GetView().List
+	err := r.sources.getState(request).lists.delayList(ctx, list)
+	if err == nil {
+		err = r.unpairedLists.delayList(ctx, list)
+	}
 	httpjson.WriteResult(writer, r.config.Catalog.GetView().List, err)
 }
 
@@ -54,7 +58,7 @@ func (r routes) OpenControlSocket(writer http.ResponseWriter, request *http.Requ
 		return
 	}
 	if len(r.findPlayers(parameters.KeyID)) >= api.MaxControlSocketCount {
-		httpjson.WriteError(writer, api.Errorf(api.ErrorCodeLimitExceeded, "a player has at most %d control sockets", api.MaxControlSocketCount))
+		httpjson.WriteError(writer, errTooManyControlSockets)
 		return
 	}
 	socket, firstMessage, err := securesocket.Accept(writer, request, securesocket.NewControlConfig(r.getCredentials(pairing)))

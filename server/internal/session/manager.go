@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"golang.org/x/sync/semaphore"
-	"golang.org/x/time/rate"
 
 	"plughop/server/api"
 	"plughop/server/internal/control"
@@ -63,11 +62,10 @@ type Manager struct {
 	workerSlots *semaphore.Weighted
 
 	// mutex guards the fields below it. It is never held together with a session's mutex.
-	mutex    sync.Mutex
-	sessions map[sessionKey]*session
-	// startLimiters holds one limiter per pairing key.
-	startLimiters map[api.UUID]*rate.Limiter
-	isShutDown    bool
+	mutex           sync.Mutex
+	sessions        map[sessionKey]*session
+	limitersByKeyID map[api.UUID]playerLimiters
+	isShutDown      bool
 }
 
 // NewManager returns a Manager with no sessions.
@@ -79,10 +77,10 @@ func NewManager(config Config) *Manager {
 		config.GetSoundOutputName = func() string { return "" }
 	}
 	return &Manager{
-		config:        config,
-		workerSlots:   semaphore.NewWeighted(maxWorkerCount),
-		sessions:      map[sessionKey]*session{},
-		startLimiters: map[api.UUID]*rate.Limiter{},
+		config:          config,
+		workerSlots:     semaphore.NewWeighted(maxWorkerCount),
+		sessions:        map[sessionKey]*session{},
+		limitersByKeyID: map[api.UUID]playerLimiters{},
 	}
 }
 

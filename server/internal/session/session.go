@@ -118,6 +118,9 @@ func (s *session) runTask(next task) {
 }
 
 func (s *session) executeTask(next task) error {
+	if err := s.manager.delayOperation(s.ctx, s.key.keyID, next.request.Type); err != nil {
+		return err
+	}
 	switch next.request.Type {
 	case api.MessageTypeOpen:
 		return s.executeOpen(next)

@@ -21,6 +21,9 @@ const (
 	minRequestFrameCount = 128
 	// workerStartsPerSecond applies after a burst of api.MaxSessionCount, which opens any DAW project.
 	workerStartsPerSecond = 1
+	// operationsPerSecond is faster than a user steps through presets. The burst resumes and saves every session.
+	operationsPerSecond    = 20
+	maxBurstOperationCount = 2 * api.MaxSessionCount
 )
 
 // renderThrottle delays the render requests of one audio socket that exceed maxFramesPerSecond.
@@ -37,15 +40,42 @@ func (t renderThrottle) delayRequest(frameCount int) {
 	time.Sleep(t.limiter.ReserveN(time.Now(), max(frameCount, minRequestFrameCount)).Delay())
 }
 
-// delayWorkerStart holds keyID to workerStartsPerSecond while another player has a session. It fails if ctx ends.
-func (m *Manager) delayWorkerStart(ctx context.Context, keyID api.UUID) error {
-	m.mutex.Lock()
-	if m.startLimiters[keyID] == nil {
-		m.startLimiters[keyID] = rate.NewLimiter(workerStartsPerSecond, api.MaxSessionCount)
-	}
-	limiter := m.startLimiters[keyID]
-	m.mutex.Unlock()
+// playerLimiters belongs to one pairing key.
+type playerLimiters struct {
+	workerStarts, operations *rate.Limiter
+}
 
+func (m *Manager) getLimiters(keyID api.UUID) playerLimiters {
+	m.mutex.Lock()
+	defer m.mutex.Unlock()
+	limiters, exists := m.limitersByKeyID[keyID]
+	if !exists {
+		limiters = playerLimiters{
+			workerStarts: rate.NewLimiter(workerStartsPerSecond, api.MaxSessionCount),
+			operations:   rate.NewLimiter(operationsPerSecond, maxBurstOperationCount),
+		}
+		m.limitersByKeyID[keyID] = limiters
+	}
+	return limiters
+}
+
+// delayWorkerStart fails if ctx ends.
+func (m *Manager) delayWorkerStart(ctx context.Context, keyID api.UUID) error {
+	return m.delayBesideOtherPlayer(ctx, keyID, m.getLimiters(keyID).workerStarts)
+}
+
+// delayOperation delays a request that loads or copies a whole sound, however small the request is. It fails if ctx ends.
+func (m *Manager) delayOperation(ctx context.Context, keyID api.UUID, messageType string) error {
+	switch messageType {
+	case api.MessageTypeOpen, api.MessageTypeEffects, api.MessageTypeSnapshot, api.MessageTypePreset:
+		return m.delayBesideOtherPlayer(ctx, keyID, m.getLimiters(keyID).operations)
+	default:
+		return nil
+	}
+}
+
+// delayBesideOtherPlayer holds keyID to limiter only while another player has a session.
+func (m *Manager) delayBesideOtherPlayer(ctx context.Context, keyID api.UUID, limiter *rate.Limiter) error {
 	hasOtherPlayer := slices.ContainsFunc(m.copySessions(), func(s *session) bool { return s.key.keyID != keyID })
 	if limiter.Allow() || !hasOtherPlayer {
 		return nil

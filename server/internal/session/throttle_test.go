@@ -71,3 +71,18 @@ func TestFloodOfWorkerStartsDoesNotDelayAnotherPlayer(t *testing.T) {
 
 	assert.Zero(t, measureStartDelay(t, manager, "listener", 1))
 }
+
+func measureOperationDelay(t *testing.T, messageType string) time.Duration {
+	manager := newManagerWithSessions("flooder", "listener")
+	return measureDelay(t, maxBurstOperationCount+operationsPerSecond, func(t *testing.T) {
+		require.NoError(t, manager.delayOperation(t.Context(), "flooder", messageType))
+	})
+}
+
+func TestSnapshotsAfterTheBurstAreDelayedBesideAnotherPlayer(t *testing.T) {
+	assert.Equal(t, time.Second, measureOperationDelay(t, api.MessageTypeSnapshot))
+}
+
+func TestParameterChangesAreNotDelayedAsOperations(t *testing.T) {
+	assert.Zero(t, measureOperationDelay(t, api.MessageTypeParam))
+}

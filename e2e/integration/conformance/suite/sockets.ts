@@ -85,6 +85,18 @@ export function defineSocketTests(fixture: Fixture): void {
     expect(await connections[0].request({ type: 'ping', body: {} })).toEqual({});
   });
 
+  it('closes a control socket that exceeds the limit of its key only after its handshake', async () => {
+    const player = await fixture.createOtherPlayer();
+    await player.pairWithHost();
+    const { socket } = await player.openControlSocket();
+    const recorder = new SocketRecorder(socket);
+    await Promise.all(Array.from({ length: MAX_CONTROL_SOCKET_COUNT }, () => player.openConnection()));
+
+    sendControlMessage(socket, { type: 'hello', id: 1, body: player.getDeviceInfo() });
+
+    expect(await recorder.waitForClosure()).toMatchObject({ reason: expect.stringContaining('32 control sockets') });
+  });
+
   it('closes a handshake with the wrong key with status 1008', async () => {
     await expect(fixture.player.openControlSocket({ pairingKey: new Uint8Array(32) })).rejects.toThrow('status 1008');
   });
