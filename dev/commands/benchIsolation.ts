@@ -18,9 +18,9 @@ import { type AddCleanup, createIntegerParser, runWithCleanup } from '../harness
 import type { TestServer } from '../harness/testServer';
 
 const MAX_SECONDS = 600;
-/** The host, the measured player with its link, and the load stand for three devices, so they share no core. */
+/** The players and the link stand for other devices, so they share no core with the host. */
 const HOST_CORE_COUNT = Math.floor(availableParallelism() / 2);
-const LOAD_CORE_INDEX = availableParallelism() - 1;
+const LAST_CORE_INDEX = availableParallelism() - 1;
 
 interface BenchOptions {
   linkProfile: LinkProfileName;
@@ -46,10 +46,7 @@ function waitUntilRunning(child: ChildProcess, server: TestServer): Promise<void
 async function runBenchmark(options: BenchOptions, addCleanup: AddCleanup): Promise<void> {
   buildServer();
   buildTestPlugins('lv2');
-  if (LOAD_CORE_INDEX <= HOST_CORE_COUNT) {
-    throw new Error(`the machine has ${availableParallelism()} cores, expected at least 3`);
-  }
-  confineProcess(HOST_CORE_COUNT, LOAD_CORE_INDEX - 1);
+  confineProcess(HOST_CORE_COUNT, LAST_CORE_INDEX);
   // A large catalog makes the plugin list costly.
   const bundleDirectory = mkdtempSync(join(tmpdir(), 'plughop-isolation-'));
   addCleanup(() => rmSync(bundleDirectory, { recursive: true }));
@@ -58,7 +55,7 @@ async function runBenchmark(options: BenchOptions, addCleanup: AddCleanup): Prom
   const link = await startBenchLink(LINK_PROFILES[options.linkProfile], options.seed, serverOptions, addCleanup);
 
   const modulePath = join(__dirname, '../bench/isolationLoadProcess.ts');
-  const child = fork(modulePath, [options.loadName, String(link.server.port), String(LOAD_CORE_INDEX)]);
+  const child = fork(modulePath, [options.loadName, String(link.server.port), String(LAST_CORE_INDEX)]);
   addCleanup(() => child.kill());
   await waitUntilRunning(child, link.server);
   const result = await runLatencyTrial(link, { ...options, playerModel: PLAYER_MODELS.node, sessionCount: 1 });
